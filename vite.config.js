@@ -1,0 +1,71 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import babel from '@babel/core';
+import { transform as svgToComponent } from '@svgr/core';
+import tailwind from 'tailwindcss';
+import { compression } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
+import { rnw } from 'vite-plugin-rnw';
+import { PALETTES } from './src/constants/tokens.js';
+
+// What Metro's transformers do for phones: an SVG becomes a component, and
+// Reanimated's worklets get their closures, without which they never move.
+const likeMetro = {
+  name: 'like-metro',
+  enforce: 'pre',
+  load: id =>
+    id.endsWith('.svg')
+      ? svgToComponent(fs.readFileSync(id, 'utf8'), {
+          native: true,
+          plugins: ['@svgr/plugin-jsx'],
+        })
+      : null,
+  transform: (code, id) =>
+    !id.includes('node_modules') &&
+    (id.endsWith('.svg') || code.includes('react-native-reanimated'))
+      ? babel.transformAsync(code, {
+          filename: id,
+          configFile: false,
+          sourceMaps: true,
+          presets: ['nativewind/babel'],
+        })
+      : null,
+};
+
+const offlineApp = VitePWA({
+  injectRegister: false,
+  workbox: {
+    globPatterns: ['*.{html,png}', 'assets/*'],
+    maximumFileSizeToCacheInBytes: 4 * 1024 * 1024,
+    clientsClaim: true,
+    navigateFallbackDenylist: [/^\/(health|openapi\.json)/],
+  },
+  manifest: {
+    name: 'Streamside',
+    short_name: 'Streamside',
+    background_color: PALETTES.light.page,
+    theme_color: PALETTES.light.page,
+    icons: [192, 512].map(size => ({
+      src: `/icon-${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+    })),
+  },
+});
+
+export default {
+  root: 'web',
+  resolve: { extensions: ['.web.jsx'] },
+  plugins: [
+    likeMetro,
+    rnw({ jsxImportSource: 'nativewind' }),
+    offlineApp,
+    compression({ algorithms: ['gzip'], include: /\.(js|css|ttf)$/ }),
+  ],
+  css: { postcss: { plugins: [tailwind] } },
+  build: {
+    outDir: path.resolve('build/web'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+  },
+};
