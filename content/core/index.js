@@ -1,0 +1,5 @@
+import { kingJamesVersion } from './kingJamesVersion.js';
+import { worldEnglishBible } from './worldEnglishBible.js';
+
+// A recipe is a pack's description plus `readParts()`. These need only `npm ci`.
+export const CORE_RECIPES = [worldEnglishBible, kingJamesVersion];

@@ -1,0 +1,18 @@
+const MEGABYTE = 1024 * 1024;
+
+// Input past these is refused at once, with the reason.
+export const LIMITS = {
+  importBytes: 2 * MEGABYTE,
+  importItems: 5000,
+  textCharacters: 100000,
+  titleCharacters: 200,
+  mediaBytes: 20 * MEGABYTE,
+  recordingMinutes: 10,
+  groupMembers: 200,
+  changesPerRequest: 500,
+  requestBytes: 4 * MEGABYTE,
+  recordBytes: 2 * MEGABYTE,
+  passwordMin: 8,
+  passwordMax: 256,
+  nameCharacters: 80,
+};

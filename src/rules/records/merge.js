@@ -1,0 +1,69 @@
+import { dequal } from 'dequal/lite';
+
+const mergeProse = (ours, theirs) => {
+  const known = new Set(theirs.split('\n'));
+  const added = ours
+    .split('\n')
+    .filter(line => line.trim() && !known.has(line));
+  return theirs ? [theirs, ...added].join('\n') : ours;
+};
+
+const mergeList = (base, ours, theirs) => {
+  const identify = item => JSON.stringify(item);
+  const [inBase, inOurs, inTheirs] = [base, ours, theirs].map(list => {
+    const items = new Set(list.map(identify));
+    return item => items.has(identify(item));
+  });
+  return [
+    ...theirs.filter(item => inOurs(item) || !inBase(item)),
+    ...ours.filter(item => !inTheirs(item) && !inBase(item)),
+  ];
+};
+
+const mergeField = (isProse, base, ours, theirs) => {
+  if (isProse) {
+    return mergeProse(ours ?? '', theirs ?? '');
+  }
+  return Array.isArray(ours) && Array.isArray(theirs)
+    ? mergeList(base ?? [], ours, theirs)
+    : ours;
+};
+
+/**
+ * Three-way merge of one record's data, where null means deleted. `base` is what
+ * our side started from, or null when it started from nothing.
+ */
+export const mergeRecord = (
+  { defaults = {}, prose = [], together = [] },
+  { base, ours, theirs },
+) => {
+  if (!ours || !theirs) {
+    // An edit beats a delete; a copy that nobody edited does not.
+    const survivor = ours ?? theirs;
+    return dequal(survivor, base) ? null : survivor;
+  }
+
+  const origin = base ?? defaults;
+  const merged = {};
+  for (const field of Object.keys({ ...theirs, ...ours })) {
+    const group = together.find(fields => fields.includes(field)) ?? [field];
+    const same = (a, b) => group.every(name => dequal(a[name], b[name]));
+    let value;
+    if (same(ours, origin) || same(ours, theirs)) {
+      value = theirs[field];
+    } else if (same(theirs, origin)) {
+      value = ours[field];
+    } else {
+      value = mergeField(
+        prose.includes(field),
+        origin[field],
+        ours[field],
+        theirs[field],
+      );
+    }
+    if (value !== undefined) {
+      merged[field] = value;
+    }
+  }
+  return merged;
+};
