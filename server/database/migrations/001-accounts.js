@@ -1,0 +1,47 @@
+import { ownedByUser, required } from '../columns.js';
+
+export const up = async ({ schema }) => {
+  await schema
+    .createTable('serverValues')
+    .addColumn('name', 'text', column => column.primaryKey())
+    .addColumn('value', 'text', required)
+    .execute();
+
+  await schema
+    .createTable('users')
+    .addColumn('id', 'text', column => column.primaryKey())
+    .addColumn('email', 'text', column => column.notNull().unique())
+    .addColumn('passwordHash', 'text', required)
+    .addColumn('displayName', 'text', required)
+    .addColumn('keyPublic', 'text')
+    .addColumn('createdAt', 'text', required)
+    .addColumn('rev', 'bigint', column => column.notNull().defaultTo(0))
+    .execute();
+
+  await schema
+    .createTable('signIns')
+    .addColumn('id', 'text', column => column.primaryKey())
+    .addColumn('userId', 'text', ownedByUser)
+    .addColumn('usedGeneration', 'integer', required)
+    .addColumn('createdAt', 'text', required)
+    .execute();
+  await schema
+    .createIndex('signInsByUser')
+    .on('signIns')
+    .column('userId')
+    .execute();
+
+  await schema
+    .createTable('refreshTokens')
+    .addColumn('hash', 'text', column => column.primaryKey())
+    .addColumn('signInId', 'text', column =>
+      column.notNull().references('signIns.id').onDelete('cascade'),
+    )
+    .addColumn('generation', 'integer', required)
+    .execute();
+  await schema
+    .createIndex('refreshTokensBySignIn')
+    .on('refreshTokens')
+    .column('signInId')
+    .execute();
+};

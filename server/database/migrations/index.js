@@ -1,0 +1,3 @@
+// Migrations run in the order of these names. A released one is never edited.
+export * as v001Accounts from './001-accounts.js';
+export * as v002Records from './002-records.js';

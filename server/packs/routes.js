@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { packsReply } from '../../src/rules/api/packs.js';
+import { PUBLIC } from '../auth/guard.js';
+import { HttpError } from '../errors.js';
+
+export const packRoutes = async server => {
+  const { shelves } = server;
+
+  server.get(
+    '/packs',
+    { ...PUBLIC, schema: { response: { 200: packsReply } } },
+    async () => ({
+      packs: shelves.flatMap(shelf => shelf.list()),
+    }),
+  );
+
+  server.get(
+    '/packs/:file',
+    { ...PUBLIC, schema: { params: z.object({ file: z.string() }) } },
+    async (request, reply) => {
+      const { file } = request.params;
+      const shelf = shelves.find(({ list }) =>
+        list().some(entry => entry.file === file),
+      );
+      if (!shelf) {
+        throw new HttpError(404, 'notFound', 'There is no such pack');
+      }
+      // A pack's file name holds its version, so it never changes.
+      return reply.sendFile(file, shelf.folder, {
+        maxAge: '1y',
+        immutable: true,
+      });
+    },
+  );
+};

@@ -1,0 +1,4 @@
+export { authRoutes } from './auth/routes.js';
+export { healthRoutes } from './health/routes.js';
+export { packRoutes } from './packs/routes.js';
+export { syncRoutes } from './sync/routes.js';

@@ -1,0 +1,127 @@
+import { LIMITS } from '../../src/constants/limits.js';
+
+const readState = async (trx, { userId, collection }, changes) => {
+  // Writing the user's row first makes their writes take turns, on every instance.
+  const { rev } = await trx
+    .updateTable('users')
+    .set(eb => ({ rev: eb.ref('rev') }))
+    .where('id', '=', userId)
+    .returning('rev')
+    .executeTakeFirstOrThrow();
+  const applied = await trx
+    .selectFrom('appliedChanges')
+    .select(['changeId', 'rev'])
+    .where('userId', '=', userId)
+    .where(
+      'changeId',
+      'in',
+      changes.map(change => change.changeId),
+    )
+    .execute();
+  const rows = await trx
+    .selectFrom('records')
+    .select(['id', 'rev', 'json'])
+    .where('userId', '=', userId)
+    .where('collection', '=', collection)
+    .where(
+      'id',
+      'in',
+      changes.map(change => change.id),
+    )
+    .execute();
+  return {
+    rev,
+    appliedRevs: new Map(applied.map(change => [change.changeId, change.rev])),
+    rows: new Map(rows.map(row => [row.id, row])),
+  };
+};
+
+const store = async (
+  trx,
+  { userId, collection },
+  { rev, written, applied },
+) => {
+  await trx
+    .insertInto('records')
+    .values(written.map(row => ({ ...row, userId, collection })))
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'collection', 'id']).doUpdateSet(eb => ({
+        rev: eb.ref('excluded.rev'),
+        bytes: eb.ref('excluded.bytes'),
+        json: eb.ref('excluded.json'),
+      })),
+    )
+    .execute();
+  await trx
+    .insertInto('appliedChanges')
+    .values(applied.map(change => ({ ...change, userId })))
+    .execute();
+  await trx
+    .insertInto('collectionHeads')
+    .values({ userId, collection, rev })
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'collection']).doUpdateSet({ rev }),
+    )
+    .execute();
+  await trx
+    .updateTable('users')
+    .set({ rev })
+    .where('id', '=', userId)
+    .execute();
+};
+
+/** Applies each change whose base is still the newest, all in one transaction. */
+export const applyChanges = async (db, scope, changes) => {
+  if (changes.length === 0) {
+    return [];
+  }
+  return db.transaction().execute(async trx => {
+    const {
+      appliedRevs,
+      rows,
+      rev: firstRev,
+    } = await readState(trx, scope, changes);
+    const written = new Map();
+    const applied = [];
+
+    const results = changes.map(({ changeId, id, baseRev, data }) => {
+      if (appliedRevs.has(changeId)) {
+        return { changeId, status: 'applied', rev: appliedRevs.get(changeId) };
+      }
+      const present = written.get(id) ??
+        rows.get(id) ?? { rev: 0, json: 'null' };
+      const json = JSON.stringify(data);
+      const bytes = Buffer.byteLength(json);
+      if (bytes > LIMITS.recordBytes) {
+        return {
+          changeId,
+          status: 'refused',
+          rev: present.rev,
+          reason: 'tooLarge',
+        };
+      }
+      if (baseRev !== present.rev) {
+        const current = {
+          id,
+          rev: present.rev,
+          data: JSON.parse(present.json),
+        };
+        return { changeId, status: 'conflict', rev: present.rev, current };
+      }
+      const rev = firstRev + applied.length + 1;
+      written.set(id, { id, rev, bytes, json });
+      applied.push({ changeId, rev });
+      appliedRevs.set(changeId, rev);
+      return { changeId, status: 'applied', rev };
+    });
+
+    if (applied.length > 0) {
+      await store(trx, scope, {
+        rev: applied.at(-1).rev,
+        written: [...written.values()],
+        applied,
+      });
+    }
+    return results;
+  });
+};

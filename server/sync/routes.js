@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { EPOCH_HEADER } from '../../src/constants/api.js';
+import {
+  headsReply,
+  pullReply,
+  pullRequest,
+  pushReply,
+  pushRequest,
+} from '../../src/rules/api/sync.js';
+import { SYNCED_COLLECTIONS } from '../../src/rules/collections/index.js';
+import { HttpError } from '../errors.js';
+import { applyChanges } from './applyChanges.js';
+import { readHeads, readPage } from './readRecords.js';
+
+const params = z.object({ collection: z.enum(SYNCED_COLLECTIONS) });
+
+const scopeOf = request => ({
+  userId: request.userId,
+  collection: request.params.collection,
+});
+
+export const syncRoutes = async server => {
+  const { db } = server;
+
+  server.addHook('onRequest', async request => {
+    const known = request.headers[EPOCH_HEADER];
+    if (known && known !== server.epoch) {
+      throw new HttpError(
+        409,
+        'epochChanged',
+        'The server was restored from a backup',
+      );
+    }
+  });
+
+  server.get(
+    '/sync',
+    { schema: { response: { 200: headsReply } } },
+    async request => ({
+      collections: await readHeads(db, request.userId),
+    }),
+  );
+
+  server.get(
+    '/sync/:collection',
+    {
+      schema: {
+        params,
+        querystring: pullRequest,
+        response: { 200: pullReply },
+      },
+    },
+    async (request, reply) =>
+      reply
+        .type('application/json')
+        .send(await readPage(db, scopeOf(request), request.query.since)),
+  );
+
+  server.put(
+    '/sync/:collection',
+    { schema: { params, body: pushRequest, response: { 200: pushReply } } },
+    async request => ({
+      results: await applyChanges(db, scopeOf(request), request.body.changes),
+    }),
+  );
+};
