@@ -1,0 +1,8 @@
+// What Hermes lacks and our libraries need. ESLint bans the rest from our own code.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import clone from '@ungap/structured-clone';
+
+globalThis.structuredClone ??= clone;
+globalThis.TextDecoder ??= TextDecoder;

@@ -1,0 +1,25 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import { fromByteArray } from 'react-native-quick-base64';
+import Share from 'react-native-share';
+
+const FOLDER = `${fs.CachesDirectoryPath}/shared`;
+
+/** Opens the share sheet. Resolves "copied" where the clipboard had to do instead. */
+export const shareText = async message => {
+  await Share.open({ message, failOnCancel: false });
+};
+
+/** Hands a file to the user: the share sheet on a phone, a download in a browser. */
+export const shareFile = async ({ name, type, bytes }) => {
+  // The receiving app may read the file after the sheet closes, so it stays until the next.
+  if (await fs.exists(FOLDER)) {
+    await fs.unlink(FOLDER);
+  }
+  await fs.mkdir(FOLDER);
+  await fs.writeFile(`${FOLDER}/${name}`, fromByteArray(bytes), 'base64');
+  await Share.open({
+    url: `file://${FOLDER}/${name}`,
+    type,
+    failOnCancel: false,
+  });
+};

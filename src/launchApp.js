@@ -1,0 +1,17 @@
+import { createApp } from './createApp.js';
+import * as device from './device';
+import { connectTo } from './services/backend/backend.js';
+
+let launching = null;
+
+const launch = async () => {
+  await device.claimDevice();
+  return createApp({ device, connect: connectTo, serverUrl: device.serverUrl });
+};
+
+/** The one running app, on this device's real pieces. A failed launch can be tried again. */
+export const launchApp = () =>
+  (launching ??= launch().catch(error => {
+    launching = null;
+    throw error;
+  }));

@@ -1,0 +1,14 @@
+export default {
+  unreachable:
+    'The server cannot be reached. Check your connection and try again.',
+  badReply: 'That address did not answer like a Streamside server.',
+  serverFault: 'The server had a problem. Try again in a moment.',
+  refused: 'The server refused this.',
+  invalid: 'The server could not use what was sent.',
+  notFound: 'The server no longer has this.',
+  tooLarge: 'This is too large to send.',
+  tooManyTries: 'Too many tries. Wait a few minutes and try again.',
+  wrongCredentials: 'The e-mail address or password is wrong.',
+  emailTaken: 'This address already has an account. Sign in instead.',
+  signInEnded: 'Sign in again to continue.',
+};

@@ -1,0 +1,16 @@
+export default {
+  unreachable:
+    'No se puede conectar con el servidor. Comprueba tu conexión y vuelve a intentarlo.',
+  badReply: 'Esa dirección no respondió como un servidor de Streamside.',
+  serverFault:
+    'El servidor tuvo un problema. Inténtalo de nuevo en un momento.',
+  refused: 'El servidor lo ha rechazado.',
+  invalid: 'El servidor no pudo usar lo que se envió.',
+  notFound: 'El servidor ya no lo tiene.',
+  tooLarge: 'Es demasiado grande para enviarlo.',
+  tooManyTries:
+    'Demasiados intentos. Espera unos minutos y vuelve a intentarlo.',
+  wrongCredentials: 'El correo o la contraseña no son correctos.',
+  emailTaken: 'Este correo ya tiene una cuenta. Inicia sesión.',
+  signInEnded: 'Vuelve a iniciar sesión para continuar.',
+};

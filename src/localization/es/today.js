@@ -1,0 +1,26 @@
+export default {
+  title: 'Hoy',
+  greeting: {
+    morning: 'Buenos días, {{name}}',
+    afternoon: 'Buenas tardes, {{name}}',
+    evening: 'Buenas noches, {{name}}',
+  },
+  streak_one: 'Racha: {{count}} día',
+  streak_other: 'Racha: {{count}} días',
+  leftToday_one: 'Queda {{count}} hoy',
+  leftToday_other: 'Quedan {{count}} hoy',
+  leftThatDay_one: 'Queda {{count}}',
+  leftThatDay_other: 'Quedan {{count}}',
+  allDone: 'Todo hecho',
+  next: 'Sigue: {{habit}}',
+  rest: 'Ve en paz. Hasta mañana.',
+  yourHabits: 'Tus hábitos',
+  editHabits: 'Editar hábitos',
+  chooseHabits: 'Elegir hábitos',
+  markDone: '{{habit}}: hecho',
+  nothingDue: 'Nada pendiente. Toca para marcarlo.',
+  emptyTitle: 'Sin hábitos',
+  emptyText: 'Elige uno o dos y te esperarán aquí cada día.',
+  emptyPastText:
+    'Ese día no había hábitos activos, así que no afecta a tu racha.',
+};

@@ -1,0 +1,41 @@
+import { derivedId } from './rules/records/recordId.js';
+import { openJsonStorage } from './services/jsonStorage.js';
+import { createLifetime } from './services/lifetime.js';
+import { openLedger } from './services/records/ledger.js';
+import { createRecords } from './services/records/records.js';
+import { openSyncEngine } from './services/sync/syncEngine.js';
+import { createBibleStore } from './stores/bible.js';
+import { createDraftsStore } from './stores/drafts.js';
+import { openHabitsStore } from './stores/habits.js';
+import { createMemoryStore } from './stores/memory.js';
+import { createSyncStore } from './stores/sync.js';
+
+/**
+ * Assembles one signed-in user's services and stores. Each takes what it needs
+ * from the app and from the lines above it.
+ */
+export const openAccount = async (app, { user, backend }) => {
+  // Data is kept per server and user, so one account never sees another's.
+  const accountId = derivedId(backend.serverUrl, user.id);
+  const storage = await openJsonStorage(app.device, accountId);
+  const account = {
+    ...app,
+    ...createLifetime(app, storage),
+    accountId,
+    user,
+    backend,
+    storage,
+  };
+
+  account.ledger = await openLedger(storage);
+  account.records = createRecords(account.ledger);
+  account.syncEngine = await openSyncEngine(account);
+  account.sync = createSyncStore(account);
+  account.drafts = createDraftsStore(account);
+  account.habits = await openHabitsStore(account);
+  account.bible = createBibleStore(account);
+  account.memory = createMemoryStore(account);
+
+  account.start();
+  return account;
+};

@@ -1,0 +1,109 @@
+import { EPOCH_HEADER } from '../../constants/api.js';
+import { headsReply } from '../../rules/api/sync.js';
+import { SYNCED_COLLECTIONS } from '../../rules/collections/index.js';
+import { openProgress } from './progress.js';
+import { pull } from './pull.js';
+import { push } from './push.js';
+import { requeueEverything, requeueRefused } from './requeue.js';
+import { createWire } from './wire.js';
+
+/** One round of sync: send the queue, then pull what is new. Run one at a time. */
+export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
+  const progress = await openProgress(storage);
+  const restoreSteps = [];
+  let serverEpoch;
+
+  const call = (method, url, options) =>
+    backend.call(method, url, {
+      ...options,
+      headers: { [EPOCH_HEADER]: progress.epoch() },
+      onHeaders: headers => {
+        serverEpoch = headers[EPOCH_HEADER];
+      },
+    });
+
+  const lanes = SYNCED_COLLECTIONS.map(name => {
+    const collection = ledger.collections[name];
+    return {
+      ledger,
+      collection,
+      wire: createWire(collection, sealer),
+      progress,
+      call,
+    };
+  });
+
+  const readHeads = async () =>
+    (await call('get', '/sync', { reply: headsReply })).collections;
+
+  const exchange = async () => {
+    if (!progress.epoch()) {
+      await readHeads();
+      await progress.startEpoch(serverEpoch);
+    }
+    const ready = lanes.filter(({ wire }) => wire.isReady());
+    for (const lane of ready) {
+      await push(lane);
+    }
+    const heads = await readHeads();
+    for (const lane of ready) {
+      const { name } = lane.collection;
+      if (heads[name] > progress.of(name).cursor) {
+        await pull(lane);
+      }
+    }
+    if (!progress.hasPulled()) {
+      await progress.finishFirstPull();
+    }
+  };
+
+  // The new epoch is taken last, so a kill on the way starts this again.
+  const followRestore = async epoch => {
+    for (const { collection } of lanes) {
+      await ledger.inTurn(requeueEverything, ledger, collection);
+    }
+    for (const step of restoreSteps) {
+      await step();
+    }
+    await progress.startEpoch(epoch);
+  };
+
+  return {
+    run: async () => {
+      try {
+        await exchange();
+      } catch (error) {
+        if (error.code !== 'epochChanged') {
+          throw error;
+        }
+        await followRestore(serverEpoch);
+        await exchange();
+      }
+    },
+
+    requeueRefused: () =>
+      Promise.all(
+        lanes.map(({ collection }) =>
+          ledger.inTurn(requeueRefused, collection),
+        ),
+      ),
+
+    /** Adds something to send again after the server is restored from a backup. */
+    onRestore: step => restoreSteps.push(step),
+
+    summarize: () => {
+      const entries = lanes.flatMap(({ collection }) => [
+        ...collection.queue.values(),
+      ]);
+      const refused = entries.filter(entry => entry.refusal).length;
+      return {
+        hasPulled: progress.hasPulled(),
+        waiting: entries.length - refused,
+        refused,
+        unreadable: SYNCED_COLLECTIONS.flatMap(
+          name => progress.of(name).unreadable,
+        ).length,
+      };
+    },
+  };
+};
