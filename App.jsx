@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import './global.css';
+import ToastHost from './src/components/common/ToastHost';
+import { AppProvider } from './src/context/AppContext';
+import * as device from './src/device';
+import { launchApp } from './src/launchApp';
+import { createTranslator } from './src/localization/translator.js';
+import LaunchFailed from './src/screens/launch/LaunchFailed';
+import Navigation from './src/stacks/Navigation';
+
+const App = () => {
+  const [{ app, error }, setLaunch] = useState({});
+
+  const launch = () => {
+    launchApp().then(
+      launched => setLaunch({ app: launched }),
+      failure => setLaunch({ error: failure }),
+    );
+  };
+  useEffect(launch, []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        {error && (
+          <LaunchFailed
+            i18n={createTranslator({ device })}
+            error={error}
+            onRetry={launch}
+          />
+        )}
+        {app && (
+          <AppProvider app={app}>
+            <Navigation />
+            <ToastHost />
+          </AppProvider>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

@@ -1,0 +1,49 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useLayout } from '../../context/useLayout.js';
+import Gradient from './Gradient';
+import { useColumn } from './useColumn.js';
+
+/**
+ * Every screen's frame: the page, a fixed `header`, scrolling content in a
+ * `column` (page, list, reading or form) and a `footer` that stays above the
+ * keyboard. With `scrolls` off, the child fills the space and uses `useColumn`.
+ */
+const Screen = ({ header, footer, column, scrolls = true, children }) => {
+  const { colors } = useTheme();
+  const { clearance } = useLayout();
+  const { sides, content } = useColumn(column);
+
+  return (
+    <View role="main" className="flex-1 bg-page">
+      <Gradient colors={[colors.page, colors.pageFoot]} />
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View style={[sides, { paddingTop: Math.max(clearance.top, 12) }]}>
+          {header}
+        </View>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow"
+          >
+            <View
+              className={`grow gap-3 ${footer ? 'pb-4 pt-2' : ''}`}
+              style={footer ? sides : content}
+            >
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && (
+          <View className="gap-1" style={content}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+export default Screen;

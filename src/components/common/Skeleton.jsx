@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+// Local data comes sooner than this, and a flash of grey would only distract.
+const SHOW_AFTER_MS = 300;
+
+const Skeleton = ({ rows = 4, height = 72 }) => {
+  const { t } = useTranslation();
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), SHOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    isShown && (
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        className="gap-2"
+      >
+        {Array.from({ length: rows }, (_, row) => (
+          <View key={row} className="rounded-2xl bg-well" style={{ height }} />
+        ))}
+      </View>
+    )
+  );
+};
+
+export default Skeleton;

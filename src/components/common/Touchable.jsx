@@ -1,0 +1,37 @@
+import { Pressable } from 'react-native';
+
+const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** The base of every control: a role, a 48-point target and feedback when pressed. */
+const Touchable = ({
+  label,
+  role = 'button',
+  disabled,
+  // For seven controls that share the width of a small phone.
+  narrow,
+  onPress,
+  className = '',
+  ...props
+}) => {
+  // In a browser the space bar presses only buttons by itself.
+  const pressOnSpace = event => {
+    if (event.key === ' ' && !disabled) {
+      event.preventDefault();
+      onPress();
+    }
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress && (() => onPress())}
+      onKeyDown={TOGGLES.includes(role) ? pressOnSpace : undefined}
+      className={`min-h-12 ${narrow ? '' : 'min-w-12'} scale-100 active:scale-[0.97] active:opacity-80 web:motion-safe:duration-100 ${disabled ? 'opacity-50' : ''} ${className}`}
+      {...props}
+    />
+  );
+};
+
+export default Touchable;

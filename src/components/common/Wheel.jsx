@@ -1,0 +1,71 @@
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const ROW_HEIGHT = 52;
+const ROWS_ABOVE = 2;
+
+/** A column of `options` whose middle row is the chosen one. Scroll it, or tap a row. */
+const Wheel = ({ label, options, value, onChange }) => {
+  const scroller = useRef(null);
+  const chosen = options.findIndex(option => option.value === value);
+  const centre = index =>
+    scroller.current.scrollTo({ y: index * ROW_HEIGHT, animated: false });
+
+  const followScroll = ({ nativeEvent }) => {
+    const option =
+      options[Math.round(nativeEvent.contentOffset.y / ROW_HEIGHT)];
+    if (option && option.value !== value) {
+      onChange(option.value);
+    }
+  };
+
+  return (
+    <View
+      className="flex-1"
+      style={{ height: (2 * ROWS_ABOVE + 1) * ROW_HEIGHT }}
+    >
+      <View
+        className="absolute inset-x-0 rounded-2xl bg-wash"
+        style={{ top: ROWS_ABOVE * ROW_HEIGHT, height: ROW_HEIGHT }}
+      />
+      <ScrollView
+        ref={scroller}
+        role="radiogroup"
+        aria-label={label}
+        nestedScrollEnabled
+        showsVerticalScrollIndicator={false}
+        snapToInterval={ROW_HEIGHT}
+        scrollEventThrottle={32}
+        onScroll={followScroll}
+        onContentSizeChange={() => centre(chosen)}
+        className="web:snap-y web:snap-mandatory"
+        contentContainerStyle={{ paddingVertical: ROWS_ABOVE * ROW_HEIGHT }}
+      >
+        {options.map((option, index) => (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={index === chosen}
+            onPress={() => {
+              onChange(option.value);
+              centre(index);
+            }}
+            className="items-center justify-center rounded-2xl web:snap-center"
+            style={{ height: ROW_HEIGHT }}
+          >
+            <Text
+              variant={index === chosen ? 'heading' : 'body'}
+              tone={index === chosen ? 'leaf' : 'inkFaint'}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+export default Wheel;

@@ -1,0 +1,44 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HIGHLIGHT_COLORS } from '../../constants/tokens.js';
+import { useTheme } from '../../context/ThemeContext';
+import Icon from '../common/Icon';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+/** The five highlight colours. Pressing the chosen one gives null. */
+const Swatches = ({ value, onChange }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role="group"
+      aria-label={t('bible.highlight')}
+      className="flex-row justify-between"
+    >
+      {HIGHLIGHT_COLORS.map(color => (
+        <Touchable
+          key={color}
+          role="checkbox"
+          aria-checked={color === value}
+          onPress={() => onChange(color === value ? null : color)}
+          className="flex-1 items-center gap-1 rounded-xl"
+        >
+          <View
+            className="h-9 w-9 items-center justify-center rounded-full border border-edge"
+            style={{ backgroundColor: colors[color] }}
+          >
+            {color === value && <Icon icon={faCheck} size={14} />}
+          </View>
+          <Text variant="caption" tone="inkSoft">
+            {t(`bible.colors.${color}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+};
+
+export default Swatches;

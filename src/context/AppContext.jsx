@@ -1,0 +1,48 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useContext, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useStore } from 'zustand';
+import { ThemeProvider } from './ThemeContext';
+import { ToastProvider } from './ToastContext';
+
+const AppContext = createContext(null);
+
+/** The running stores and services: those of createApp and, once signed in, of openAccount. */
+export const useApp = () => useContext(AppContext);
+
+// Offline, a query fails at once and the screen offers Retry.
+const QUERY_DEFAULTS = {
+  queries: { networkMode: 'always', retry: false },
+  mutations: { networkMode: 'always' },
+};
+
+const AccountScope = ({ stores, children }) => {
+  const queryClient = useMemo(
+    () => new QueryClient({ defaultOptions: QUERY_DEFAULTS }),
+    [],
+  );
+
+  return (
+    <AppContext.Provider value={stores}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </AppContext.Provider>
+  );
+};
+
+export const AppProvider = ({ app, children }) => {
+  const account = useStore(app.session, state => state.account);
+  const theme = useStore(app.preferences, state => state.theme);
+
+  return (
+    <I18nextProvider i18n={app.i18n}>
+      <ThemeProvider choice={theme}>
+        <ToastProvider>
+          {/* The key drops every screen and cached reply when the account changes. */}
+          <AccountScope key={account?.accountId} stores={account ?? app}>
+            {children}
+          </AccountScope>
+        </ToastProvider>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+};

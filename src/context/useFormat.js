@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeRef } from '../rules/bible/describeRef.js';
+import { fromDay } from '../rules/days.js';
+import { useApp } from './AppContext';
+
+const STYLES = {
+  full: { weekday: 'long', month: 'long', day: 'numeric' },
+  short: { month: 'short', day: 'numeric' },
+  withYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  time: { hour: 'numeric', minute: '2-digit' },
+  hour: { hour: 'numeric' },
+};
+
+// Building a formatter is slow, so each is built once. It would keep the time
+// zone of that moment, so it works in UTC and is handed the local wall clock.
+const formatters = {};
+
+const formatIn = locale => (style, date) => {
+  formatters[locale + style] ??= new Intl.DateTimeFormat(locale, {
+    ...STYLES[style],
+    timeZone: 'UTC',
+  });
+  return formatters[locale + style].format(
+    date.getTime() - date.getTimezoneOffset() * 60000,
+  );
+};
+
+/** Words dates, times and references in the user's language. */
+export const useFormat = () => {
+  const { t, i18n } = useTranslation();
+  const { device } = useApp();
+  const { language } = i18n;
+
+  return useMemo(() => {
+    const locale = device.getLocale().startsWith(language)
+      ? device.getLocale()
+      : language;
+    const format = formatIn(locale);
+    return {
+      day: (day, style = 'short') => format(style, fromDay(day)),
+      /** `index` counts from Sunday as 0. */
+      weekday: (index, style = 'weekday') =>
+        format(style, new Date(2023, 0, 1 + index)),
+      /** A time of day written "HH:mm". */
+      time: (time, style = 'time') =>
+        format(style, new Date(2023, 0, 1, ...time.split(':').map(Number))),
+      moment: (moment, style = 'time') => format(style, new Date(moment)),
+      number: value => value.toLocaleString(locale),
+      ref: ref => describeRef(ref, t),
+    };
+  }, [device, language, t]);
+};

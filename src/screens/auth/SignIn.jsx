@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import Banner from '../../components/common/Banner';
+import Button from '../../components/common/Button';
+import PasswordField from '../../components/common/PasswordField';
+import { ROUTES } from '../../constants/routes.js';
+import { useApp } from '../../context/AppContext';
+import { useForm } from '../../context/useForm.js';
+import { credentials } from '../../rules/api/auth.js';
+import AuthFrame from './components/AuthFrame';
+import EmailField from './components/EmailField';
+
+const SignIn = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { session } = useApp();
+  const endedFor = useStore(session, state => state.endedFor);
+  const form = useForm({
+    schema: credentials,
+    initialValues: { email: endedFor ?? '', password: '' },
+    onSubmit: session.signIn,
+  });
+
+  return (
+    <AuthFrame
+      title={t('auth.welcomeBack')}
+      text={t('auth.signInText')}
+      error={form.status}
+    >
+      {endedFor && <Banner text={t('auth.ended')} />}
+      <EmailField {...form.field('email')} />
+      <PasswordField
+        {...form.field('password')}
+        onSubmitEditing={form.submitForm}
+      />
+      <Button
+        label={t('auth.signIn')}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+        className="mt-2"
+      />
+      <Button
+        kind="quiet"
+        label={t('auth.newHere')}
+        onPress={() => navigation.replace(ROUTES.createAccount)}
+      />
+    </AuthFrame>
+  );
+};
+
+export default SignIn;

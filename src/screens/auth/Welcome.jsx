@@ -1,0 +1,85 @@
+import {
+  faBookBible,
+  faBrain,
+  faShieldHalved,
+} from '@fortawesome/free-solid-svg-icons';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import SkyScene from '../../components/SkyScene';
+import Button from '../../components/common/Button';
+import Icon from '../../components/common/Icon';
+import Pager from '../../components/common/Pager';
+import Text from '../../components/common/Text';
+import { useColumn } from '../../components/common/useColumn.js';
+import { ROUTES } from '../../constants/routes.js';
+import { useApp } from '../../context/AppContext';
+import { useLayout } from '../../context/useLayout.js';
+import LanguagePill from './components/LanguagePill';
+import PageDots from './components/PageDots';
+
+const PAGES = { read: faBookBible, remember: faBrain, private: faShieldHalved };
+
+const Welcome = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { session } = useApp();
+  const { clearance } = useLayout();
+  const { sides, content } = useColumn('form');
+  const [page, setPage] = useState(0);
+
+  useEffect(() => {
+    if (session.getState().endedFor) {
+      navigation.navigate(ROUTES.signIn);
+    }
+  }, [navigation, session]);
+
+  return (
+    <SkyScene>
+      <View
+        className="flex-row items-center justify-between"
+        style={[sides, { paddingTop: clearance.top + 8 }]}
+      >
+        <Text variant="heading" tone="white" level={1}>
+          {t('common.appName')}
+        </Text>
+        <LanguagePill />
+      </View>
+      <Pager page={page} onChange={setPage}>
+        {Object.entries(PAGES).map(([name, icon]) => (
+          <ScrollView key={name}>
+            <View className="gap-3 pt-8" style={sides}>
+              <View className="mb-2 h-16 w-16 items-center justify-center rounded-2xl bg-groveTrack">
+                <Icon icon={icon} size={28} tone="white" />
+              </View>
+              <Text variant="display" tone="white" level={2}>
+                {t(`auth.welcome.${name}.title`)}
+              </Text>
+              <Text tone="white">{t(`auth.welcome.${name}.text`)}</Text>
+            </View>
+          </ScrollView>
+        ))}
+      </Pager>
+      <View className="gap-1" style={content}>
+        <PageDots
+          count={Object.keys(PAGES).length}
+          page={page}
+          onChange={setPage}
+        />
+        <Button
+          kind="white"
+          label={t('auth.createAccount')}
+          onPress={() => navigation.navigate(ROUTES.createAccount)}
+        />
+        <Button
+          kind="quietWhite"
+          label={t('auth.signIn')}
+          onPress={() => navigation.navigate(ROUTES.signIn)}
+        />
+      </View>
+    </SkyScene>
+  );
+};
+
+export default Welcome;

@@ -1,0 +1,39 @@
+import { faGlobe } from '@fortawesome/free-solid-svg-icons';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Chip from '../../../components/common/Chip';
+import ChoiceSheet from '../../../components/common/ChoiceSheet';
+import { LANGUAGES, LANGUAGE_OPTIONS } from '../../../constants/languages.js';
+import { useApp } from '../../../context/AppContext';
+import { useToast } from '../../../context/ToastContext';
+
+const LanguagePill = () => {
+  const { t, i18n } = useTranslation();
+  const { preferences } = useApp();
+  const toast = useToast();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Chip
+        tone="white"
+        icon={faGlobe}
+        label={LANGUAGES[i18n.language]}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ChoiceSheet
+          title={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={i18n.language}
+          onChange={language =>
+            preferences.choose({ language }).catch(toast.error)
+          }
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default LanguagePill;

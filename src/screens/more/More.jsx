@@ -1,0 +1,36 @@
+import { faGear, faListCheck } from '@fortawesome/free-solid-svg-icons';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AccountCard from '../../components/AccountCard';
+import Header from '../../components/common/Header';
+import Row from '../../components/common/Row';
+import RowGroup from '../../components/common/RowGroup';
+import Screen from '../../components/common/Screen';
+import { ROUTES } from '../../constants/routes.js';
+import ModuleTiles from './components/ModuleTiles';
+
+const More = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen column="list" header={<Header root title={t('more.title')} />}>
+      <AccountCard />
+      <ModuleTiles />
+      <RowGroup>
+        <Row
+          icon={faListCheck}
+          label={t('settings.habits')}
+          onPress={() => navigation.navigate(ROUTES.habitSettings)}
+        />
+        <Row
+          icon={faGear}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate(ROUTES.settings)}
+        />
+      </RowGroup>
+    </Screen>
+  );
+};
+
+export default More;

@@ -1,0 +1,2 @@
+// The tiles of More, in order: {route, icon, titleKey}.
+export const MODULES = [];

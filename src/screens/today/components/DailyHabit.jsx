@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Checkbox from '../../../components/common/Checkbox';
+import IconDisc from '../../../components/common/IconDisc';
+import ListCard from '../../../components/common/ListCard';
+import Ring from '../../../components/common/Ring';
+import Text from '../../../components/common/Text';
+import { HABIT_ICONS } from '../../../constants/habitIcons.js';
+import { HABIT_SCREENS } from '../../../constants/habits.js';
+import { useApp } from '../../../context/AppContext';
+import { useToast } from '../../../context/ToastContext';
+import { useFormat } from '../../../context/useFormat.js';
+import * as statuses from '../statuses/index.js';
+
+const useNoStatus = () => undefined;
+
+/** One habit on one day. Its `kind` must not change, since that picks a hook. */
+const DailyHabit = ({ kind, date, isToday, log }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { habits } = useApp();
+  const useStatus = statuses[kind] ?? useNoStatus;
+  const status = useStatus();
+  const {
+    detail = t(`habits.about.${kind}`),
+    progress = 0,
+    isNothingDue,
+  } = (isToday && status) || {};
+  const name = t(`habits.names.${kind}`);
+
+  const tick = isDone => habits.tick(kind, date, isDone).catch(toast.error);
+
+  const open = () => {
+    if (!isToday || !HABIT_SCREENS[kind]) {
+      tick(!log);
+    } else if (isNothingDue && !log) {
+      habits.complete(kind).catch(toast.error);
+    } else {
+      navigation.navigate(...HABIT_SCREENS[kind]);
+    }
+  };
+
+  const doneLine = log && (
+    <>
+      <Text variant="label" tone="leaf">
+        {t('common.done')}
+      </Text>
+      {isToday && ` · ${format.moment(log.completedAt)}`}
+    </>
+  );
+
+  return (
+    <ListCard
+      leading={
+        <Ring progress={log ? 1 : progress}>
+          <IconDisc icon={HABIT_ICONS[kind]} size={38} />
+        </Ring>
+      }
+      title={name}
+      detail={doneLine ?? detail}
+      action={
+        <Checkbox
+          label={t('today.markDone', { habit: name })}
+          isOn={Boolean(log)}
+          onChange={tick}
+        />
+      }
+      onPress={open}
+    />
+  );
+};
+
+export default DailyHabit;

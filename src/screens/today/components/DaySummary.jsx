@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import FeatureCard from '../../../components/common/FeatureCard';
+import Ring from '../../../components/common/Ring';
+import Text from '../../../components/common/Text';
+import { useApp } from '../../../context/AppContext';
+import { useFormat } from '../../../context/useFormat.js';
+
+const DaySummary = ({ day: { date, enabled, done }, isToday }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const next = useStore(useApp().habits, state => state.pending[0]);
+  const count = enabled.length - done.length;
+
+  if (enabled.length === 0) {
+    return null;
+  }
+  const todayLine = next
+    ? t('today.next', { habit: t(`habits.names.${next}`) })
+    : t('today.rest');
+  return (
+    <FeatureCard className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="display" tone="white">
+          {count === 0
+            ? t('today.allDone')
+            : t(isToday ? 'today.leftToday' : 'today.leftThatDay', { count })}
+        </Text>
+        <Text variant="small" tone="groveMist">
+          {isToday ? todayLine : format.day(date, 'full')}
+        </Text>
+      </View>
+      <Ring
+        size={64}
+        tone="white"
+        track="groveTrack"
+        progress={done.length / enabled.length}
+      >
+        <Text variant="label" tone="white" maxFontSizeMultiplier={1.2}>
+          {done.length}/{enabled.length}
+        </Text>
+      </Ring>
+    </FeatureCard>
+  );
+};
+
+export default DaySummary;

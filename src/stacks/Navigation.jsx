@@ -1,0 +1,55 @@
+import { DefaultTheme, createStaticNavigation } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { useTheme } from '../context/ThemeContext';
+import { preloadScreens } from './lazyScreen';
+import { ROOT_STACKS } from './rootStacks.js';
+import { useStage } from './useStage.js';
+import { useUpdateOffer } from './useUpdateOffer.js';
+
+// The first screen gets the processor to itself for this long.
+const PRELOAD_AFTER_MS = 500;
+const TITLE = { enabled: false };
+
+const STAGES = Object.fromEntries(
+  Object.entries(ROOT_STACKS).map(([stage, stack]) => [
+    stage,
+    {
+      Root: createStaticNavigation(stack),
+      linking: {
+        enabled: true,
+        prefixes: ['streamside://'],
+        config: { initialRouteName: stack.config.initialRouteName },
+      },
+    },
+  ]),
+);
+
+const Navigation = () => {
+  const { isDark, colors } = useTheme();
+  const { Root, linking } = STAGES[useStage()];
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: colors.leaf,
+        background: colors.page,
+        card: colors.paper,
+        text: colors.ink,
+        border: colors.line,
+        notification: colors.alarm,
+      },
+    }),
+    [isDark, colors],
+  );
+
+  useUpdateOffer();
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return <Root theme={theme} linking={linking} documentTitle={TITLE} />;
+};
+
+export default Navigation;

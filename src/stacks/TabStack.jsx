@@ -1,0 +1,32 @@
+import {
+  faBookBible,
+  faBrain,
+  faEllipsis,
+  faHouse,
+} from '@fortawesome/free-solid-svg-icons';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TABS } from '../constants/routes.js';
+import BibleStack from './BibleStack.js';
+import MemorizeStack from './MemorizeStack.js';
+import MoreStack from './MoreStack.js';
+import TodayStack from './TodayStack.js';
+import TabBar from './components/TabBar';
+import TabScene from './components/TabScene';
+
+const tab = (screen, labelKey, icon) => ({
+  screen,
+  options: { labelKey, icon },
+});
+
+export default createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
+  tabBar: props => <TabBar {...props} />,
+  backBehavior: 'history',
+  screens: {
+    [TABS.today]: tab(TodayStack, 'today.title', faHouse),
+    [TABS.bible]: tab(BibleStack, 'bible.title', faBookBible),
+    [TABS.memorize]: tab(MemorizeStack, 'memory.title', faBrain),
+    [TABS.more]: tab(MoreStack, 'more.title', faEllipsis),
+  },
+});

@@ -1,0 +1,17 @@
+import { ROUTES } from '../../constants/routes.js';
+import { lazyScreen } from '../lazyScreen';
+
+export const signedOut = {
+  [ROUTES.welcome]: lazyScreen(
+    'welcome',
+    () => import('../../screens/auth/Welcome'),
+  ),
+  [ROUTES.signIn]: lazyScreen(
+    'sign-in',
+    () => import('../../screens/auth/SignIn'),
+  ),
+  [ROUTES.createAccount]: lazyScreen(
+    'create-account',
+    () => import('../../screens/auth/CreateAccount'),
+  ),
+};

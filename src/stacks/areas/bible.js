@@ -1,0 +1,20 @@
+import { ROUTES } from '../../constants/routes.js';
+import { lazyScreen } from '../lazyScreen';
+
+export const bible = {
+  [ROUTES.reader]: lazyScreen(
+    'bible',
+    () => import('../../screens/bible/Reader'),
+  ),
+};
+
+export const root = {
+  [ROUTES.passage]: lazyScreen(
+    'passage/:passage',
+    () => import('../../screens/bible/Passage'),
+  ),
+  [ROUTES.noteEditor]: lazyScreen(
+    'note/:passage',
+    () => import('../../screens/bible/NoteEditor'),
+  ),
+};

@@ -1,0 +1,17 @@
+import { ROUTES } from '../../constants/routes.js';
+import { lazyScreen } from '../lazyScreen';
+
+export const more = {
+  [ROUTES.more]: lazyScreen('more', () => import('../../screens/more/More')),
+  [ROUTES.settings]: lazyScreen(
+    'more/settings',
+    () => import('../../screens/settings/Settings'),
+  ),
+};
+
+export const root = {
+  [ROUTES.habitSettings]: lazyScreen(
+    'habits',
+    () => import('../../screens/settings/HabitSettings'),
+  ),
+};

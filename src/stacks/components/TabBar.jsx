@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { LAYOUT } from '../../constants/tokens.js';
+import { useTheme } from '../../context/ThemeContext';
+import { useLayout } from '../../context/useLayout.js';
+import TabButton from './TabButton';
+import { useIsKeyboardShown } from './useIsKeyboardShown.js';
+
+const PILL = {
+  width: '100%',
+  maxWidth: LAYOUT.formWidth,
+  height: LAYOUT.tabBarHeight,
+};
+const RAIL = { width: LAYOUT.railWidth, height: 380, maxHeight: '94%' };
+
+/** The floating pill, which stands upright at the left of a wide window. */
+const TabBar = ({ state, descriptors, navigation }) => {
+  const { shadows } = useTheme();
+  const { isWide, tabBarBottom, clearance } = useLayout();
+  const isKeyboardShown = useIsKeyboardShown();
+
+  // The chosen tab's stack answers the event by returning to its root.
+  const press = route => {
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(route.name);
+  };
+
+  if (isKeyboardShown && !isWide) {
+    return null;
+  }
+  return (
+    <View
+      role="navigation"
+      pointerEvents="box-none"
+      className={`absolute items-center justify-center ${isWide ? 'inset-y-0' : 'inset-x-4'}`}
+      style={isWide ? { left: clearance.left + 16 } : { bottom: tabBarBottom }}
+    >
+      <View
+        role="tablist"
+        className={`rounded-full border border-rim bg-paper ${isWide ? 'py-4' : 'flex-row px-2'}`}
+        style={[isWide ? RAIL : PILL, shadows.floating]}
+      >
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            options={descriptors[route.key].options}
+            isChosen={index === state.index}
+            onPress={() => press(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+export default TabBar;

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Icon from '../../components/common/Icon';
+import Text from '../../components/common/Text';
+import Touchable from '../../components/common/Touchable';
+
+const TabButton = ({ options: { labelKey, icon }, isChosen, onPress }) => {
+  const { t } = useTranslation();
+  const tone = isChosen ? 'leaf' : 'inkFaint';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isChosen}
+      onPress={onPress}
+      className="flex-1 items-center justify-center gap-0.5 rounded-3xl"
+    >
+      <View
+        className={`h-[30px] w-[52px] items-center justify-center rounded-full ${isChosen ? 'bg-wash' : 'bg-transparent'}`}
+      >
+        <Icon icon={icon} tone={tone} />
+      </View>
+      <Text
+        variant="tab"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {t(labelKey)}
+      </Text>
+    </Touchable>
+  );
+};
+
+export default TabButton;

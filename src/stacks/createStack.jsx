@@ -1,0 +1,19 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ErrorBoundary } from 'react-error-boundary';
+import CrashedScreen from './components/CrashedScreen';
+
+const guardScreen = ({ children }) => (
+  <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+);
+
+/**
+ * A native stack whose screens draw their own headers and crash alone. Its first
+ * screen stays underneath when a link opens a later one.
+ */
+export const createStack = (initialRouteName, screens) =>
+  createNativeStackNavigator({
+    initialRouteName,
+    screenOptions: { headerShown: false },
+    screenLayout: guardScreen,
+    screens,
+  });

@@ -1,0 +1,66 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  overflow: hidden;
+  font-synthesis: none;
+}
+#root {
+  display: flex;
+}
+:focus-visible {
+  outline: 2px solid var(--leaf);
+  outline-offset: 2px;
+}
+/* A field shows its focus with its own frame. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+@font-face {
+  font-family: EzraSIL;
+  src: url('../assets/fonts/EzraSIL.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: GentiumPlus;
+  src: url('../assets/fonts/GentiumPlus.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Literata-Bold;
+  src: url('../assets/fonts/Literata-Bold.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Literata-Italic;
+  src: url('../assets/fonts/Literata-Italic.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Literata-Regular;
+  src: url('../assets/fonts/Literata-Regular.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: RedditSans-Bold;
+  src: url('../assets/fonts/RedditSans-Bold.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: RedditSans-Medium;
+  src: url('../assets/fonts/RedditSans-Medium.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: RedditSans-Regular;
+  src: url('../assets/fonts/RedditSans-Regular.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: RedditSans-SemiBold;
+  src: url('../assets/fonts/RedditSans-SemiBold.ttf');
+  font-display: swap;
+}
