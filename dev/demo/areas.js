@@ -1,0 +1,4 @@
+// Each fills its part of the demo account.
+export { bible } from './bible.js';
+export { habits } from './habits.js';
+export { memory } from './memory.js';

@@ -1,0 +1,4 @@
+// Each gives its part of a stand-in for src/device/.
+export { packFiles } from './packFiles.js';
+export { storage } from './storage.js';
+export { surroundings } from './surroundings.js';

@@ -1,0 +1,65 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { buildCore } from '../content/buildCore.js';
+import { createServer } from '../server/createServer.js';
+import { openSqlite } from '../server/database/openDatabase.js';
+import { readSettings } from '../server/settings.js';
+import { connectTo } from '../src/services/backend/backend.js';
+
+/**
+ * The real routes over an in-memory database, reached without a socket. Set
+ * `trouble` to make it misbehave:
+ *   delayMs   wait before answering
+ *   offline   give no answer
+ *   status    answer this status instead; a function decides for each request
+ */
+export const startStandInBackend = async (environment = {}) => {
+  const server = await createServer({
+    settings: readSettings({ LOG_LEVEL: 'silent', ...environment }),
+    db: await openSqlite(':memory:'),
+    shelves: [await buildCore()],
+  });
+  const backend = {
+    server,
+    requests: [],
+    trouble: {},
+    close: () => server.close(),
+  };
+
+  const adapter = async ({
+    method,
+    url,
+    params,
+    headers,
+    data,
+    responseType,
+  }) => {
+    const request = {
+      method: method.toUpperCase(),
+      url,
+      query: params,
+      headers: headers.toJSON(),
+      payload: data,
+    };
+    backend.requests.push(request);
+    const { delayMs, offline, status } = backend.trouble;
+    if (delayMs) {
+      await sleep(delayMs);
+    }
+    if (offline) {
+      throw new Error('Network Error');
+    }
+    const forced = typeof status === 'function' ? status(request) : status;
+    if (forced) {
+      return { status: forced, headers: {}, data: '' };
+    }
+    const reply = await server.inject(request);
+    return {
+      status: reply.statusCode,
+      headers: reply.headers,
+      data: responseType === 'arraybuffer' ? reply.rawPayload : reply.payload,
+    };
+  };
+
+  backend.connect = serverUrl => connectTo(serverUrl, adapter);
+  return backend;
+};

@@ -1,0 +1,122 @@
+import { setUpWorld, syncAll } from '../support/world.js';
+
+const world = setUpWorld();
+
+const write = (phone, body, opened) =>
+  phone.account.bible.saveNote({ ref: 'JHN.3.16', body }, opened);
+const bodies = async phone =>
+  (await phone.account.records.list('notes')).map(note => note.body);
+
+test('what is written offline survives a restart and syncs later', async () => {
+  const [first, second] = [await world.addPhone(), await world.addPhone()];
+  world.backend.trouble = { offline: true };
+  await write(first, 'kept');
+  await first.account.sync.run();
+  expect(first.account.sync.getState()).toMatchObject({
+    waiting: 1,
+    error: { code: 'unreachable' },
+  });
+
+  world.backend.trouble = {};
+  await syncAll(await world.restart(first), second);
+  expect(await bodies(second)).toEqual(['kept']);
+});
+
+test('two devices that edit one note both keep their lines', async () => {
+  const [first, second] = [await world.addPhone(), await world.addPhone()];
+  const note = await write(first, 'start');
+  await syncAll(first, second);
+  await write(first, 'start\nfirst', note);
+  await write(second, 'start\nsecond', note);
+  await syncAll(first, second);
+  expect(await bodies(first)).toEqual(['start\nfirst\nsecond']);
+  expect(await bodies(second)).toEqual(['start\nfirst\nsecond']);
+});
+
+test('an editor that was open during a pull overwrites nothing', async () => {
+  const [first, second] = [await world.addPhone(), await world.addPhone()];
+  const opened = await write(first, 'start');
+  await write(first, 'start\nfirst', opened);
+  await syncAll(first, second);
+  await write(second, 'start\nsecond', opened);
+  expect(await bodies(second)).toEqual(['start\nfirst\nsecond']);
+});
+
+test('two devices make one record from one natural key', async () => {
+  const [first, second] = [await world.addPhone(), await world.addPhone()];
+  await first.account.bible.highlight('web', 'JHN.1.1', 'gold');
+  await second.account.bible.highlight('web', 'JHN.1.1', 'blue');
+  await syncAll(first, second);
+  expect(await first.account.records.list('highlights')).toMatchObject([
+    { color: 'blue' },
+  ]);
+});
+
+test('a delete reaches other devices and can be undone', async () => {
+  const [first, second] = [await world.addPhone(), await world.addPhone()];
+  const note = await write(first, 'text');
+  await syncAll(first, second);
+  const undo = await first.account.bible.removeNote(note.id);
+  await syncAll(first, second);
+  expect(await bodies(second)).toEqual([]);
+  await undo();
+  await syncAll(first, second);
+  expect(await bodies(second)).toEqual(['text']);
+});
+
+test('an idle sync is one request', async () => {
+  const phone = await world.addPhone();
+  await write(phone, 'text');
+  await phone.account.sync.run();
+  world.backend.requests = [];
+  await phone.account.sync.run();
+  expect(world.backend.requests).toMatchObject([{ url: '/sync' }]);
+});
+
+test('a refused change holds up no other, and Retry sends it again', async () => {
+  const [first, second] = [await world.addPhone(), await world.addPhone()];
+  world.backend.trouble = {
+    status: ({ payload }) => payload?.includes('unwelcome') && 400,
+  };
+  await write(first, 'unwelcome');
+  await write(first, 'fine');
+  await syncAll(first, second);
+  expect(first.account.sync.getState()).toMatchObject({
+    refused: 1,
+    waiting: 0,
+  });
+  expect(await bodies(second)).toEqual(['fine']);
+
+  world.backend.trouble = {};
+  await first.account.sync.retry();
+  await syncAll(second);
+  expect(await bodies(second)).toHaveLength(2);
+});
+
+test('a write to a full disk is refused and changes nothing', async () => {
+  const phone = await world.addPhone();
+  phone.device.disk.beforeWrite = () => {
+    throw new Error('Disk full');
+  };
+  await expect(write(phone, 'text')).rejects.toThrow('couldNotSave');
+  expect(await bodies(phone)).toEqual([]);
+});
+
+test('someone else on the same device neither sees nor uploads our data', async () => {
+  const phone = await world.addPhone();
+  await write(phone, 'private');
+  world.backend.trouble = { status: 401 };
+  await phone.account.sync.run();
+  expect(phone.account).toBeNull();
+
+  world.backend.trouble = {};
+  world.backend.requests = [];
+  await phone.session.createAccount({
+    email: 'other@example.com',
+    password: 'another-password',
+    displayName: 'Other',
+  });
+  await syncAll(phone);
+  expect(await bodies(phone)).toEqual([]);
+  expect(JSON.stringify(world.backend.requests)).not.toContain('private');
+});
