@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0F172A</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#FCFBF9</color>
+</resources>
