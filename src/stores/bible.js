@@ -16,5 +16,12 @@ export const createBibleStore = ({ records, clock }) => ({
 
   removeNote: id => records.remove('notes', id),
 
+  /** Logs whole chapters, such as "GEN.1", as read today. */
+  markRead: chapters =>
+    records.saveMany(
+      'chapterReads',
+      chapters.map(ref => ({ ref, date: clock.today() })),
+    ),
+
   remember: prefs => records.save('readerPrefs', prefs),
 });

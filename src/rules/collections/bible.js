@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { HIGHLIGHT_COLORS } from '../../constants/tokens.js';
-import { momentField, refField } from '../fields.js';
+import { LINE_SPACINGS } from '../../constants/reading.js';
+import { HIGHLIGHT_COLORS, TYPE_SIZES } from '../../constants/tokens.js';
+import { dayField, momentField, refField } from '../fields.js';
 
 export const highlights = {
   kind: 'plain',
@@ -23,13 +24,33 @@ export const notes = {
   prose: ['body'],
 };
 
-// A null translation means the library's default.
+export const chapterReads = {
+  kind: 'plain',
+  schema: z.looseObject({ ref: refField, date: dayField }),
+  keyedBy: ['ref', 'date'],
+  datedBy: 'date',
+};
+
+// A null translation or commentary means the library's default.
 export const readerPrefs = {
   kind: 'local',
   schema: z.looseObject({
     translation: z.string().nullable(),
+    commentary: z.string().nullable(),
     place: refField,
+    textSize: z.number(),
+    spacing: z.enum(Object.keys(LINE_SPACINGS)),
+    redLetters: z.boolean(),
+    footnotes: z.boolean(),
   }),
   keyedBy: [],
-  defaults: { translation: null, place: 'JHN.1' },
+  defaults: {
+    translation: null,
+    commentary: null,
+    place: 'JHN.1',
+    textSize: TYPE_SIZES.reading[0],
+    spacing: 'normal',
+    redLetters: false,
+    footnotes: true,
+  },
 };

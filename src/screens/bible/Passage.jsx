@@ -1,7 +1,7 @@
 import BackButton from '../../components/common/BackButton';
 import { Refusal } from '../../rules/Refusal.js';
 import { refExists } from '../../rules/bible/references.js';
-import ReaderView from './components/ReaderView';
+import ReaderView from '../../components/reader/ReaderView';
 
 /** A passage opened from elsewhere. The Bible tab keeps its own place. */
 const Passage = ({ route: { params } }) => {

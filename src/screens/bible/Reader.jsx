@@ -1,7 +1,7 @@
 import { useApp } from '../../context/AppContext';
 import { useToast } from '../../context/ToastContext';
 import { usePrefs } from '../../context/useRecords.js';
-import ReaderView from './components/ReaderView';
+import ReaderView from '../../components/reader/ReaderView';
 
 /** The Bible tab, which opens where the reader left off. */
 const Reader = () => {

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
-import PressableWords from '../../../components/common/PressableWords';
-import { useTheme } from '../../../context/ThemeContext';
+import PressableWords from '../common/PressableWords';
+import { useTheme } from '../../context/ThemeContext';
 
 /** A verse's words within one block. Its child is the number that goes before them. */
 const VerseWords = ({ run: { verse, spans }, marks, onSelect, children }) => {

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import ErrorState from '../../../components/common/ErrorState';
-import Screen from '../../../components/common/Screen';
-import Skeleton from '../../../components/common/Skeleton';
-import { useColumn } from '../../../components/common/useColumn.js';
-import VerseMenu from '../../../components/scripture/VerseMenu';
+import ErrorState from '../common/ErrorState';
+import Screen from '../common/Screen';
+import Skeleton from '../common/Skeleton';
+import { useColumn } from '../common/useColumn.js';
+import VerseMenu from '../scripture/VerseMenu';
 import {
   usePackQuery,
   useReadingTranslation,
-} from '../../../context/useLibrary.js';
-import { chapterOf } from '../../../rules/bible/references.js';
+} from '../../context/useLibrary.js';
+import { chapterOf } from '../../rules/bible/references.js';
 import ChapterText from './ChapterText';
 import ReaderHeader from './ReaderHeader';
 
 /** Reads on from `start`. `onMove` hears of each new chapter or verse in view. */
-const ReaderView = ({ start, leading, onMove }) => {
+const ReaderView = ({ start, leading, footer, onMove }) => {
   const translation = useReadingTranslation();
   const { content } = useColumn('reading');
   const [place, setPlace] = useState(start);
@@ -37,6 +37,7 @@ const ReaderView = ({ start, leading, onMove }) => {
     <Screen
       column="list"
       scrolls={false}
+      footer={footer}
       header={
         <ReaderHeader
           leading={leading}

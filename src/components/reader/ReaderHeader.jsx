@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ChoiceSheet from '../../../components/common/ChoiceSheet';
-import MenuPill from '../../../components/common/MenuPill';
-import { useApp } from '../../../context/AppContext';
-import { useToast } from '../../../context/ToastContext';
-import { useFormat } from '../../../context/useFormat.js';
-import { useInstalledPacks } from '../../../context/useLibrary.js';
-import { listTranslations } from '../../../rules/bible/translations.js';
+import ChoiceSheet from '../common/ChoiceSheet';
+import MenuPill from '../common/MenuPill';
+import { useApp } from '../../context/AppContext';
+import { useToast } from '../../context/ToastContext';
+import { useFormat } from '../../context/useFormat.js';
+import { useInstalledPacks } from '../../context/useLibrary.js';
+import { listTranslations } from '../../rules/bible/translations.js';
 import ChapterPicker from './ChapterPicker';
 
 const ReaderHeader = ({ leading, chapter, translation, onGo }) => {

@@ -1,9 +1,9 @@
 import { faArrowLeft, faArrowRight } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../../components/common/Button';
-import { useFormat } from '../../../context/useFormat.js';
-import { CHAPTERS } from '../../../rules/bible/references.js';
+import Button from '../common/Button';
+import { useFormat } from '../../context/useFormat.js';
+import { CHAPTERS } from '../../rules/bible/references.js';
 
 const ChapterSteps = ({ chapter, onGo }) => {
   const { t } = useTranslation();

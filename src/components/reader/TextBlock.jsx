@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Text from '../../../components/common/Text';
+import Text from '../common/Text';
 import VerseNumber from './VerseNumber';
 import VerseWords from './VerseWords';
 

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import Text from '../../../components/common/Text';
-import { useColumn } from '../../../components/common/useColumn.js';
-import { useFormat } from '../../../context/useFormat.js';
-import { useRecords } from '../../../context/useRecords.js';
-import { layOutChapter } from '../../../rules/bible/layOutChapter.js';
-import { chapterOf, parseRef } from '../../../rules/bible/references.js';
+import Text from '../common/Text';
+import { useColumn } from '../common/useColumn.js';
+import { useFormat } from '../../context/useFormat.js';
+import { useRecords } from '../../context/useRecords.js';
+import { layOutChapter } from '../../rules/bible/layOutChapter.js';
+import { chapterOf, parseRef } from '../../rules/bible/references.js';
 import ChapterSteps from './ChapterSteps';
 import TextBlock from './TextBlock';
 

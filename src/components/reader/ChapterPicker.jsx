@@ -2,17 +2,17 @@ import { faArrowLeft } from '@fortawesome/free-solid-svg-icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Grid from '../../../components/common/Grid';
-import IconButton from '../../../components/common/IconButton';
-import Sheet from '../../../components/common/Sheet';
-import Text from '../../../components/common/Text';
-import Touchable from '../../../components/common/Touchable';
+import Grid from '../common/Grid';
+import IconButton from '../common/IconButton';
+import Sheet from '../common/Sheet';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
 import {
   NEW_TESTAMENT,
   OLD_TESTAMENT,
   VERSE_COUNTS,
-} from '../../../constants/canon.js';
-import { parseRef } from '../../../rules/bible/references.js';
+} from '../../constants/canon.js';
+import { parseRef } from '../../rules/bible/references.js';
 
 const TESTAMENTS = { oldTestament: OLD_TESTAMENT, newTestament: NEW_TESTAMENT };
 

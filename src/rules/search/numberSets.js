@@ -1,0 +1,108 @@
+// A set of documents is `{list}`, sorted, or `{bitmap}`. Phones interpret these
+// loops, so they are plain and allocate once.
+
+export const bitmapBytes = size => Math.ceil(size / 32) * 4;
+
+export const emptyBitmap = size => new Int32Array(bitmapBytes(size) / 4);
+
+export const addToBitmap = (target, { list, bitmap }) => {
+  if (list) {
+    for (let at = list.length - 1; at >= 0; at--) {
+      const number = list[at];
+      target[number >> 5] |= 1 << number;
+    }
+  } else {
+    for (let at = bitmap.length - 1; at >= 0; at--) {
+      target[at] |= bitmap[at];
+    }
+  }
+  return target;
+};
+
+/** The first index, from `low` on, at which a sorted list holds `value` or more. */
+export const lowerBound = (list, value, low = 0, high = list.length) => {
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (list[middle] < value) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+};
+
+// Past this ratio of lengths, halving beats walking.
+const HALVE_FROM = 20;
+
+/** The numbers of `few` that, with `shift` added, are in `many`. */
+export const keepListed = (few, many, shift = 0) => {
+  const { length } = few;
+  const kept = new few.constructor(length);
+  const halves = many.length > length * HALVE_FROM;
+  const last = many[many.length - 1];
+  let count = 0;
+  let other = 0;
+  for (let at = 0; at < length; at++) {
+    const wanted = few[at] + shift;
+    if (wanted > last) {
+      break;
+    }
+    if (halves) {
+      other = lowerBound(many, wanted, other);
+    }
+    while (many[other] < wanted) {
+      other++;
+    }
+    if (many[other] === wanted) {
+      kept[count++] = wanted - shift;
+    }
+  }
+  return kept.subarray(0, count);
+};
+
+const keepMapped = (list, bitmap) => {
+  const { length } = list;
+  const kept = new list.constructor(length);
+  let count = 0;
+  for (let at = 0; at < length; at++) {
+    const number = list[at];
+    if (bitmap[number >> 5] & (1 << number)) {
+      kept[count++] = number;
+    }
+  }
+  return kept.subarray(0, count);
+};
+
+const listCommonBits = bitmaps => {
+  const { length } = bitmaps[0];
+  const list = new Uint32Array(length * 32);
+  let count = 0;
+  for (let at = 0; at < length; at++) {
+    let bits = -1;
+    for (let each = bitmaps.length - 1; each >= 0; each--) {
+      bits &= bitmaps[each][at];
+    }
+    for (let number = at << 5; bits; bits >>>= 1, number++) {
+      if (bits & 1) {
+        list[count++] = number;
+      }
+    }
+  }
+  return list.subarray(0, count);
+};
+
+/** The sorted list of the numbers that are in every set. */
+export const intersect = sets => {
+  const bitmaps = sets.map(set => set.bitmap).filter(Boolean);
+  const lists = sets.map(set => set.list).filter(Boolean);
+  if (lists.length === 0) {
+    return listCommonBits(bitmaps);
+  }
+  return bitmaps.reduce(
+    keepMapped,
+    lists
+      .sort((a, b) => a.length - b.length)
+      .reduce((few, many) => keepListed(few, many)),
+  );
+};

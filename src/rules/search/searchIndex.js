@@ -1,0 +1,106 @@
+import { openIndexReader } from './indexReader.js';
+import { intersect, keepListed, lowerBound } from './numberSets.js';
+import { parseQuery } from './query.js';
+
+const ENDS_A_WORD = /[\s"“”«»*]$/;
+
+const documentsAt = (places, starts) => {
+  const list = new Uint32Array(places.length);
+  let count = 0;
+  let next = 0;
+  for (let at = 0; at < places.length; at++) {
+    if (places[at] >= starts[next]) {
+      next = lowerBound(starts, places[at] + 1, next);
+      list[count++] = next - 1;
+    }
+  }
+  return list.subarray(0, count);
+};
+
+// The rarest word's places are kept where each other word stands at its distance.
+const findPhrase = async (reader, terms) => {
+  const [starts, ...lists] = await Promise.all([
+    reader.readStarts(),
+    ...terms.map(reader.placesOf),
+  ]);
+  const [rarest, ...others] = lists
+    .map((places, step) => ({ places, step }))
+    .sort((a, b) => a.places.length - b.places.length);
+  const found = others.reduce(
+    (kept, { places, step }) => keepListed(kept, places, step - rarest.step),
+    rarest.places,
+  );
+  return { list: documentsAt(found, starts) };
+};
+
+const keyOf = ({ stems, numbers, starts }, document) => {
+  const run = lowerBound(starts, document + 1) - 1;
+  return numbers[run]
+    ? stems[run] + (numbers[run] + document - starts[run])
+    : stems[run];
+};
+
+/** Opens the index in a pack that `buildIndex` gave its parts. */
+export const openIndex = async pack => {
+  const reader = await openIndexReader(pack);
+  const { language, groups, groupStarts } = reader.directory;
+
+  /** The numbers of the documents that match every clause, in order. */
+  const match = async clauses =>
+    clauses.length === 0
+      ? new Uint32Array()
+      : intersect(
+          await Promise.all(
+            clauses.map(terms =>
+              terms.length > 1
+                ? findPhrase(reader, terms)
+                : reader.documentsOf(terms[0]),
+            ),
+          ),
+        );
+
+  const splitByGroup = (found, within) => {
+    const stretches = [];
+    for (let start = 0; start < found.length;) {
+      const next = lowerBound(groupStarts, found[start] + 1);
+      const end = lowerBound(found, groupStarts[next], start);
+      const group = groups[next - 1];
+      if (!within || within.includes(group)) {
+        stretches.push({ group, start, count: end - start });
+      }
+      start = end;
+    }
+    return stretches;
+  };
+
+  /**
+   * Finds all the words, "phrases" and prefixes* of `text`, `within` some groups
+   * or in all. While the user `isTyping`, a last word that finds nothing is taken
+   * as a prefix. Gives `{count, groups: [{group, count}], clauses, keys(limit)}`.
+   */
+  const search = async (text, { within, isTyping } = {}) => {
+    const clauses = parseQuery(text, language);
+    const [found, runs] = await Promise.all([
+      match(clauses),
+      reader.readKeys(),
+    ]);
+    const stretches = splitByGroup(found, within);
+    if (stretches.length === 0 && isTyping && !ENDS_A_WORD.test(text)) {
+      return search(`${text}*`, { within });
+    }
+
+    const keys = (limit = Infinity) => {
+      const list = [];
+      for (const { start, count } of stretches) {
+        for (let at = 0; at < count && list.length < limit; at++) {
+          list.push(keyOf(runs, found[start + at]));
+        }
+      }
+      return list;
+    };
+    const count = stretches.reduce((sum, stretch) => sum + stretch.count, 0);
+    return { count, groups: stretches, clauses, keys };
+  };
+
+  return { match, search };
+};
