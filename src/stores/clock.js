@@ -3,6 +3,8 @@ import { toDay } from '../rules/days.js';
 
 const MINUTE_MS = 60000;
 
+const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** The one source of time. `today` rolls over while the app is open. */
 export const createClockStore = ({ device }) => {
   const now = () => new Date(device.now());
@@ -30,5 +32,12 @@ export const createClockStore = ({ device }) => {
     };
   };
 
-  return { ...store, now, today, stamp: () => now().toISOString(), start };
+  return {
+    ...store,
+    now,
+    today,
+    timeZone,
+    stamp: () => now().toISOString(),
+    start,
+  };
 };
