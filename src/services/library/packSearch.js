@@ -1,0 +1,16 @@
+/** Searches installed packs. One index is open at a time, which bounds the memory held. */
+export const createPackSearch = ({ open }) => {
+  let latest = null;
+
+  /** As `search` in rules/search/searchIndex.js. A Bible's keys are in its own numbering. */
+  const search = async (id, text, options) => {
+    const pack = await open(id);
+    if (latest?.pack !== pack) {
+      const { openIndex } = await import('../../rules/search/searchIndex.js');
+      latest = { pack, index: await openIndex(pack) };
+    }
+    return latest.index.search(text, options);
+  };
+
+  return { search };
+};
