@@ -1,28 +1,33 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { types } from 'node:util';
 import { buildCore } from '../content/buildCore.js';
 import { createServer } from '../server/createServer.js';
-import { openSqlite } from '../server/database/openDatabase.js';
+import { openDatabase, openSqlite } from '../server/database/openDatabase.js';
 import { readSettings } from '../server/settings.js';
 import { connectTo } from '../src/services/backend/backend.js';
+import { createThrowAwayDatabase } from './throwAwayDatabase.js';
 
 /**
- * The real routes over an in-memory database, reached without a socket. Set
- * `trouble` to make it misbehave:
+ * The real routes over an in-memory database, or over PostgreSQL with
+ * TEST_DATABASE_URL, reached without a socket. Set `trouble` to make it misbehave:
  *   delayMs   wait before answering
  *   offline   give no answer
  *   status    answer this status instead; a function decides for each request
  */
 export const startStandInBackend = async (environment = {}) => {
+  const database = await createThrowAwayDatabase();
   const server = await createServer({
     settings: readSettings({ LOG_LEVEL: 'silent', ...environment }),
-    db: await openSqlite(':memory:'),
+    db: await (database.url
+      ? openDatabase({ DATABASE_URL: database.url })
+      : openSqlite(':memory:')),
     shelves: [await buildCore()],
   });
   const backend = {
     server,
     requests: [],
     trouble: {},
-    close: () => server.close(),
+    close: () => server.close().then(database.discard),
   };
 
   const adapter = async ({
@@ -38,7 +43,7 @@ export const startStandInBackend = async (environment = {}) => {
       url,
       query: params,
       headers: headers.toJSON(),
-      payload: data,
+      payload: types.isArrayBuffer(data) ? Buffer.from(data) : data,
     };
     backend.requests.push(request);
     const { delayMs, offline, status } = backend.trouble;

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import {
   serializerCompiler,
@@ -8,13 +9,34 @@ import { LIMITS } from '../src/constants/limits.js';
 import { guardRoutes } from './auth/guard.js';
 import { keptRandomValue } from './database/serverValues.js';
 import { answerError } from './errors.js';
+import { describeRoutes } from './openApi.js';
+import { limitRates } from './rateLimits.js';
 import * as resources from './resources.js';
 import { serveBrowserApp } from './web/browserApp.js';
+
+// An address can hold an invite code, and a database error can quote a row.
+const LOGGED = {
+  req: request => ({
+    method: request.method,
+    route: request.routeOptions?.url,
+  }),
+  err: ({ name, code, message, stack }) => ({
+    type: name,
+    code,
+    message,
+    stack,
+  }),
+};
+
+// Long enough for the largest file on a slow connection.
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
 /** The whole service over an open database and shelves of packs. Closing it closes `db`. */
 export const createServer = async ({ settings, db, shelves }) => {
   const server = Fastify({
-    logger: { level: settings.LOG_LEVEL },
+    logger: { level: settings.LOG_LEVEL, serializers: LOGGED },
+    trustProxy: settings.TRUST_PROXY,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: LIMITS.requestBytes,
   });
   server.setValidatorCompiler(validatorCompiler);
@@ -24,6 +46,10 @@ export const createServer = async ({ settings, db, shelves }) => {
   server.decorate('settings', settings);
   server.decorate('db', db);
   server.decorate('shelves', shelves);
+  server.decorate(
+    'publicUrl',
+    request => settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
+  );
   server.decorate('epoch', await keptRandomValue(db, 'epoch'));
   server.addHook('onRequest', async (request, reply) => {
     reply.header(EPOCH_HEADER, server.epoch);
@@ -32,6 +58,15 @@ export const createServer = async ({ settings, db, shelves }) => {
 
   await serveBrowserApp(server);
   await guardRoutes(server);
+  await limitRates(server);
+  // JSON only: packs and sealed files do not shrink, and pages are built compressed.
+  await server.register(compress, {
+    customTypes: /json/,
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await describeRoutes(server);
   for (const routes of Object.values(resources)) {
     await server.register(routes);
   }

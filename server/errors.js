@@ -9,6 +9,9 @@ export class HttpError extends Error {
   }
 }
 
+export const signInEnded = () =>
+  new HttpError(401, 'signInEnded', 'Sign in again');
+
 const CODES = { 404: 'notFound', 413: 'tooLarge', 429: 'tooManyTries' };
 
 /** Answers every failure as `{code, message}`. */

@@ -1,4 +1,5 @@
 export { authRoutes } from './auth/routes.js';
 export { healthRoutes } from './health/routes.js';
+export { mediaRoutes } from './media/routes.js';
 export { packRoutes } from './packs/routes.js';
 export { syncRoutes } from './sync/routes.js';

@@ -1,6 +1,13 @@
 import path from 'node:path';
 import * as z from 'zod';
 
+const address = (protocol, example) =>
+  z.url({
+    protocol,
+    hostname: /./,
+    error: `expected an address such as ${example}`,
+  });
+
 const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -8,6 +15,55 @@ const schema = z.object({
     .string()
     .default('data')
     .transform(folder => path.resolve(folder)),
+  PUBLIC_URL: address(/^https?$/, 'https://streamside.example.org')
+    .transform(text => new URL(text))
+    .refine(
+      url => url.href === `${url.origin}/`,
+      'expected no path after the host',
+    )
+    .transform(url => url.origin)
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(',').map(proxy => proxy.trim()))
+    .pipe(
+      z.array(
+        z.union(
+          [
+            z.enum(['loopback', 'uniquelocal']),
+            z.ipv4(),
+            z.ipv6(),
+            z.cidrv4(),
+            z.cidrv6(),
+          ],
+          'expected IP addresses or ranges, loopback or uniquelocal',
+        ),
+      ),
+    )
+    .default(['loopback']),
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'expected an address such as postgres://user:password@host/database',
+    )
+    .optional(),
+  SMTP_URL: address(
+    /^smtps?$/,
+    'smtps://user:password@mail.example.org',
+  ).optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(
+      /^([^<>@\s]+@[^<>@\s]+|[^<>\n]*<[^<>@\s]+@[^<>@\s]+>)$/,
+      'expected a sender such as Streamside <app@example.org>',
+    )
+    .optional(),
+  SENTRY_DSN: address(
+    /^https?$/,
+    'https://key@sentry.example.org/1',
+  ).optional(),
+  MEDIA_QUOTA_MB: z.coerce.number().positive().default(1024),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('warn'),
@@ -23,6 +79,9 @@ export const readSettings = environment => {
         .map(issue => `Bad setting ${issue.path[0]}: ${issue.message}`)
         .join('\n'),
     );
+  }
+  if (data.SMTP_URL && !data.MAIL_FROM) {
+    throw new Error('Bad setting MAIL_FROM: SMTP_URL needs a sender');
   }
   return data;
 };

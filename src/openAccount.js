@@ -1,6 +1,7 @@
 import { derivedId } from './rules/records/recordId.js';
 import { openJsonStorage } from './services/jsonStorage.js';
 import { createLifetime } from './services/lifetime.js';
+import { openMedia } from './services/media/media.js';
 import { openLedger } from './services/records/ledger.js';
 import { createRecords } from './services/records/records.js';
 import { openSyncEngine } from './services/sync/syncEngine.js';
@@ -30,6 +31,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.ledger = await openLedger(storage);
   account.records = createRecords(account.ledger);
   account.syncEngine = await openSyncEngine(account);
+  account.media = await openMedia(account);
   account.sync = createSyncStore(account);
   account.drafts = createDraftsStore(account);
   account.habits = await openHabitsStore(account);

@@ -1,6 +1,6 @@
 import jwt from '@fastify/jwt';
 import { keptRandomValue } from '../database/serverValues.js';
-import { signInEnded } from './signIns.js';
+import { signInEnded } from '../errors.js';
 
 /** Route options for the few routes that answer without a token. */
 export const PUBLIC = { config: { isPublic: true } };

@@ -1,10 +1,7 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { HttpError } from '../errors.js';
+import { signInEnded } from '../errors.js';
 
 const hashToken = token => createHash('sha256').update(token).digest('hex');
-
-export const signInEnded = () =>
-  new HttpError(401, 'signInEnded', 'Sign in again');
 
 const issueRefreshToken = async (db, signInId, generation) => {
   const refreshToken = randomBytes(32).toString('base64url');

@@ -8,13 +8,15 @@ const WEB_FOLDER = fileURLToPath(new URL('../../build/web', import.meta.url));
 
 /** Serves the browser build, with its page for every address that the app routes itself. */
 export const serveBrowserApp = async server => {
+  const { SENTRY_DSN } = server.settings;
+  const crashHosts = SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [];
   await server.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         // Encryption and text recognition run as WebAssembly.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', ...crashHosts],
         mediaSrc: ["'self'", 'blob:'],
         fontSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],

@@ -67,7 +67,7 @@ export const createSyncStore = ({
     ...store,
     run,
     retry: async () => {
-      await syncEngine.requeueRefused();
+      await oneAtATime(syncEngine.forgetFailures);
       await run();
     },
   };

@@ -10,6 +10,8 @@ import * as table from './table.js';
 //   defaults  a new record's values, and the base of a merge that has none
 //   prose     text fields in which a conflict keeps both sides' lines
 //   together  groups of fields that merge as one
+//   media     fields that hold a media key or a list of them; their files are
+//             uploaded, exported and deleted along with the record
 export const COLLECTIONS = { ...table };
 
 export const SYNCED_COLLECTIONS = Object.keys(COLLECTIONS).filter(

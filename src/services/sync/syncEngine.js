@@ -10,6 +10,7 @@ import { createWire } from './wire.js';
 /** One round of sync: send the queue, then pull what is new. Run one at a time. */
 export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
   const progress = await openProgress(storage);
+  const laterSteps = [];
   const restoreSteps = [];
   let serverEpoch;
 
@@ -55,6 +56,9 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
     if (!progress.hasPulled()) {
       await progress.finishFirstPull();
     }
+    for (const step of laterSteps) {
+      await step.run(name => progress.of(name).cursor);
+    }
   };
 
   // The new epoch is taken last, so a kill on the way starts this again.
@@ -81,25 +85,37 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
       }
     },
 
-    requeueRefused: () =>
-      Promise.all(
-        lanes.map(({ collection }) =>
-          ledger.inTurn(requeueRefused, collection),
-        ),
-      ),
+    /** Gives what was refused, and what would not open, another try in the next round. */
+    forgetFailures: async () => {
+      for (const { collection } of lanes) {
+        await ledger.inTurn(requeueRefused, collection);
+        const { unreadable } = progress.of(collection.name);
+        if (unreadable.length > 0) {
+          await progress.advance(collection.name, { cursor: 0, unreadable });
+        }
+      }
+      for (const step of laterSteps) {
+        await step.retry();
+      }
+    },
+
+    /** Adds `{run, pending, retry}`: a queue of its own that follows the records. */
+    addStep: step => laterSteps.push(step),
 
     /** Adds something to send again after the server is restored from a backup. */
     onRestore: step => restoreSteps.push(step),
 
     summarize: () => {
-      const entries = lanes.flatMap(({ collection }) => [
-        ...collection.queue.values(),
-      ]);
+      const entries = [
+        ...lanes.flatMap(({ collection }) => [...collection.queue.values()]),
+        ...laterSteps.flatMap(step => step.pending()),
+      ];
       const refused = entries.filter(entry => entry.refusal).length;
       return {
         hasPulled: progress.hasPulled(),
         waiting: entries.length - refused,
         refused,
+        refusal: entries.find(entry => entry.refusal)?.refusal,
         unreadable: SYNCED_COLLECTIONS.flatMap(
           name => progress.of(name).unreadable,
         ).length,

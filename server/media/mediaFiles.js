@@ -1,0 +1,70 @@
+import { lockUser } from '../database/lockUser.js';
+import { HttpError } from '../errors.js';
+
+const KEPT_AFTER_DELETE_MS = 30 * 24 * 60 * 60 * 1000;
+
+const noSuchFile = () =>
+  new HttpError(404, 'notFound', 'There is no such file');
+
+// A `file` is {userId, key}. Keys are per user, so nobody can name another's.
+const findFile = (db, file) => db.selectFrom('media').where(eb => eb.and(file));
+
+export const listFiles = async (db, userId) => {
+  const rows = await db
+    .selectFrom('media')
+    .select(['key', 'deletedAt'])
+    .where('userId', '=', userId)
+    .execute();
+  return rows.map(({ key, deletedAt }) => ({
+    key,
+    isDeleted: deletedAt !== null,
+  }));
+};
+
+export const readFile = async (db, file) =>
+  (
+    await findFile(db, file)
+      .select('content')
+      .executeTakeFirstOrThrow(noSuchFile)
+  ).content;
+
+export const markDeleted = (db, file, deletedAt) =>
+  db
+    .updateTable('media')
+    .set({ deletedAt })
+    .where(eb => eb.and(file))
+    .returning('key')
+    .executeTakeFirstOrThrow(noSuchFile);
+
+/** A key's content never changes, so a repeated upload only keeps the file. */
+export const storeFile = (db, file, content, quotaBytes) =>
+  db.transaction().execute(async trx => {
+    await lockUser(trx, file.userId);
+    if (await findFile(trx, file).select('key').executeTakeFirst()) {
+      return markDeleted(trx, file, null);
+    }
+    const { inUse, all } = await trx
+      .selectFrom('media')
+      .select(({ fn }) => [
+        fn.sum('bytes').filterWhere('deletedAt', 'is', null).as('inUse'),
+        fn.sum('bytes').as('all'),
+      ])
+      .where('userId', '=', file.userId)
+      .executeTakeFirst();
+    // Deleting makes room at once, but deleted files cannot pile up without end.
+    const bytes = content.length;
+    if (inUse + bytes > quotaBytes || all + bytes > 2 * quotaBytes) {
+      throw new HttpError(413, 'quotaFull', 'The media quota is used up');
+    }
+    return trx
+      .insertInto('media')
+      .values({ ...file, bytes, content })
+      .returning('key')
+      .executeTakeFirstOrThrow();
+  });
+
+export const dropDeletedFiles = db =>
+  db
+    .deleteFrom('media')
+    .where('deletedAt', '<', Date.now() - KEPT_AFTER_DELETE_MS)
+    .execute();

@@ -1,0 +1,43 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import { extensionOf } from '../rules/media.js';
+
+const remove = async path => {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+};
+
+// Moved into place, so that a kill never leaves half a file under its name.
+const write = async (folder, name, bytes) => {
+  const path = `${folder}/${name}`;
+  await fs.mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
+  await fs.writeFile(`${path}.part`, fromByteArray(bytes), 'base64');
+  await remove(path);
+  await fs.moveFile(`${path}.part`, path);
+  return `file://${path}`;
+};
+
+/** One account's sealed files, and the opened copies that images and players read. */
+export const openMediaFiles = accountId => {
+  const sealed = `${fs.DocumentDirectoryPath}/media/${accountId}`;
+  const opened = `${fs.CachesDirectoryPath}/opened-media`;
+  // A killed app leaves its opened copies behind, so each start tries again.
+  const hideAll = () => remove(opened).catch(() => {});
+  const tidied = hideAll();
+
+  return {
+    write: (key, bytes) => write(sealed, key, bytes),
+    read: async key =>
+      (await fs.exists(`${sealed}/${key}`))
+        ? toByteArray(await fs.readFile(`${sealed}/${key}`, 'base64'))
+        : undefined,
+    remove: key => remove(`${sealed}/${key}`),
+    clear: () => remove(sealed),
+    show: async (key, { bytes, type }) => {
+      await tidied;
+      return write(opened, `${key}.${extensionOf(type)}`, bytes);
+    },
+    hideAll,
+  };
+};
