@@ -5,11 +5,13 @@ import { openMedia } from './services/media/media.js';
 import { openLedger } from './services/records/ledger.js';
 import { createRecords } from './services/records/records.js';
 import { openSyncEngine } from './services/sync/syncEngine.js';
+import { createSealer } from './services/vault/sealer.js';
 import { createBibleStore } from './stores/bible.js';
 import { createDraftsStore } from './stores/drafts.js';
 import { openHabitsStore } from './stores/habits.js';
 import { createMemoryStore } from './stores/memory.js';
 import { createSyncStore } from './stores/sync.js';
+import { openVaultStore } from './stores/vault.js';
 
 /**
  * Assembles one signed-in user's services and stores. Each takes what it needs
@@ -28,11 +30,13 @@ export const openAccount = async (app, { user, backend }) => {
     storage,
   };
 
+  account.sealer = createSealer(account);
   account.ledger = await openLedger(storage);
   account.records = createRecords(account.ledger);
   account.syncEngine = await openSyncEngine(account);
   account.media = await openMedia(account);
   account.sync = createSyncStore(account);
+  account.vault = await openVaultStore(account);
   account.drafts = createDraftsStore(account);
   account.habits = await openHabitsStore(account);
   account.bible = createBibleStore(account);

@@ -1,6 +1,7 @@
 // The pieces that services and stores are given. dev/device/ has their stand-ins.
 export { claimDevice, getLocale, onWake, serverUrl } from './surroundings';
 export { openMediaFiles } from './mediaFiles';
+export { loadSodium } from './sodium';
 export { openStorage } from './storage';
 export * as packFiles from './packFiles';
 export * as secrets from './secrets';

@@ -2,6 +2,7 @@ import {
   faBookBible,
   faBrain,
   faEllipsis,
+  faHandsPraying,
   faHouse,
 } from '@fortawesome/free-solid-svg-icons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
@@ -9,6 +10,7 @@ import { TABS } from '../constants/routes.js';
 import BibleStack from './BibleStack.js';
 import MemorizeStack from './MemorizeStack.js';
 import MoreStack from './MoreStack.js';
+import PrayStack from './PrayStack.js';
 import TodayStack from './TodayStack.js';
 import TabBar from './components/TabBar';
 import TabScene from './components/TabScene';
@@ -27,6 +29,7 @@ export default createBottomTabNavigator({
     [TABS.today]: tab(TodayStack, 'today.title', faHouse),
     [TABS.bible]: tab(BibleStack, 'bible.title', faBookBible),
     [TABS.memorize]: tab(MemorizeStack, 'memory.title', faBrain),
+    [TABS.pray]: tab(PrayStack, 'prayer.title', faHandsPraying),
     [TABS.more]: tab(MoreStack, 'more.title', faEllipsis),
   },
 });

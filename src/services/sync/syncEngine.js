@@ -12,6 +12,7 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
   const progress = await openProgress(storage);
   const laterSteps = [];
   const restoreSteps = [];
+  const firstSteps = [];
   let serverEpoch;
 
   const call = (method, url, options) =>
@@ -38,6 +39,9 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
     (await call('get', '/sync', { reply: headsReply })).collections;
 
   const exchange = async () => {
+    for (const step of firstSteps) {
+      await step();
+    }
     if (!progress.epoch()) {
       await readHeads();
       await progress.startEpoch(serverEpoch);
@@ -98,6 +102,9 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
         await step.retry();
       }
     },
+
+    /** Adds something that must succeed before a round sends anything. */
+    onRun: step => firstSteps.push(step),
 
     /** Adds `{run, pending, retry}`: a queue of its own that follows the records. */
     addStep: step => laterSteps.push(step),
