@@ -1,8 +1,14 @@
-import { DefaultTheme, createStaticNavigation } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  createStaticNavigation,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTheme } from '../context/ThemeContext';
+import { APP_SCHEME, parseInviteLink } from '../rules/inviteLinks.js';
 import { preloadScreens } from './lazyScreen';
 import { ROOT_STACKS } from './rootStacks.js';
+import { useInviteOpener } from './useInviteOpener.js';
 import { useStage } from './useStage.js';
 import { useUpdateOffer } from './useUpdateOffer.js';
 
@@ -17,7 +23,9 @@ const STAGES = Object.fromEntries(
       Root: createStaticNavigation(stack),
       linking: {
         enabled: true,
-        prefixes: ['streamside://'],
+        prefixes: [APP_SCHEME],
+        // Invites take their own way, which keeps a secret out of route params.
+        filter: url => !parseInviteLink(url),
         config: { initialRouteName: stack.config.initialRouteName },
       },
     },
@@ -27,6 +35,8 @@ const STAGES = Object.fromEntries(
 const Navigation = () => {
   const { isDark, colors } = useTheme();
   const { Root, linking } = STAGES[useStage()];
+  const navigator = useNavigationContainerRef();
+  const openInvite = useInviteOpener(navigator);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -49,7 +59,15 @@ const Navigation = () => {
     return () => clearTimeout(timer);
   }, []);
 
-  return <Root theme={theme} linking={linking} documentTitle={TITLE} />;
+  return (
+    <Root
+      ref={navigator}
+      onReady={openInvite}
+      theme={theme}
+      linking={linking}
+      documentTitle={TITLE}
+    />
+  );
 };
 
 export default Navigation;
