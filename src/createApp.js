@@ -2,6 +2,7 @@ import { createTranslator } from './localization/translator.js';
 import { openAccount } from './openAccount.js';
 import { openJsonStorage } from './services/jsonStorage.js';
 import { createClockStore } from './stores/clock.js';
+import { openInvitesStore } from './stores/invites.js';
 import { openLibraryStore } from './stores/library.js';
 import { openPreferencesStore } from './stores/preferences.js';
 import { createSessionStore } from './stores/session.js';
@@ -20,7 +21,8 @@ export const createApp = async ({
   const app = { device, deviceStorage, connect, background };
 
   app.clock = createClockStore(app);
-  [app.preferences, app.library] = await Promise.all([
+  [app.invites, app.preferences, app.library] = await Promise.all([
+    openInvitesStore(app),
     openPreferencesStore(app),
     openLibraryStore(app),
   ]);

@@ -10,6 +10,7 @@ import { createBibleStore } from './stores/bible.js';
 import { createDraftsStore } from './stores/drafts.js';
 import { openHabitsStore } from './stores/habits.js';
 import { createMemoryStore } from './stores/memory.js';
+import { createPlansStore } from './stores/plans.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
 
@@ -41,6 +42,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.habits = await openHabitsStore(account);
   account.bible = createBibleStore(account);
   account.memory = createMemoryStore(account);
+  account.plans = createPlansStore(account);
 
   account.start();
   return account;

@@ -10,6 +10,7 @@ export { default as fasting } from './fasting.js';
 export { default as focus } from './focus.js';
 export { default as groups } from './groups.js';
 export { default as habits } from './habits.js';
+export { default as invites } from './invites.js';
 export { default as journal } from './journal.js';
 export { default as library } from './library.js';
 export { default as listening } from './listening.js';
