@@ -1,1 +1,2 @@
+export { packsCommand } from './packs.js';
 export { serveCommand } from './serve.js';

@@ -1,7 +1,8 @@
-import { buildCore } from '../content/buildCore.js';
+import { openShelves } from '../content/openShelves.js';
 import { createServer } from '../server/createServer.js';
 import { openDatabase } from '../server/database/openDatabase.js';
 import { readSettings } from '../server/settings.js';
+import { buildInBackground } from './packs.js';
 
 /** Starts the server that `environment` describes, and gives it with its address. */
 export const startServer = async environment => {
@@ -9,7 +10,7 @@ export const startServer = async environment => {
   const server = await createServer({
     settings,
     db: await openDatabase(settings),
-    shelves: [await buildCore()],
+    shelves: await openShelves(settings),
   });
   const url = await server.listen({ host: settings.HOST, port: settings.PORT });
   return { server, url };
@@ -22,6 +23,7 @@ export const serveCommand = program =>
     .action(async () => {
       const { server, url } = await startServer(process.env);
       console.log(`Streamside is running at ${url}`);
+      buildInBackground(server);
       for (const signal of ['SIGINT', 'SIGTERM']) {
         process.once(signal, () => server.close());
       }

@@ -1,18 +1,25 @@
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 import { CORE_RECIPES } from './core/index.js';
+import { stampRecipes } from './fingerprint.js';
 import { openShelf } from './packShelf.js';
+import { ROOT, placesFor } from './places.js';
 
-export const CORE_FOLDER = fileURLToPath(
-  new URL('../build/packs', import.meta.url),
+const recipes = stampRecipes(
+  path.join(ROOT, 'content/core/index.js'),
+  CORE_RECIPES,
 );
 
-/** Builds the core packs that are missing, or all of them, and gives their shelf. */
-export const buildCore = async ({ rebuild = false, onBuilt } = {}) => {
-  const shelf = openShelf(CORE_FOLDER);
-  for (const recipe of CORE_RECIPES) {
-    if (rebuild || !shelf.find(recipe.id)) {
-      const entry = await shelf.build(recipe);
-      onBuilt?.(entry);
+/** Builds the core packs that are missing or stale, and gives their shelf. */
+export const buildCore = async settings => {
+  // An installed package may come with its core already built.
+  const shipped = openShelf(path.join(ROOT, 'build/packs'));
+  if (recipes.every(shipped.isCurrent)) {
+    return shipped;
+  }
+  const shelf = openShelf(placesFor(settings).core);
+  for (const recipe of recipes) {
+    if (!shelf.isCurrent(recipe)) {
+      await shelf.build(recipe);
     }
   }
   return shelf;

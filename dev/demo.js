@@ -2,7 +2,10 @@ import { liveIn } from './demo/liveIn.js';
 import { TEST_LOGIN } from './testLogin.js';
 import { startThrowAwayServer } from './throwAwayServer.js';
 
-const server = await startThrowAwayServer({ PORT: process.env.PORT ?? '3000' });
+const server = await startThrowAwayServer({
+  PORT: process.env.PORT ?? '3000',
+  PACKS: 'all',
+});
 await server.addAccount(TEST_LOGIN, liveIn);
 
 console.log(`The demo is running at ${server.url}`);

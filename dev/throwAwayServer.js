@@ -7,7 +7,7 @@ import { startPhone } from './standInPhone.js';
 /** The real server on a free port and a folder that goes when it is discarded. */
 export const startThrowAwayServer = async (environment = {}) => {
   const DATA_DIR = fs.mkdtempSync(path.join(os.tmpdir(), 'streamside-'));
-  const settings = { PORT: '0', ...environment, DATA_DIR };
+  const settings = { PORT: '0', PACKS: 'core', ...environment, DATA_DIR };
   let running = await startServer(settings);
   const { url } = running;
 

@@ -1,8 +1,8 @@
-// Builds the core packs and the browser app, unless they are newer than their sources.
+// Builds the core packs, the phones' folder of bundled packs and the browser app, where stale.
 // With the argument "core" it leaves the browser app out.
 import fs from 'node:fs';
 import path from 'node:path';
-import { buildCore } from '../content/buildCore.js';
+import { updateBundle } from '../content/bundle.js';
 
 const changedAt = file =>
   fs.statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
@@ -21,12 +21,7 @@ const isStale = (output, sources) => {
     .some(file => changedAt(file) > builtAt);
 };
 
-if (isStale('build/packs/index.json', ['content', 'src/rules/packs'])) {
-  await buildCore({
-    rebuild: true,
-    onBuilt: ({ title }) => console.error(`Built ${title}`),
-  });
-}
+await updateBundle();
 
 if (
   process.argv[2] !== 'core' &&

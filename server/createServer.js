@@ -46,6 +46,7 @@ export const createServer = async ({ settings, db, shelves }) => {
   server.decorate('settings', settings);
   server.decorate('db', db);
   server.decorate('shelves', shelves);
+  server.decorate('packProgress', { waiting: [], failed: [] });
   server.decorate(
     'publicUrl',
     request => settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,

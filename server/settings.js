@@ -64,6 +64,11 @@ const schema = z.object({
     'https://key@sentry.example.org/1',
   ).optional(),
   MEDIA_QUOTA_MB: z.coerce.number().positive().default(1024),
+  CONTENT_MIRROR: z
+    .string()
+    .transform(folder => path.resolve(folder))
+    .optional(),
+  PACKS: z.string().trim().toLowerCase().default('all'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('warn'),

@@ -1,4 +1,5 @@
 import { BOOKS } from '../../src/constants/canon.js';
+import { bibleParts } from '../bible/bibleParts.js';
 import { readPackageJson } from './readPackageJson.js';
 
 // The source brackets the words that the translators supplied and marks a new
@@ -54,5 +55,6 @@ export const kingJamesVersion = {
   licence: 'Public domain',
   attribution: 'The 1769 text of the King James Version.',
   bundled: true,
-  readParts: readChapters,
+  readParts: () =>
+    bibleParts({ language: 'en', chapters: [...readChapters()] }),
 };

@@ -4,13 +4,15 @@ import { PUBLIC } from '../auth/guard.js';
 import { HttpError } from '../errors.js';
 
 export const packRoutes = async server => {
-  const { shelves } = server;
+  const { shelves, packProgress } = server;
 
   server.get(
     '/packs',
     { ...PUBLIC, schema: { response: { 200: packsReply } } },
     async () => ({
       packs: shelves.flatMap(shelf => shelf.list()),
+      building: packProgress.waiting,
+      missing: packProgress.failed,
     }),
   );
 

@@ -1,7 +1,8 @@
-// A chapter in a Bible pack is a list of blocks: {kind, level?, spans}.
-//   kind   paragraph, poetry (one line; `level` indents it), heading,
-//          title (of a psalm) or break (a blank line)
-//   span   {verse, text, supplied?}; headings and titles carry no verse
+// A chapter in a Bible pack is a list of blocks: {kind, level?, align?, spans}.
+//   kind   paragraph, poetry (one line; `level` indents it), heading, parallel
+//          (passages named under a heading), title (of a psalm) or break
+//   span   {verse, text, supplied?, red?}, or a footnote {verse, text: '', note};
+//          only paragraphs and poetry carry a verse
 
 /** The plain text of each verse in a chapter: `[{ref, text}]`. */
 export const versesOf = (chapterRef, blocks) => {

@@ -1,36 +1,33 @@
-import { versesOf } from '../../rules/bible/chapters.js';
-import { chaptersIn, refContains } from '../../rules/bible/references.js';
 import { openPack } from '../../rules/packs/packFormat.js';
+import { createBibleReader } from './bibleReader.js';
+import { createPackSearch } from './packSearch.js';
+import { createStudyReader } from './studyReader.js';
 
 /** Reads installed packs. `findEntry(id)` resolves a pack's entry or refuses. */
 export const createPackReader = ({ packFiles, findEntry }) => {
-  const opened = new Map();
-
-  const open = async id => {
-    const { file } = await findEntry(id);
-    if (!opened.has(file)) {
-      const pack = openPack((offset, length) =>
-        packFiles.readRange(file, offset, length),
-      );
-      pack.catch(() => opened.delete(file));
-      opened.set(file, pack);
-    }
-    return opened.get(file);
+  /** Runs `load(id, file)` once for each version of a pack, unless it fails. */
+  const oncePerVersion = load => {
+    const loaded = new Map();
+    return async id => {
+      const { file } = await findEntry(id);
+      if (loaded.get(id)?.file !== file) {
+        const value = load(id, file);
+        value.catch(() => loaded.delete(id));
+        loaded.set(id, { file, value });
+      }
+      return loaded.get(id).value;
+    };
   };
 
-  /** A chapter's blocks; none when the translation lacks the chapter. */
-  const readChapter = async (id, chapterRef) =>
-    (await (await open(id)).read(chapterRef)) ?? [];
+  const open = oncePerVersion((id, file) =>
+    openPack((offset, length) => packFiles.readRange(file, offset, length)),
+  );
+  const readPart = async (id, key) => (await open(id)).read(key);
 
-  /** The verses, `[{ref, text}]`, that the translation has of a reference. */
-  const readPassage = async (id, ref) => {
-    const chapters = await Promise.all(
-      chaptersIn(ref).map(async chapter =>
-        versesOf(chapter, await readChapter(id, chapter)),
-      ),
-    );
-    return chapters.flat().filter(verse => refContains(ref, verse.ref));
+  return {
+    open,
+    ...createPackSearch({ open }),
+    ...createBibleReader({ readPart, oncePerVersion }),
+    ...createStudyReader({ readPart, oncePerVersion }),
   };
-
-  return { open, readChapter, readPassage };
 };

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { openLibraryShelf } from '../../../content/openShelves.js';
 import { TEST_LOGIN } from '../../../dev/testLogin.js';
 import { startThrowAwayServer } from '../../../dev/throwAwayServer.js';
 import { signIn } from './steps.js';
@@ -11,8 +12,13 @@ export const test = base.extend({
   // Settings for the test's server: `test.use({serverSettings: {...}})`.
   serverSettings: [{}, { option: true }],
 
-  server: async ({ serverSettings }, provide) => {
-    const server = await startThrowAwayServer(serverSettings);
+  packs: ['core', { option: true }],
+
+  server: async ({ serverSettings, packs }, provide) => {
+    const server = await startThrowAwayServer({
+      PACKS: packs,
+      ...serverSettings,
+    });
     await provide(server);
     await server.discard();
   },
@@ -61,3 +67,12 @@ export const test = base.extend({
     );
   },
 });
+
+/** Serves these packs beside the core to a file's or group's tests, which skip if one is not built. */
+export const needPacks = (...ids) => {
+  test.use({ packs: ids.join() });
+  test.skip(
+    !ids.every(openLibraryShelf().find),
+    `Needs "npm run packs ${ids.join(' ')}"`,
+  );
+};

@@ -1,0 +1,44 @@
+import { versesOf } from '../../rules/bible/chapters.js';
+import { createNumbering } from '../../rules/bible/numbering.js';
+import { versesIn } from '../../rules/bible/references.js';
+
+const chapterOfVerse = ref => ref.slice(0, ref.lastIndexOf('.'));
+
+export const createBibleReader = ({ readPart, oncePerVersion }) => {
+  /** A chapter's blocks, in the translation's own numbering; none if it lacks the chapter. */
+  const readChapter = async (id, chapterRef) =>
+    (await readPart(id, chapterRef)) ?? [];
+
+  const readNumbering = oncePerVersion(async id =>
+    createNumbering(await readPart(id, 'numbering')),
+  );
+
+  const readTexts = async (id, ownVerses) => {
+    const chapters = await Promise.all(
+      Array.from(new Set(ownVerses.map(chapterOfVerse)), async chapter =>
+        versesOf(chapter, await readChapter(id, chapter)),
+      ),
+    );
+    return new Map(chapters.flat().map(({ ref, text }) => [ref, text]));
+  };
+
+  /**
+   * The verses that a translation has of an English reference: `[{ref, text}]`,
+   * with `ownRef` where it numbers one otherwise. Verses that it joins come once.
+   */
+  const readPassage = async (id, passage) => {
+    const { ownVersesOf } = await readNumbering(id);
+    const verses = versesIn(passage);
+    const unread = await readTexts(id, verses.flatMap(ownVersesOf));
+
+    return verses.flatMap(ref => {
+      const own = ownVersesOf(ref).filter(verse => unread.has(verse));
+      const text = own.map(verse => unread.get(verse)).join(' ');
+      const ownRef = own.length > 1 ? `${own[0]}-${own.at(-1)}` : own[0];
+      own.forEach(verse => unread.delete(verse));
+      return text ? { ref, text, ...(ownRef !== ref && { ownRef }) } : [];
+    });
+  };
+
+  return { readChapter, readNumbering, readPassage };
+};
