@@ -11,6 +11,7 @@ import { createDraftsStore } from './stores/drafts.js';
 import { openHabitsStore } from './stores/habits.js';
 import { createMemoryStore } from './stores/memory.js';
 import { createPlansStore } from './stores/plans.js';
+import { createPrayerStore } from './stores/prayer.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
 
@@ -42,6 +43,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.habits = await openHabitsStore(account);
   account.bible = createBibleStore(account);
   account.memory = createMemoryStore(account);
+  account.prayer = createPrayerStore(account);
   account.plans = createPlansStore(account);
 
   account.start();

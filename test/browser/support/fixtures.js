@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { openLibraryShelf } from '../../../content/openShelves.js';
 import { TEST_LOGIN } from '../../../dev/testLogin.js';
 import { startThrowAwayServer } from '../../../dev/throwAwayServer.js';
-import { signIn } from './steps.js';
+import { signIn, unlockVault } from './steps.js';
 
 export { expect };
 export { checkScreen } from './checkScreen.js';
@@ -40,21 +40,23 @@ export const test = base.extend({
   /**
    * Signs in and waits for Today. The first call for a `login` creates the account
    * and runs `fill(account)` on it. `time` starts the clock there; other options
-   * go to the browser.
+   * go to the browser. A vault that `fill` set up is unlocked, unless `isLocked`.
    */
   openApp: async ({ server, newPage }, provide) => {
-    const created = new Set();
+    const created = new Map();
     await provide(
-      async ({ login = TEST_LOGIN, fill, time, ...options } = {}) => {
+      async ({ login = TEST_LOGIN, fill, time, isLocked, ...options } = {}) => {
         if (!created.has(login.email)) {
-          created.add(login.email);
           const setUp = async account => {
             await fill?.(account);
             if ((await account.records.list('habitConfigs')).length === 0) {
               await account.habits.choose([{ kind: 'memory' }]);
             }
           };
-          await server.addAccount(login, setUp, { time });
+          created.set(
+            login.email,
+            await server.addAccount(login, setUp, { time }),
+          );
         }
         const page = await newPage(options);
         if (time) {
@@ -62,6 +64,9 @@ export const test = base.extend({
         }
         await signIn(page, server.url, login);
         await page.getByRole('navigation').waitFor();
+        if (!isLocked) {
+          await unlockVault(page, created.get(login.email));
+        }
         return page;
       },
     );

@@ -21,3 +21,18 @@ export const signIn = async (page, url, { email, password } = TEST_LOGIN) => {
   await page.locator('[autocomplete=current-password]').fill(password);
   await page.keyboard.press('Enter');
 };
+
+/** Enters the recovery code of `phone`'s account, if it has one, and returns to Today. */
+export const unlockVault = async (page, phone) => {
+  const { recoveryCode } = phone.account.vault.getState();
+  if (recoveryCode) {
+    // Found without names, so that this works in every language.
+    const tabs = page.getByRole('navigation').getByRole('tab');
+    const input = page.locator('[autocapitalize=characters]');
+    await tabs.nth(3).click();
+    await input.fill(recoveryCode);
+    await page.keyboard.press('Enter');
+    await input.waitFor({ state: 'detached' });
+    await tabs.first().click();
+  }
+};
