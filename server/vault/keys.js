@@ -1,3 +1,5 @@
+import { leaveAllGroups } from '../groups/groups.js';
+
 export const readKeys = async (db, userId) => {
   const { keyPublic } = await db
     .selectFrom('users')
@@ -39,6 +41,7 @@ export const replaceKey = (db, { userId, signInId }, { keyPublic, replaces }) =>
       .values({ userId, keyPublic: replaces })
       .onConflict(conflict => conflict.doNothing())
       .execute();
+    await leaveAllGroups(trx, userId);
     // Other devices sign in again, and so learn of the new key before they seal more.
     await trx
       .deleteFrom('signIns')

@@ -143,6 +143,8 @@ export const openVaultStore = async ({
 
   return {
     ...store,
+    /** This user's keys, once they have loaded. */
+    keys: () => inTurn(sealer.currentKeys),
     /** Asks the server whether another device has set or replaced the key. */
     refresh: () => inTurn(check),
     /** Makes the account's key, unless another device gets there first. */

@@ -1,0 +1,48 @@
+import { joinByLink } from '../../dev/joinByLink.js';
+import { setUpVault } from '../../dev/setUpVault.js';
+import { TEST_LOGIN } from '../../dev/testLogin.js';
+import { setUpWorld } from './world.js';
+
+export const loginOf = name => ({
+  ...TEST_LOGIN,
+  email: `${name}@example.com`,
+  displayName: name,
+});
+
+/** Gives each test a `group`, `{id, link, anna, ben}`, that Anna owns and Ben has joined. */
+export const setUpGroup = () => {
+  const world = setUpWorld();
+  const group = {};
+
+  const addPerson = async name => {
+    const phone = await world.addPhone({ login: loginOf(name) });
+    await setUpVault(phone.account);
+    return phone;
+  };
+
+  beforeEach(async () => {
+    group.anna = await addPerson('anna');
+    group.ben = await addPerson('ben');
+    group.id = await group.anna.account.groups.create({
+      name: 'Tuesday group',
+    });
+    group.link = await group.anna.account.groups.invite(group.id);
+    await joinByLink(group.ben.account, group.link);
+  });
+
+  return { world, group, addPerson };
+};
+
+export const shareCard = async ({ account }, groupId, title) => {
+  const card = await account.prayer.saveCard({ title });
+  await account.groups.share(groupId, card);
+  return card;
+};
+
+export const inboxOf = async ({ account }) => {
+  await account.groups.refresh();
+  return account.groups.getState().inbox;
+};
+
+export const titlesOf = async phone =>
+  (await inboxOf(phone)).map(request => request.content?.title).sort();
