@@ -1,4 +1,5 @@
 export { authRoutes } from './auth/routes.js';
+export { groupRoutes } from './groups/routes.js';
 export { healthRoutes } from './health/routes.js';
 export { mediaRoutes } from './media/routes.js';
 export { packRoutes } from './packs/routes.js';

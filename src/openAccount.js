@@ -8,6 +8,7 @@ import { openSyncEngine } from './services/sync/syncEngine.js';
 import { createSealer } from './services/vault/sealer.js';
 import { createBibleStore } from './stores/bible.js';
 import { createDraftsStore } from './stores/drafts.js';
+import { createGroupsStore } from './stores/groups.js';
 import { openHabitsStore } from './stores/habits.js';
 import { createMemoryStore } from './stores/memory.js';
 import { createPlansStore } from './stores/plans.js';
@@ -44,6 +45,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.bible = createBibleStore(account);
   account.memory = createMemoryStore(account);
   account.prayer = createPrayerStore(account);
+  account.groups = createGroupsStore(account);
   account.plans = createPlansStore(account);
 
   account.start();

@@ -1,6 +1,7 @@
 // Each gives its part of a stand-in for src/device/.
 export { mediaFiles } from './mediaFiles.js';
 export { packFiles } from './packFiles.js';
+export { pushChannel } from './pushChannel.js';
 export { sodium } from './sodium.js';
 export { storage } from './storage.js';
 export { surroundings } from './surroundings.js';

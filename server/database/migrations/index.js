@@ -3,3 +3,4 @@ export * as v001Accounts from './001-accounts.js';
 export * as v002Records from './002-records.js';
 export * as v003Media from './003-media.js';
 export * as v020Vault from './020-vault.js';
+export * as v021Groups from './021-groups.js';

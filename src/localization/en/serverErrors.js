@@ -11,4 +11,10 @@ export default {
   wrongCredentials: 'The e-mail address or password is wrong.',
   emailTaken: 'This address already has an account. Sign in instead.',
   signInEnded: 'Sign in again to continue.',
+  notMember: 'You are no longer in this group.',
+  groupChanged: 'The group has just changed. Try again.',
+  groupFull:
+    'This group is full. A group holds 200 people, and a friend’s link is for one.',
+  groupInviteEnded:
+    'This link has expired or was cancelled. Ask the sender for a new one.',
 };

@@ -13,4 +13,10 @@ export default {
   wrongCredentials: 'El correo o la contraseña no son correctos.',
   emailTaken: 'Este correo ya tiene una cuenta. Inicia sesión.',
   signInEnded: 'Vuelve a iniciar sesión para continuar.',
+  notMember: 'Ya no estás en este grupo.',
+  groupChanged: 'El grupo acaba de cambiar. Inténtalo de nuevo.',
+  groupFull:
+    'Este grupo está completo. Un grupo admite 200 personas, y el enlace de un amigo es para una.',
+  groupInviteEnded:
+    'Este enlace caducó o se canceló. Pide otro a quien te lo envió.',
 };

@@ -11,4 +11,10 @@ export default {
   wrongCredentials: 'E-postadressen eller lösenordet är fel.',
   emailTaken: 'Adressen har redan ett konto. Logga in i stället.',
   signInEnded: 'Logga in igen för att fortsätta.',
+  notMember: 'Du är inte längre med i gruppen.',
+  groupChanged: 'Gruppen ändrades nyss. Försök igen.',
+  groupFull:
+    'Gruppen är full. En grupp rymmer 200 personer och en väns länk gäller för en.',
+  groupInviteEnded:
+    'Länken har gått ut eller dragits tillbaka. Be avsändaren om en ny.',
 };
