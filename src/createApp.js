@@ -35,11 +35,10 @@ export const createApp = async ({
   await app.session.resume();
 
   const stopClock = background ? app.clock.start() : undefined;
-  if (background) {
-    app.library.installBundled();
-  }
+  const stopLibrary = background ? app.library.start() : undefined;
   app.close = () => {
     stopClock?.();
+    stopLibrary?.();
     app.session.getState().account?.close();
   };
   return app;

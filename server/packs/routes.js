@@ -27,11 +27,10 @@ export const packRoutes = async server => {
       if (!shelf) {
         throw new HttpError(404, 'notFound', 'There is no such pack');
       }
-      // A pack's file name holds its version, so it never changes.
-      return reply.sendFile(file, shelf.folder, {
-        maxAge: '1y',
-        immutable: true,
-      });
+      // The app keeps its own copy, and a cached one that is damaged would fail every retry.
+      return reply
+        .header('cache-control', 'no-store')
+        .sendFile(file, shelf.folder, { cacheControl: false });
     },
   );
 };

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { pickTranslation } from '../rules/bible/translations.js';
 import { useApp } from './AppContext';
@@ -12,7 +13,8 @@ export const useInstalledPacks = () =>
 export const useReadingTranslation = () => {
   const installed = useInstalledPacks();
   const prefs = usePrefs('readerPrefs');
-  return prefs && pickTranslation(installed, prefs.translation);
+  const { i18n } = useTranslation();
+  return prefs && pickTranslation(installed, prefs.translation, i18n.language);
 };
 
 /** Reads from a pack with `read(library)`, and again when that pack is updated. */

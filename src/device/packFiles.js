@@ -26,10 +26,38 @@ export const remove = async file => {
   }
 };
 
-export const copyBundled = async ({ file }) => {
+const makeRoomFor = async file => {
   await fs.mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
   await remove(file);
-  await bundle.copy(file, `${FOLDER}/${file}`);
+  return `${FOLDER}/${file}`;
+};
+
+export const copyBundled = async ({ file }) =>
+  bundle.copy(file, await makeRoomFor(file));
+
+/** Saves `url` as `file` and resolves its SHA-256. */
+export const download = async (file, { url, signal, onProgress }) => {
+  // The system clears this folder, should the app be closed part-way.
+  const toFile = `${fs.CachesDirectoryPath}/${file}`;
+  const { jobId, promise } = fs.downloadFile({
+    fromUrl: url,
+    toFile,
+    progressInterval: 200,
+    // iOS reports progress only to those who also listen for the beginning.
+    begin: () => onProgress(0),
+    progress: ({ bytesWritten }) => onProgress(bytesWritten),
+  });
+  // On iOS a stopped download may never settle its own promise.
+  await new Promise((resolve, reject) => {
+    promise.then(resolve, reject);
+    signal.addEventListener('abort', () => {
+      fs.stopDownload(jobId);
+      reject(new Error('The download was cancelled'));
+    });
+  });
+  const sha256 = await fs.hash(toFile, 'sha256');
+  await fs.moveFile(toFile, await makeRoomFor(file));
+  return sha256;
 };
 
 export const readRange = async (file, offset, length) =>

@@ -1,3 +1,4 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import axios from 'axios';
 import { openDatabase } from './database.web';
 
@@ -7,9 +8,24 @@ const blobs = new Map();
 export const listBundled = async () =>
   (await axios.get('/packs')).data.packs.filter(entry => entry.bundled);
 
-export const copyBundled = async ({ file }) => {
-  const { data } = await axios.get(`/packs/${file}`, { responseType: 'blob' });
-  await (await openDatabase()).put('files', data, `packs/${file}`);
+/** Saves `url` as `file` and resolves its SHA-256. */
+export const download = async (file, { url, signal, onProgress }) => {
+  const { data } = await axios.get(url, {
+    responseType: 'blob',
+    signal,
+    onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
+  });
+  const [digest] = await Promise.all([
+    crypto.subtle.digest('SHA-256', await data.arrayBuffer()),
+    (await openDatabase()).put('files', data, `packs/${file}`),
+  ]);
+  return toHex(new Uint8Array(digest));
+};
+
+export const copyBundled = async ({ file, sha256 }) => {
+  if ((await download(file, { url: `/packs/${file}` })) !== sha256) {
+    throw new Error(`${file} arrived damaged`);
+  }
 };
 
 export const remove = async file => {

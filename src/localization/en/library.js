@@ -1,1 +1,46 @@
-export default {};
+export default {
+  title: 'Downloads',
+  credits: 'Credits and licences',
+  thanks: 'Streamside is free because others shared their work.',
+  storage: '{{size}} on this device',
+  storageText: 'Everything with a tick works offline.',
+  sections: {
+    bibles: 'Bibles',
+    commentaries: 'Commentaries',
+    study: 'Study tools',
+    readings: 'Devotion and listening',
+    app: 'Type, icons and app',
+  },
+  statuses: {
+    installed: 'Downloaded',
+    bundled: 'Included',
+    outdated: 'Update ready',
+    building: 'The server is preparing this',
+    missing: 'Not on this server',
+  },
+  languages: {
+    en: 'English',
+    es: 'Spanish',
+    sv: 'Swedish',
+    grc: 'Greek',
+    hbo: 'Hebrew',
+  },
+  megabytes: '{{size}}\u00a0MB',
+  progress: '{{value}}% of {{size}}',
+  download: 'Download {{title}}',
+  update: 'Update {{title}}',
+  cancel: 'Cancel downloading {{title}}',
+  remove: 'Remove',
+  removeNamed: 'Remove {{title}}',
+  removeQuestion: 'Remove {{title}}?',
+  removeText:
+    'Your highlights, notes and memory verses stay. You can download it again when you are online.',
+  needed: 'Download it once, and it works offline.',
+  offline: 'Connect to see what else you can download.',
+  notOffered: 'Your server does not have this text',
+  someMissing: 'Your server lacks some texts',
+  howToAdd: 'Ask whoever looks after it to run “{{command}}”.',
+  damaged: 'The download arrived damaged, so nothing was changed. Try again.',
+  interrupted:
+    'The download stopped. Check your connection and free space, then try again.',
+};

@@ -1,1 +1,47 @@
-export default {};
+export default {
+  title: 'Descargas',
+  credits: 'Créditos y licencias',
+  thanks: 'Streamside es gratis porque otros compartieron su trabajo.',
+  storage: '{{size}} en este dispositivo',
+  storageText: 'Todo lo que tiene una marca funciona sin conexión.',
+  sections: {
+    bibles: 'Biblias',
+    commentaries: 'Comentarios',
+    study: 'Herramientas de estudio',
+    readings: 'Devoción y audio',
+    app: 'Tipografías, iconos y app',
+  },
+  statuses: {
+    installed: 'Descargado',
+    bundled: 'Incluido',
+    outdated: 'Hay una actualización',
+    building: 'El servidor lo está preparando',
+    missing: 'No está en este servidor',
+  },
+  languages: {
+    en: 'Inglés',
+    es: 'Español',
+    sv: 'Sueco',
+    grc: 'Griego',
+    hbo: 'Hebreo',
+  },
+  megabytes: '{{size}}\u00a0MB',
+  progress: '{{value}} % de {{size}}',
+  download: 'Descargar {{title}}',
+  update: 'Actualizar {{title}}',
+  cancel: 'Cancelar la descarga de {{title}}',
+  remove: 'Quitar',
+  removeNamed: 'Quitar {{title}}',
+  removeQuestion: '¿Quitar {{title}}?',
+  removeText:
+    'Tus resaltados, notas y versículos de memoria se conservan. Podrás descargarlo de nuevo cuando tengas conexión.',
+  needed: 'Descárgalo una vez y funcionará sin conexión.',
+  offline: 'Conéctate para ver qué más puedes descargar.',
+  notOffered: 'Tu servidor no tiene este texto',
+  someMissing: 'A tu servidor le faltan algunos textos',
+  howToAdd: 'Pide a quien lo administra que ejecute «{{command}}».',
+  damaged:
+    'La descarga llegó dañada, así que no se cambió nada. Inténtalo de nuevo.',
+  interrupted:
+    'La descarga se detuvo. Revisa la conexión y el espacio libre e inténtalo de nuevo.',
+};

@@ -1,1 +1,47 @@
-export default {};
+export default {
+  title: 'Nedladdningar',
+  credits: 'Källor och licenser',
+  thanks:
+    'Streamside är gratis tack vare att andra har delat med sig av sitt arbete.',
+  storage: '{{size}} på den här enheten',
+  storageText: 'Allt med en bock fungerar utan anslutning.',
+  sections: {
+    bibles: 'Biblar',
+    commentaries: 'Kommentarer',
+    study: 'Studieverktyg',
+    readings: 'Andakt och ljud',
+    app: 'Typsnitt, ikoner och app',
+  },
+  statuses: {
+    installed: 'Nedladdad',
+    bundled: 'Ingår',
+    outdated: 'Uppdatering finns',
+    building: 'Servern förbereder den',
+    missing: 'Finns inte på servern',
+  },
+  languages: {
+    en: 'Engelska',
+    es: 'Spanska',
+    sv: 'Svenska',
+    grc: 'Grekiska',
+    hbo: 'Hebreiska',
+  },
+  megabytes: '{{size}}\u00a0MB',
+  progress: '{{value}} % av {{size}}',
+  download: 'Ladda ned {{title}}',
+  update: 'Uppdatera {{title}}',
+  cancel: 'Avbryt nedladdningen av {{title}}',
+  remove: 'Ta bort',
+  removeNamed: 'Ta bort {{title}}',
+  removeQuestion: 'Ta bort {{title}}?',
+  removeText:
+    'Dina markeringar, anteckningar och minnesverser finns kvar. Du kan ladda ned den igen när du är ansluten.',
+  needed: 'Ladda ned den en gång, så fungerar den utan anslutning.',
+  offline: 'Anslut för att se vad mer du kan ladda ned.',
+  notOffered: 'Din server har inte den här texten',
+  someMissing: 'Din server saknar några texter',
+  howToAdd: 'Be den som sköter servern att köra ”{{command}}”.',
+  damaged: 'Nedladdningen var skadad, så inget ändrades. Försök igen.',
+  interrupted:
+    'Nedladdningen avbröts. Kontrollera anslutningen och det lediga utrymmet och försök igen.',
+};
