@@ -1,2 +1,4 @@
+export { backupCommand, restoreCommand } from './backup.js';
 export { packsCommand } from './packs.js';
+export { resetPasswordCommand } from './resetPassword.js';
 export { serveCommand } from './serve.js';

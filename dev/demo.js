@@ -1,8 +1,13 @@
 import { liveIn } from './demo/liveIn.js';
+import { startMailbox } from './mailbox.js';
 import { TEST_LOGIN } from './testLogin.js';
 import { startThrowAwayServer } from './throwAwayServer.js';
 
+const mailbox = await startMailbox(({ to, subject, text }) =>
+  console.log(`\nMail to ${to}: ${subject}\n${text}`),
+);
 const server = await startThrowAwayServer({
+  ...mailbox.settings,
   PORT: process.env.PORT ?? '3000',
   PACKS: 'all',
 });
@@ -13,5 +18,5 @@ console.log(
   `Sign in as ${TEST_LOGIN.email} with the password ${TEST_LOGIN.password}`,
 );
 for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, server.discard);
+  process.once(signal, () => server.discard().then(mailbox.close));
 }

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { types } from 'node:util';
 import { buildCore } from '../content/buildCore.js';
+import { backUp, restore } from '../server/backup/backup.js';
 import { createServer } from '../server/createServer.js';
 import { openDatabase, openSqlite } from '../server/database/openDatabase.js';
 import { readSettings } from '../server/settings.js';
@@ -65,6 +66,14 @@ export const startStandInBackend = async (environment = {}) => {
     };
   };
 
+  /** Takes a backup, and resolves the function that restores it. */
+  backend.backUp = async () => {
+    const backup = await openSqlite(':memory:');
+    await backUp(server.db, backup);
+    return () => restore(server.db, backup).finally(() => backup.destroy());
+  };
+
+  backend.adapter = adapter;
   backend.connect = serverUrl => connectTo(serverUrl, adapter);
   return backend;
 };

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { startServer } from '../cli/serve.js';
+import { createUser } from '../server/auth/users.js';
 import { startPhone } from './standInPhone.js';
 
 /** The real server on a free port and a folder that goes when it is discarded. */
@@ -39,7 +40,9 @@ export const startThrowAwayServer = async (environment = {}) => {
         shelves: running.server.shelves,
         ...phoneOptions,
       });
-      await phone.session.createAccount(login);
+      const { db, mailer } = running.server;
+      await createUser(db, { isConfirmed: Boolean(mailer), ...login });
+      await phone.session.signIn(login);
       await fill?.(phone.account);
       await phone.account.sync.run();
       return phone;

@@ -4,11 +4,11 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { EPOCH_HEADER } from '../src/constants/api.js';
 import { LIMITS } from '../src/constants/limits.js';
 import { guardRoutes } from './auth/guard.js';
-import { keptRandomValue } from './database/serverValues.js';
 import { answerError } from './errors.js';
+import { keepHouse } from './housekeeping.js';
+import { createMailer } from './mail/mailer.js';
 import { describeRoutes } from './openApi.js';
 import { limitRates } from './rateLimits.js';
 import * as resources from './resources.js';
@@ -51,10 +51,7 @@ export const createServer = async ({ settings, db, shelves }) => {
     'publicUrl',
     request => settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
   );
-  server.decorate('epoch', await keptRandomValue(db, 'epoch'));
-  server.addHook('onRequest', async (request, reply) => {
-    reply.header(EPOCH_HEADER, server.epoch);
-  });
+  server.decorate('mailer', createMailer(settings, server.log));
   server.addHook('onClose', () => db.destroy());
 
   await serveBrowserApp(server);
@@ -71,5 +68,6 @@ export const createServer = async ({ settings, db, shelves }) => {
   for (const routes of Object.values(resources)) {
     await server.register(routes);
   }
+  keepHouse(server);
   return server;
 };

@@ -12,7 +12,8 @@ export class HttpError extends Error {
 export const signInEnded = () =>
   new HttpError(401, 'signInEnded', 'Sign in again');
 
-const CODES = { 404: 'notFound', 413: 'tooLarge', 429: 'tooManyTries' };
+const CODES = { 404: 'notFound', 429: 'tooManyTries' };
+const POSTGRES_BAD_CHARACTER = '22021';
 
 /** Answers every failure as `{code, message}`. */
 export const answerError = (error, request, reply) => {
@@ -21,6 +22,20 @@ export const answerError = (error, request, reply) => {
     return reply
       .code(status)
       .send({ code: error.code, message: error.message });
+  }
+  if (error.code === POSTGRES_BAD_CHARACTER) {
+    return reply
+      .code(400)
+      .send({ code: 'invalid', message: 'Text cannot hold a NUL character' });
+  }
+  if (status === 413) {
+    const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
+    return reply
+      .code(413)
+      .send({
+        code: 'tooLarge',
+        message: `The request is larger than the limit of ${megabytes} MB`,
+      });
   }
   if (status < 500) {
     const code = hasZodFastifySchemaValidationErrors(error)

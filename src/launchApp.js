@@ -1,10 +1,12 @@
 import { createApp } from './createApp.js';
 import * as device from './device';
+import { startCrashReports } from './device/crashReports';
 import { connectTo } from './services/backend/backend.js';
 
 let launching = null;
 
 const launch = async () => {
+  startCrashReports();
   await device.claimDevice();
   return createApp({ device, connect: connectTo, serverUrl: device.serverUrl });
 };

@@ -6,6 +6,7 @@ import { openLedger } from './services/records/ledger.js';
 import { createRecords } from './services/records/records.js';
 import { openSyncEngine } from './services/sync/syncEngine.js';
 import { createSealer } from './services/vault/sealer.js';
+import { createArchiveStore } from './stores/archive.js';
 import { createBibleStore } from './stores/bible.js';
 import { createDraftsStore } from './stores/drafts.js';
 import { createGroupsStore } from './stores/groups.js';
@@ -13,6 +14,7 @@ import { openHabitsStore } from './stores/habits.js';
 import { createMemoryStore } from './stores/memory.js';
 import { createPlansStore } from './stores/plans.js';
 import { createPrayerStore } from './stores/prayer.js';
+import { createProfileStore } from './stores/profile.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
 
@@ -40,6 +42,8 @@ export const openAccount = async (app, { user, backend }) => {
   account.media = await openMedia(account);
   account.sync = createSyncStore(account);
   account.vault = await openVaultStore(account);
+  account.profile = createProfileStore(account);
+  account.archive = createArchiveStore(account);
   account.drafts = createDraftsStore(account);
   account.habits = await openHabitsStore(account);
   account.bible = createBibleStore(account);

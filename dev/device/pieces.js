@@ -1,4 +1,5 @@
 // Each gives its part of a stand-in for src/device/.
+export { identity } from './identity.js';
 export { mediaFiles } from './mediaFiles.js';
 export { packFiles } from './packFiles.js';
 export { pushChannel } from './pushChannel.js';

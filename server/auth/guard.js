@@ -1,4 +1,5 @@
 import jwt from '@fastify/jwt';
+import { EPOCH_HEADER } from '../../src/constants/api.js';
 import { keptRandomValue } from '../database/serverValues.js';
 import { signInEnded } from '../errors.js';
 
@@ -13,23 +14,28 @@ export const guardRoutes = async server => {
   });
   server.decorateRequest('userId', null);
   server.decorateRequest('signInId', null);
+  let epoch = await keptRandomValue(server.db, 'epoch');
 
-  server.addHook('onRequest', async request => {
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header(EPOCH_HEADER, epoch);
     if (request.is404 || request.routeOptions.config.isPublic) {
       return;
     }
     const claims = await request.jwtVerify().catch(() => null);
-    // Looked up each time, so that signing a device out takes effect at once.
+    // Looked up each time, so that a sign-out or a restore reaches every instance at once.
     const signIn =
       claims &&
       (await server.db
-        .selectFrom('signIns')
-        .select('userId')
+        .selectFrom(['signIns', 'serverValues'])
+        .select(['userId', 'value as epoch'])
+        .where('name', '=', 'epoch')
         .where('id', '=', claims.sid)
         .executeTakeFirst());
     if (!signIn) {
       throw signInEnded();
     }
+    epoch = signIn.epoch;
+    reply.headers({ [EPOCH_HEADER]: epoch, 'cache-control': 'no-store' });
     request.userId = signIn.userId;
     request.signInId = claims.sid;
   });

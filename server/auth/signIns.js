@@ -1,34 +1,58 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { signInEnded } from '../errors.js';
+import { sha256 } from './sha256.js';
 
-const hashToken = token => createHash('sha256').update(token).digest('hex');
+// Spent tokens are kept to notice a copy. Older ones than this are just refused.
+const KEPT_GENERATIONS = 1000;
 
 const issueRefreshToken = async (db, signInId, generation) => {
   const refreshToken = randomBytes(32).toString('base64url');
   await db
     .insertInto('refreshTokens')
-    .values({ hash: hashToken(refreshToken), signInId, generation })
+    .values({ hash: sha256(refreshToken), signInId, generation })
     .execute();
   return { signInId, refreshToken };
 };
 
-export const startSignIn = (db, user) =>
+export const startSignIn = (db, user, deviceName) =>
   db.transaction().execute(async trx => {
+    // A reset that came after the password was checked must not be outlived.
+    await trx
+      .updateTable('users')
+      .set({ passwordHash: user.passwordHash })
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .returning('id')
+      .executeTakeFirstOrThrow(signInEnded);
     const id = randomUUID();
+    const now = new Date().toISOString();
     await trx
       .insertInto('signIns')
       .values({
         id,
         userId: user.id,
         usedGeneration: 0,
-        createdAt: new Date().toISOString(),
+        deviceName,
+        createdAt: now,
+        seenAt: now,
       })
       .execute();
     return { user, ...(await issueRefreshToken(trx, id, 1)) };
   });
 
-export const endSignIn = (db, id) =>
-  db.deleteFrom('signIns').where('id', '=', id).execute();
+export const listSignIns = (db, userId) =>
+  db
+    .selectFrom('signIns')
+    .select(['id', 'deviceName', 'seenAt'])
+    .where('userId', '=', userId)
+    .orderBy('seenAt', 'desc')
+    .execute();
+
+export const endSignIn = (db, fields) =>
+  db
+    .deleteFrom('signIns')
+    .where(eb => eb.and(fields))
+    .execute();
 
 /**
  * A refresh token stays good until its successor is used, so a lost reply signs
@@ -39,22 +63,30 @@ export const rotateSignIn = async (db, refreshToken) => {
     const token = await trx
       .selectFrom('refreshTokens')
       .selectAll()
-      .where('hash', '=', hashToken(refreshToken))
+      .where('hash', '=', sha256(refreshToken))
       .executeTakeFirst();
     if (!token) {
       return null;
     }
     const signIn = await trx
       .updateTable('signIns')
-      .set({ usedGeneration: token.generation })
+      .set({
+        usedGeneration: token.generation,
+        seenAt: new Date().toISOString(),
+      })
       .where('id', '=', token.signInId)
       .where('usedGeneration', '<=', token.generation)
       .returning('userId')
       .executeTakeFirst();
     if (!signIn) {
-      await endSignIn(trx, token.signInId);
+      await endSignIn(trx, { id: token.signInId });
       return null;
     }
+    await trx
+      .deleteFrom('refreshTokens')
+      .where('signInId', '=', token.signInId)
+      .where('generation', '<', token.generation - KEPT_GENERATIONS)
+      .execute();
     const user = await trx
       .selectFrom('users')
       .selectAll()

@@ -21,6 +21,8 @@ const openMigrated = async dialect => {
   return db;
 };
 
+export const sqliteFileIn = folder => path.join(folder, 'streamside.sqlite');
+
 export const openSqlite = file => {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
@@ -55,7 +57,7 @@ export const openDatabase = async ({ DATABASE_URL, DATA_DIR }) => {
       return await openPostgres(DATABASE_URL);
     }
     fs.mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-    return await openSqlite(path.join(DATA_DIR, 'streamside.sqlite'));
+    return await openSqlite(sqliteFileIn(DATA_DIR));
   } catch (cause) {
     const setting = DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
     throw new Error(

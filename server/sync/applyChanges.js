@@ -1,13 +1,9 @@
 import { LIMITS } from '../../src/constants/limits.js';
+import { lockUser } from '../database/lockUser.js';
+import { attachCurrent } from './conflicts.js';
 
 const readState = async (trx, { userId, collection }, changes) => {
-  // Writing the user's row first makes their writes take turns, on every instance.
-  const { rev } = await trx
-    .updateTable('users')
-    .set(eb => ({ rev: eb.ref('rev') }))
-    .where('id', '=', userId)
-    .returning('rev')
-    .executeTakeFirstOrThrow();
+  const rev = await lockUser(trx, userId);
   const applied = await trx
     .selectFrom('appliedChanges')
     .select(['changeId', 'rev'])
@@ -20,7 +16,7 @@ const readState = async (trx, { userId, collection }, changes) => {
     .execute();
   const rows = await trx
     .selectFrom('records')
-    .select(['id', 'rev', 'json'])
+    .select(['id', 'rev'])
     .where('userId', '=', userId)
     .where('collection', '=', collection)
     .where(
@@ -88,8 +84,7 @@ export const applyChanges = async (db, scope, changes) => {
       if (appliedRevs.has(changeId)) {
         return { changeId, status: 'applied', rev: appliedRevs.get(changeId) };
       }
-      const present = written.get(id) ??
-        rows.get(id) ?? { rev: 0, json: 'null' };
+      const present = written.get(id) ?? rows.get(id) ?? { rev: 0 };
       const json = JSON.stringify(data);
       const bytes = Buffer.byteLength(json);
       if (bytes > LIMITS.recordBytes) {
@@ -101,12 +96,7 @@ export const applyChanges = async (db, scope, changes) => {
         };
       }
       if (baseRev !== present.rev) {
-        const current = {
-          id,
-          rev: present.rev,
-          data: JSON.parse(present.json),
-        };
-        return { changeId, status: 'conflict', rev: present.rev, current };
+        return { changeId, id, status: 'conflict', rev: present.rev };
       }
       const rev = firstRev + applied.length + 1;
       written.set(id, { id, rev, bytes, json });
@@ -122,6 +112,6 @@ export const applyChanges = async (db, scope, changes) => {
         applied,
       });
     }
-    return results;
+    return attachCurrent(trx, scope, results);
   });
 };

@@ -28,7 +28,7 @@ export const readPage = async (db, { userId, collection }, since) => {
   let bytes = 0;
   const fitting = sizes
     .slice(0, PAGE_ROWS)
-    .filter(row => (bytes += row.bytes) <= LIMITS.requestBytes);
+    .filter(row => (bytes += row.bytes) <= LIMITS.recordBytes);
   const cursor = fitting.at(-1)?.rev ?? since;
 
   const rows = await newer

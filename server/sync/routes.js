@@ -22,9 +22,9 @@ const scopeOf = request => ({
 export const syncRoutes = async server => {
   const { db } = server;
 
-  server.addHook('onRequest', async request => {
+  server.addHook('onRequest', async (request, reply) => {
     const known = request.headers[EPOCH_HEADER];
-    if (known && known !== server.epoch) {
+    if (known && known !== reply.getHeader(EPOCH_HEADER)) {
       throw new HttpError(
         409,
         'epochChanged',

@@ -15,6 +15,8 @@ export const LIMITS = {
   changesPerRequest: 500,
   requestBytes: 4 * MEGABYTE,
   recordBytes: 2 * MEGABYTE,
+  exportBytes: 1500 * MEGABYTE,
+  exportTextBytes: 200 * MEGABYTE,
   passwordMin: 8,
   passwordMax: 256,
   nameCharacters: 80,

@@ -10,6 +10,8 @@ export const ROUTES = {
   tabs: 'Tabs',
   welcome: 'Welcome',
   signIn: 'SignIn',
+  codeSignIn: 'CodeSignIn',
+  resetPassword: 'ResetPassword',
   createAccount: 'CreateAccount',
   firstSync: 'FirstSync',
   pickHabits: 'PickHabits',
@@ -79,6 +81,6 @@ export const ROUTES = {
   stats: 'Stats',
   study: 'Study',
   studyThread: 'StudyThread',
-  account: 'Account',
+  yourData: 'YourData',
   devices: 'Devices',
 };

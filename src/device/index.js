@@ -1,5 +1,6 @@
 // The pieces that services and stores are given. dev/device/ has their stand-ins.
 export { claimDevice, getLocale, onWake, serverUrl } from './surroundings';
+export { deviceName } from './identity';
 export { openMediaFiles } from './mediaFiles';
 export { loadSodium } from './sodium';
 export { openStorage } from './storage';

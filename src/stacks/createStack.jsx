@@ -1,9 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from 'react-error-boundary';
+import { reportCrash } from '../device/crashReports';
 import CrashedScreen from './components/CrashedScreen';
 
 const guardScreen = ({ children }) => (
-  <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+  <ErrorBoundary FallbackComponent={CrashedScreen} onError={reportCrash}>
+    {children}
+  </ErrorBoundary>
 );
 
 /**

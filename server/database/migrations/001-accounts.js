@@ -15,6 +15,7 @@ export const up = async ({ schema }) => {
     .addColumn('displayName', 'text', required)
     .addColumn('keyPublic', 'text')
     .addColumn('createdAt', 'text', required)
+    .addColumn('confirmedAt', 'text')
     .addColumn('rev', 'bigint', column => column.notNull().defaultTo(0))
     .execute();
 
@@ -22,6 +23,8 @@ export const up = async ({ schema }) => {
     .createTable('signIns')
     .addColumn('id', 'text', column => column.primaryKey())
     .addColumn('userId', 'text', ownedByUser)
+    .addColumn('deviceName', 'text', required)
+    .addColumn('seenAt', 'text', required)
     .addColumn('usedGeneration', 'integer', required)
     .addColumn('createdAt', 'text', required)
     .execute();
@@ -43,5 +46,22 @@ export const up = async ({ schema }) => {
     .createIndex('refreshTokensBySignIn')
     .on('refreshTokens')
     .column('signInId')
+    .execute();
+
+  await schema
+    .createTable('codes')
+    .addColumn('email', 'text', required)
+    .addColumn('purpose', 'text', required)
+    .addColumn('hash', 'text', required)
+    .addColumn('tries', 'integer', required)
+    .addColumn('endsAt', 'bigint', required)
+    .addPrimaryKeyConstraint('codesKey', ['email', 'purpose'])
+    .execute();
+
+  await schema
+    .createTable('tries')
+    .addColumn('key', 'text', column => column.primaryKey())
+    .addColumn('count', 'integer', required)
+    .addColumn('endsAt', 'bigint', required)
     .execute();
 };

@@ -17,4 +17,15 @@ export default {
     'This group is full. A group holds 200 people, and a friend’s link is for one.',
   groupInviteEnded:
     'This link has expired or was cancelled. Ask the sender for a new one.',
+  wrongCode:
+    'The code is wrong or has expired. Check it, or ask for a new one.',
+  wrongPassword: 'That is not your current password.',
+  noMail:
+    'This server sends no e-mail. Ask whoever runs it to give you a new password.',
+  mailFailed:
+    'The server could not send the e-mail. Try again, or tell whoever runs it.',
+  quotaFull:
+    'Your space for photos and recordings is full. Delete some and try again.',
+  unreadable:
+    'The copy on the server needs an earlier recovery code or a newer version of the app.',
 };

@@ -19,4 +19,14 @@ export default {
     'Este grupo está completo. Un grupo admite 200 personas, y el enlace de un amigo es para una.',
   groupInviteEnded:
     'Este enlace caducó o se canceló. Pide otro a quien te lo envió.',
+  wrongCode: 'El código no es correcto o ha caducado. Revísalo o pide otro.',
+  wrongPassword: 'Esa no es tu contraseña actual.',
+  noMail:
+    'Este servidor no envía correo. Pide una contraseña nueva a quien lo administra.',
+  mailFailed:
+    'El servidor no pudo enviar el correo. Vuelve a intentarlo o avisa a quien lo administra.',
+  quotaFull:
+    'Tu espacio para fotos y grabaciones está lleno. Borra algunas y vuelve a intentarlo.',
+  unreadable:
+    'La copia del servidor necesita un código de recuperación anterior o una versión más reciente de la aplicación.',
 };

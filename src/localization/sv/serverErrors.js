@@ -17,4 +17,15 @@ export default {
     'Gruppen är full. En grupp rymmer 200 personer och en väns länk gäller för en.',
   groupInviteEnded:
     'Länken har gått ut eller dragits tillbaka. Be avsändaren om en ny.',
+  wrongCode:
+    'Koden är fel eller har gått ut. Kontrollera den eller be om en ny.',
+  wrongPassword: 'Det är inte ditt nuvarande lösenord.',
+  noMail:
+    'Den här servern skickar ingen e-post. Be den som sköter den om ett nytt lösenord.',
+  mailFailed:
+    'Servern kunde inte skicka mejlet. Försök igen, eller säg till den som sköter den.',
+  quotaFull:
+    'Ditt utrymme för foton och inspelningar är fullt. Ta bort några och försök igen.',
+  unreadable:
+    'Kopian på servern kräver en tidigare återställningskod eller en nyare version av appen.',
 };

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { CODE_DIGITS } from '../../constants/api.js';
+import { LANGUAGES } from '../../constants/languages.js';
 import { LIMITS } from '../../constants/limits.js';
 
 // The forms and the server share these rules. A message is a translation key.
@@ -10,26 +12,59 @@ const email = z
   .max(254, 'auth.errors.email')
   .pipe(z.email('auth.errors.email'));
 
-const password = z
+const anyPassword = z
   .string()
   .max(LIMITS.passwordMax, 'auth.errors.passwordTooLong');
+const password = anyPassword.min(1, 'auth.errors.password');
+const newPassword = anyPassword.min(
+  LIMITS.passwordMin,
+  'auth.errors.passwordTooShort',
+);
+
+const code = z
+  .string()
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), 'auth.errors.code');
+const language = z.enum(Object.keys(LANGUAGES)).default('en');
+const deviceName = z.string().max(LIMITS.nameCharacters).default('');
 
 export const registration = z.object({
   email,
-  password: password.min(LIMITS.passwordMin, 'auth.errors.passwordTooShort'),
+  password: newPassword,
   displayName: z
     .string()
     .trim()
     .min(1, 'auth.errors.name')
     .max(LIMITS.nameCharacters, 'auth.errors.nameTooLong'),
 });
+export const credentials = z.object({ email, password });
+export const emailEntry = z.object({ email });
+export const codeEntry = z.object({ code });
+export const passwordEntry = z.object({ password });
+export const passwordReset = z.object({ code, password: newPassword });
+export const passwordChange = z.object({ password, newPassword });
 
-export const credentials = z.object({
+export const inLanguage = z.object({ language });
+export const codeRequest = z.object({
   email,
-  password: password.min(1, 'auth.errors.password'),
+  purpose: z.enum(['signIn', 'reset']).default('signIn'),
+  language,
 });
-
+export const registerRequest = registration.extend({
+  code: code.optional(),
+  language,
+  deviceName,
+});
+export const loginRequest = z
+  .object({
+    email,
+    password: password.optional(),
+    code: code.optional(),
+    deviceName,
+  })
+  .refine(body => !body.password !== !body.code, 'Send a password or a code');
+export const resetRequest = passwordReset.extend({ email, deviceName });
 export const refreshRequest = z.object({ refreshToken: z.string().max(200) });
+export const deviceParams = z.object({ id: z.uuid() });
 
 export const signedInReply = z.object({
   accessToken: z.string(),
@@ -42,5 +77,15 @@ export const signedInReply = z.object({
     createdAt: z.string(),
   }),
 });
-
+export const codeSentReply = z.object({ codeSent: z.literal(true) });
+export const accountReply = z.object({ needsConfirming: z.boolean() });
+export const devicesReply = z.object({
+  devices: z.array(
+    deviceParams.extend({
+      deviceName: z.string(),
+      seenAt: z.string(),
+      isCurrent: z.boolean(),
+    }),
+  ),
+});
 export const emptyReply = z.object({});

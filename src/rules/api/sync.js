@@ -1,8 +1,16 @@
 import * as z from 'zod';
 import { LIMITS } from '../../constants/limits.js';
 
-const identifier = z.string().regex(/^[\w.:-]{1,100}$/);
+export const identifier = z.string().regex(/^[\w.:-]{1,100}$/);
 const rev = z.int().min(0);
+
+const MAX_DEPTH = 32;
+const isShallow = (value, depth = 0) =>
+  typeof value !== 'object' ||
+  value === null ||
+  (depth < MAX_DEPTH &&
+    Object.values(value).every(part => isShallow(part, depth + 1)));
+
 // Opaque to the server. Devices check it against the collection's schema.
 const data = z.unknown().nonoptional();
 
@@ -11,7 +19,15 @@ const record = z.object({ id: identifier, rev, data });
 export const pushRequest = z.object({
   changes: z
     .array(
-      z.object({ changeId: identifier, id: identifier, baseRev: rev, data }),
+      z.object({
+        changeId: identifier,
+        id: identifier,
+        baseRev: rev,
+        data: data.refine(
+          value => isShallow(value),
+          `Data may nest at most ${MAX_DEPTH} deep`,
+        ),
+      }),
     )
     .max(
       LIMITS.changesPerRequest,

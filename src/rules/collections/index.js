@@ -12,6 +12,7 @@ import * as table from './table.js';
 //   together  groups of fields that merge as one
 //   media     fields that hold a media key or a list of them; their files are
 //             uploaded, exported and deleted along with the record
+//   unexported  true for keys and caches, which mean nothing in another account
 export const COLLECTIONS = { ...table };
 
 export const SYNCED_COLLECTIONS = Object.keys(COLLECTIONS).filter(

@@ -10,17 +10,30 @@ import { useForm } from '../../context/useForm.js';
 import { registration } from '../../rules/api/auth.js';
 import AuthFrame from './components/AuthFrame';
 import EmailField from './components/EmailField';
+import EnterCode from './components/EnterCode';
+import ServerLink from './components/ServerLink';
+import { useMailedCode } from './components/useMailedCode.js';
 
 const CreateAccount = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session } = useApp();
+  const mailed = useMailedCode(session.createAccount);
   const form = useForm({
     schema: registration,
     initialValues: { displayName: '', email: '', password: '' },
-    onSubmit: session.createAccount,
+    onSubmit: mailed.send,
   });
 
+  if (mailed.fields) {
+    return (
+      <EnterCode
+        mailed={mailed}
+        submitLabel={t('auth.createAccount')}
+        onSubmit={session.createAccount}
+      />
+    );
+  }
   return (
     <AuthFrame
       title={t('auth.createTitle')}
@@ -51,6 +64,7 @@ const CreateAccount = () => {
         label={t('auth.haveAccount')}
         onPress={() => navigation.replace(ROUTES.signIn)}
       />
+      <ServerLink />
     </AuthFrame>
   );
 };

@@ -10,6 +10,8 @@ import { useForm } from '../../context/useForm.js';
 import { credentials } from '../../rules/api/auth.js';
 import AuthFrame from './components/AuthFrame';
 import EmailField from './components/EmailField';
+import ServerLink from './components/ServerLink';
+import { useSendsMail } from './components/useSendsMail.js';
 
 const SignIn = () => {
   const { t } = useTranslation();
@@ -21,6 +23,9 @@ const SignIn = () => {
     initialValues: { email: endedFor ?? '', password: '' },
     onSubmit: session.signIn,
   });
+  const sendsMail = useSendsMail();
+  const goTo = route => () =>
+    navigation.navigate(route, { email: form.values.email });
 
   return (
     <AuthFrame
@@ -35,16 +40,30 @@ const SignIn = () => {
         onSubmitEditing={form.submitForm}
       />
       <Button
+        compact
+        kind="quiet"
+        label={t('auth.forgot')}
+        onPress={goTo(ROUTES.resetPassword)}
+        className="-my-3 -mr-4 self-end"
+      />
+      <Button
         label={t('auth.signIn')}
         busy={form.isSubmitting}
         onPress={form.submitForm}
-        className="mt-2"
       />
+      {sendsMail && (
+        <Button
+          kind="secondary"
+          label={t('auth.withCode')}
+          onPress={goTo(ROUTES.codeSignIn)}
+        />
+      )}
       <Button
         kind="quiet"
         label={t('auth.newHere')}
         onPress={() => navigation.replace(ROUTES.createAccount)}
       />
+      <ServerLink />
     </AuthFrame>
   );
 };

@@ -1,12 +1,14 @@
 import pLimit from 'p-limit';
 import { COLLECTIONS } from '../../rules/collections/index.js';
 import { createCopies } from './copies.js';
+import { migrateStorage } from './migrateStorage.js';
 
 /**
  * What one account has stored: for each collection, the server's copies and the
  * queue of our changes. `records` reads and edits it; `sync` settles it.
  */
 export const openLedger = async storage => {
+  await migrateStorage(storage);
   const listeners = new Set();
   let lastOrder = 0;
 

@@ -126,6 +126,22 @@ export const createRecords = ledger => {
 
     saveMany,
 
+    /** Adds records from an export. One that is already here only gains lines and list items. */
+    mergeIn: (name, list) =>
+      write(
+        name,
+        list.map(({ id, ...data }) => ({
+          id,
+          data,
+          change: (ours, { defaults, ...definition }) =>
+            mergeRecord(definition, {
+              base: null,
+              ours,
+              theirs: { ...defaults, ...data },
+            }),
+        })),
+      ),
+
     /** Sets the fields that `change(record)` gives. A deleted record stays deleted. */
     update: async (name, id, change) =>
       (

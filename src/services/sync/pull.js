@@ -1,3 +1,4 @@
+import { SYNC_TIMEOUT_MS } from '../../constants/api.js';
 import { pullReply } from '../../rules/api/sync.js';
 import { acceptRows } from './acceptRows.js';
 
@@ -10,6 +11,7 @@ export const pull = async ({ ledger, collection, wire, progress, call }) => {
     page = await call('get', `/sync/${name}`, {
       params: { since: cursor },
       reply: pullReply,
+      timeout: SYNC_TIMEOUT_MS,
     });
 
     // A row that will not open is reported. It never replaces a good copy.

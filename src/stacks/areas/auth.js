@@ -10,6 +10,14 @@ export const signedOut = {
     'sign-in',
     () => import('../../screens/auth/SignIn'),
   ),
+  [ROUTES.codeSignIn]: lazyScreen(
+    'sign-in/code',
+    () => import('../../screens/auth/CodeSignIn'),
+  ),
+  [ROUTES.resetPassword]: lazyScreen(
+    'reset-password',
+    () => import('../../screens/auth/ResetPassword'),
+  ),
   [ROUTES.createAccount]: lazyScreen(
     'create-account',
     () => import('../../screens/auth/CreateAccount'),

@@ -7,6 +7,14 @@ export const more = {
     'more/settings',
     () => import('../../screens/settings/Settings'),
   ),
+  [ROUTES.devices]: lazyScreen(
+    'more/settings/devices',
+    () => import('../../screens/settings/Devices'),
+  ),
+  [ROUTES.yourData]: lazyScreen(
+    'more/settings/data',
+    () => import('../../screens/settings/YourData'),
+  ),
 };
 
 export const root = {

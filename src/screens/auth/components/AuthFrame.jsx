@@ -12,7 +12,7 @@ const AuthFrame = ({ title, text, error, children }) => {
 
   return (
     <Screen column="form" header={<Header />}>
-      <View className="grow justify-center gap-4 pb-14">
+      <View className="grow justify-center gap-4 pb-2">
         <View className="mb-2 items-center gap-2">
           <View
             aria-hidden

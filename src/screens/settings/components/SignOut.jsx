@@ -7,6 +7,7 @@ import Banner from '../../../components/common/Banner';
 import Dialog from '../../../components/common/Dialog';
 import Row from '../../../components/common/Row';
 import RowGroup from '../../../components/common/RowGroup';
+import RecoveryCode from '../../../components/vault/RecoveryCode';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 
@@ -52,6 +53,7 @@ const SignOut = () => {
               text={t('settings.unsent', { count: unsent })}
             />
           )}
+          <RecoveryCode note={t('vault.beforeSignOut')} />
         </Dialog>
       )}
     </>

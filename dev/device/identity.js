@@ -1,0 +1,1 @@
+export const identity = ({ deviceName = 'Pixel 9' }) => ({ deviceName });

@@ -1,0 +1,22 @@
+import { dropOldCodes } from './auth/codes.js';
+import { dropOldTries } from './auth/throttle.js';
+import { dropDeletedFiles } from './media/mediaFiles.js';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+/** Removes what has run out, at start-up and then every hour. */
+export const keepHouse = server => {
+  const sweep = () =>
+    Promise.all(
+      [dropOldCodes, dropOldTries, dropDeletedFiles].map(drop =>
+        drop(server.db),
+      ),
+    ).catch(error => server.log.error(error));
+
+  let timer;
+  server.addHook('onReady', sweep);
+  server.addHook('onListen', async () => {
+    timer = setInterval(sweep, HOUR_MS).unref();
+  });
+  server.addHook('preClose', async () => clearInterval(timer));
+};

@@ -1,0 +1,2 @@
+export const moveToServer = (serverUrl, session) =>
+  session.changeServer(serverUrl);

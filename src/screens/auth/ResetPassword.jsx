@@ -1,0 +1,5 @@
+import CodeSignIn from './CodeSignIn';
+
+const ResetPassword = () => <CodeSignIn resets />;
+
+export default ResetPassword;
