@@ -21,7 +21,7 @@ const likeMetro = {
         })
       : null,
   transform: (code, id) =>
-    !id.includes('node_modules') &&
+    !/node_modules|\.json$/.test(id) &&
     (id.endsWith('.svg') || code.includes('react-native-reanimated'))
       ? babel.transformAsync(code, {
           filename: id,

@@ -14,8 +14,8 @@ export const keepHouse = server => {
     ).catch(error => server.log.error(error));
 
   let timer;
-  server.addHook('onReady', sweep);
-  server.addHook('onListen', async () => {
+  server.addHook('onReady', async () => {
+    await sweep();
     timer = setInterval(sweep, HOUR_MS).unref();
   });
   server.addHook('preClose', async () => clearInterval(timer));

@@ -224,7 +224,6 @@ test('a server restored from before the vault gets the public key and cards agai
     .set({ value: 'restored' })
     .where('name', '=', 'epoch')
     .execute();
-  world.backend.server.epoch = 'restored';
   await syncAll(phone);
 
   const second = await world.addPhone();
