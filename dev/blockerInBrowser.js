@@ -24,7 +24,8 @@ export const attachBlocker = async (page, options) => {
         `export const system = '${blocker.system}';`,
         'export const onPermissionChange = () => () => {};',
         ...CALLS.map(
-          name => `export const ${name} = value => callBlocker('${name}', value);`,
+          name =>
+            `export const ${name} = value => callBlocker('${name}', value);`,
         ),
       ].join('\n'),
     }),

@@ -9,12 +9,14 @@ import { createSealer } from './services/vault/sealer.js';
 import { createArchiveStore } from './stores/archive.js';
 import { createBibleStore } from './stores/bible.js';
 import { createDraftsStore } from './stores/drafts.js';
+import { openFocusStore } from './stores/focus.js';
 import { createGroupsStore } from './stores/groups.js';
 import { openHabitsStore } from './stores/habits.js';
 import { createMemoryStore } from './stores/memory.js';
 import { createPlansStore } from './stores/plans.js';
 import { createPrayerStore } from './stores/prayer.js';
 import { createProfileStore } from './stores/profile.js';
+import { createRemindersStore } from './stores/reminders.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
 
@@ -46,6 +48,8 @@ export const openAccount = async (app, { user, backend }) => {
   account.archive = createArchiveStore(account);
   account.drafts = createDraftsStore(account);
   account.habits = await openHabitsStore(account);
+  account.focus = await openFocusStore(account);
+  account.reminders = createRemindersStore(account);
   account.bible = createBibleStore(account);
   account.memory = createMemoryStore(account);
   account.prayer = createPrayerStore(account);

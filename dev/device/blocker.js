@@ -1,8 +1,16 @@
 import { NO_BLOCKING, phaseAt } from '../../src/rules/focus/timetable.js';
 
 const APPS = [
-  { target: 'app:example.chatter', label: 'Chatter', category: 'category:social' },
-  { target: 'app:example.pinboard', label: 'Pinboard', category: 'category:social' },
+  {
+    target: 'app:example.chatter',
+    label: 'Chatter',
+    category: 'category:social',
+  },
+  {
+    target: 'app:example.pinboard',
+    label: 'Pinboard',
+    category: 'category:social',
+  },
   { target: 'app:example.clips', label: 'Clips', category: 'category:video' },
   { target: 'app:example.tiles', label: 'Tiles', category: 'category:games' },
   { target: 'app:example.market', label: 'Market', category: null },

@@ -8,4 +8,12 @@ export const MAX_OF_A_KIND = 50;
 export const WAIT_SECONDS = 10;
 
 // Android's categories, as InstalledApps.kt names them.
-export const BLOCKABLE_CATEGORIES = ['social', 'video', 'games', 'news', 'audio', 'photos', 'work'];
+export const BLOCKABLE_CATEGORIES = [
+  'social',
+  'video',
+  'games',
+  'news',
+  'audio',
+  'photos',
+  'work',
+];

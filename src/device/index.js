@@ -4,7 +4,10 @@ export { deviceName } from './identity';
 export { openMediaFiles } from './mediaFiles';
 export { loadSodium } from './sodium';
 export { openStorage } from './storage';
+export { widget } from './widget';
+export * as notifications from './notifications';
 export * as packFiles from './packFiles';
 export * as secrets from './secrets';
 
+export const loadBlocker = () => import('./blocker');
 export const now = () => Date.now();

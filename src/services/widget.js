@@ -43,7 +43,10 @@ export const createWidget = account => {
     }
     const days = {};
     // Yesterday too, for someone who flies west.
-    for (const day of listDays(shiftDay(today, -1), shiftDay(today, DAYS_AHEAD))) {
+    for (const day of listDays(
+      shiftDay(today, -1),
+      shiftDay(today, DAYS_AHEAD),
+    )) {
       days[day] = await verseOn(day, translation);
     }
     await hand(days);

@@ -84,9 +84,9 @@ export const openFocusStore = async account => {
   });
   habits.subscribe(refreshQuietly);
   onClose(() => {
- clearTimeout(timer);
- stopWatching?.();
-});
+    clearTimeout(timer);
+    stopWatching?.();
+  });
 
   // The phone takes a change first, so the app never shows what is not enforced.
   const commit = async (field, collection, value) => {
@@ -113,8 +113,8 @@ export const openFocusStore = async account => {
       refreshQuietly();
     }
     if (store.getState().permission !== 'granted') {
- throw new Refusal('focus.errors.notAllowed');
-}
+      throw new Refusal('focus.errors.notAllowed');
+    }
   };
 
   return {

@@ -2,7 +2,11 @@ import { KOTLIN, OBJECTIVE_C, SWIFT, readSources } from './support/sources.js';
 import { findKind, parseSource } from './support/syntaxTree.js';
 
 // Modules and methods that JavaScript calls on one platform alone.
-const ONLY_ON = { StreamsideFold: 'android' };
+const ONLY_ON = {
+  'StreamsideFocus.listApps': 'android',
+  'StreamsideFocus.pickTargets': 'ios',
+  StreamsideFold: 'android',
+};
 
 const CALLS = readSources('src/device', '.js')
   .flatMap(source => findKind(parseSource(source), 'call_expression'))

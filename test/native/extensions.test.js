@@ -17,7 +17,11 @@ const appGroups = namesIn(read('ios/Shared/AppGroup.swift'), /"(group\..+)"/g);
 
 describe.each([
   ['FocusMonitor', 'com.apple.deviceactivity.monitor-extension', true],
-  ['FocusShield', 'com.apple.ManagedSettingsUI.shield-configuration-service', true],
+  [
+    'FocusShield',
+    'com.apple.ManagedSettingsUI.shield-configuration-service',
+    true,
+  ],
   ['VerseWidget', 'com.apple.widgetkit-extension', undefined],
 ])('the iOS extension %s', (name, point, hasScreenTime) => {
   const target = TARGETS.find(each => each.name === name);
@@ -113,12 +117,14 @@ describe('Android', () => {
     expect(MANIFEST).not.toContain('QUERY_ALL_PACKAGES');
   });
 
-  test.each(['category.LAUNCHER', 'category.HOME', 'action.DIAL', 'settings.SETTINGS'])(
-    'the app can see which apps answer %s',
-    name => {
-      expect(MANIFEST.match(/<queries>[^]*?<\/queries>/g).join()).toContain(name);
-    },
-  );
+  test.each([
+    'category.LAUNCHER',
+    'category.HOME',
+    'action.DIAL',
+    'settings.SETTINGS',
+  ])('the app can see which apps answer %s', name => {
+    expect(MANIFEST.match(/<queries>[^]*?<\/queries>/g).join()).toContain(name);
+  });
 
   test('the widget hears of a new time or zone', () => {
     expect(element('receiver', '.widget.VerseWidget')).toMatch(
@@ -128,7 +134,10 @@ describe('Android', () => {
 
   test('reminders may be shown', () => {
     expect(MANIFEST).toContain('android.permission.POST_NOTIFICATIONS');
-    const [icon] = namesIn(read('src/device/notifications.js'), /smallIcon: '(\w+)'/g);
+    const [icon] = namesIn(
+      read('src/device/notifications.js'),
+      /smallIcon: '(\w+)'/g,
+    );
     expect(readResource(`drawable/${icon}`)).toContain('<vector');
   });
 

@@ -15,7 +15,12 @@ const LockBanner = () => {
   const { phase, grant, rule, permission } = useStore(useApp().focus);
 
   const buttonTo = (route, label) => (
-    <Button compact kind="amber" label={label} onPress={() => navigation.navigate(route)} />
+    <Button
+      compact
+      kind="amber"
+      label={label}
+      onPress={() => navigation.navigate(route)}
+    />
   );
 
   if (phase === 'break') {

@@ -27,7 +27,12 @@ const WaitSheet = ({ label, onConfirm, onClose }) => {
       onClose={onClose}
       footer={
         <>
-          <Button kind="amber" label={label} disabled={seconds > 0} onPress={confirm} />
+          <Button
+            kind="amber"
+            label={label}
+            disabled={seconds > 0}
+            onPress={confirm}
+          />
           <Button kind="quiet" label={t('common.cancel')} onPress={onClose} />
         </>
       }

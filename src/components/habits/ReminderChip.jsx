@@ -1,6 +1,8 @@
 import { faBell, faBellSlash } from '@fortawesome/free-solid-svg-icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApp } from '../../context/AppContext';
+import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../context/useFormat.js';
 import Chip from '../common/Chip';
 import TimeSheet from '../common/TimeSheet';
@@ -9,9 +11,18 @@ import TimeSheet from '../common/TimeSheet';
 const ReminderChip = ({ kind, time, onChange }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const toast = useToast();
+  const { reminders } = useApp();
   const [isOpen, setIsOpen] = useState(false);
   const habit = t(`habits.names.${kind}`);
   const label = time ? format.time(time) : t('common.off');
+
+  const choose = chosen => {
+    onChange(chosen);
+    if (chosen) {
+      reminders.ask().catch(toast.error);
+    }
+  };
 
   return (
     <>
@@ -27,7 +38,7 @@ const ReminderChip = ({ kind, time, onChange }) => {
           title={habit}
           value={time}
           clearLabel={t('habits.noReminder')}
-          onChange={onChange}
+          onChange={choose}
           onClose={() => setIsOpen(false)}
         />
       )}

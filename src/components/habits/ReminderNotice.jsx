@@ -15,7 +15,9 @@ const ReminderNotice = () => {
   const { needsOpenApp, openSettings } = device.notifications;
 
   if (permission === 'granted' && needsOpenApp) {
-    return <Banner tone="leaf" icon={faBell} text={t('reminders.browser.granted')} />;
+    return (
+      <Banner tone="leaf" icon={faBell} text={t('reminders.browser.granted')} />
+    );
   }
   if (!permission || permission === 'granted') {
     return null;

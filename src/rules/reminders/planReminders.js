@@ -27,7 +27,8 @@ export const habitReminders = ({ chosen, pending, today }) => {
 export const pickWaiting = reminders => {
   const coming = [...reminders].sort((a, b) => a.at - b.at);
   const isHabitsNext = reminder =>
-    reminder.kind && reminder === coming.find(({ kind }) => kind === reminder.kind);
+    reminder.kind &&
+    reminder === coming.find(({ kind }) => kind === reminder.kind);
   return [...new Set([...coming.filter(isHabitsNext), ...coming])].slice(
     0,
     MAX_WAITING,

@@ -32,17 +32,29 @@ const EarnBreak = () => {
     <Screen column="form" header={header}>
       <ErrorBanner error={start.error} />
       {isEarned && (
-        <EmptyState icon={faSeedling} title={t('focus.earn.earnedTitle')} text={t('focus.earn.earnedText')}>
+        <EmptyState
+          icon={faSeedling}
+          title={t('focus.earn.earnedTitle')}
+          text={t('focus.earn.earnedText')}
+        >
           <Button
             label={t('focus.earn.start', { minutes: rule.breakMinutes })}
             busy={start.isPending}
             onPress={start.mutate}
           />
-          <Button kind="quiet" label={t('focus.earn.skip')} onPress={navigation.goBack} />
+          <Button
+            kind="quiet"
+            label={t('focus.earn.skip')}
+            onPress={navigation.goBack}
+          />
         </EmptyState>
       )}
       {!isEarned && permission && (
-        <EmptyState icon={faLockOpen} title={t('focus.earn.unlocked')} text={t(`focus.errors.noBreak.${phase}`)}>
+        <EmptyState
+          icon={faLockOpen}
+          title={t('focus.earn.unlocked')}
+          text={t(`focus.errors.noBreak.${phase}`)}
+        >
           <Button label={t('common.done')} onPress={navigation.goBack} />
         </EmptyState>
       )}

@@ -9,6 +9,7 @@ import Screen from '../../components/common/Screen';
 import StepHeader from '../../components/common/StepHeader';
 import StepTitle from '../../components/common/StepTitle';
 import ReminderChip from '../../components/habits/ReminderChip';
+import ReminderNotice from '../../components/habits/ReminderNotice';
 import { HABIT_ICONS } from '../../constants/habitIcons.js';
 import { HABIT_KINDS } from '../../constants/habits.js';
 import { useApp } from '../../context/AppContext';
@@ -38,6 +39,7 @@ const PickReminders = ({ route }) => {
         titleKey="onboarding.remindersTitle"
         text={t('onboarding.remindersText')}
       />
+      {Object.values(times).some(Boolean) && <ReminderNotice />}
       <Grid columns={1}>
         {kinds.map(kind => (
           <ListCard

@@ -4,6 +4,8 @@ import Header from '../../components/common/Header';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SwitchRow from '../../components/common/SwitchRow';
+import { useBlockingWait } from '../../components/focus/useBlockingWait';
+import ReminderNotice from '../../components/habits/ReminderNotice';
 import { HABIT_ICONS } from '../../constants/habitIcons.js';
 import { HABIT_KINDS } from '../../constants/habits.js';
 import { useApp } from '../../context/AppContext';
@@ -14,7 +16,8 @@ const HabitSettings = () => {
   const { t } = useTranslation();
   const toast = useToast();
   const { habits } = useApp();
-  const chosen = useStore(habits, state => state.chosen);
+  const { afterWait, waitSheet } = useBlockingWait();
+  const { chosen, pending } = useStore(habits);
   const others = HABIT_KINDS.filter(
     kind => !chosen.some(habit => habit.kind === kind),
   );
@@ -25,8 +28,16 @@ const HabitSettings = () => {
     choose([...rest.slice(0, place), habit, ...rest.slice(place)]);
   };
 
+  const turnOff = habit => {
+    const drop = () => choose(chosen.filter(other => other !== habit));
+    return pending.includes(habit.kind)
+      ? afterWait(t('focus.wait.dropHabit'), drop)
+      : drop();
+  };
+
   return (
     <Screen column="list" header={<Header title={t('settings.habits')} />}>
+      {chosen.some(habit => habit.reminderTime) && <ReminderNotice />}
       {chosen.length > 0 && (
         <RowGroup title={t('habits.onToday')}>
           {chosen.map((habit, place) => (
@@ -39,7 +50,7 @@ const HabitSettings = () => {
                   ? () => move(habit, place + 1)
                   : undefined
               }
-              onTurnOff={() => choose(chosen.filter(other => other !== habit))}
+              onTurnOff={() => turnOff(habit)}
               onRemind={time =>
                 habits.setReminder(habit.kind, time).catch(toast.error)
               }
@@ -61,6 +72,7 @@ const HabitSettings = () => {
           ))}
         </RowGroup>
       )}
+      {waitSheet}
     </Screen>
   );
 };

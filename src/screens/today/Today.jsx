@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import WeekStrip from '../../components/WeekStrip';
 import Screen from '../../components/common/Screen';
+import LockBanner from '../../components/focus/LockBanner';
 import { useApp } from '../../context/AppContext';
 import { useLayout } from '../../context/useLayout.js';
 import DaySummary from './components/DaySummary';
@@ -31,6 +32,7 @@ const Today = () => {
             onChoose={date => setPastDate(date === today ? null : date)}
           />
           <DaySummary day={day} isToday={day.date === today} />
+          <LockBanner />
         </View>
         <View className={`gap-3 ${isWide ? 'flex-1' : ''}`}>
           <HabitList day={day} isToday={day.date === today} />

@@ -4,6 +4,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout.js';
 import TabButton from './TabButton';
 import { useIsKeyboardShown } from './useIsKeyboardShown.js';
+import { useReminderTaps } from './useReminderTaps.js';
 
 const PILL = {
   width: '100%',
@@ -17,6 +18,7 @@ const TabBar = ({ state, descriptors, navigation }) => {
   const { shadows } = useTheme();
   const { isWide, tabBarBottom, clearance } = useLayout();
   const isKeyboardShown = useIsKeyboardShown();
+  useReminderTaps(navigation);
 
   // The chosen tab's stack answers the event by returning to its root.
   const press = route => {

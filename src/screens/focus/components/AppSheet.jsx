@@ -59,13 +59,24 @@ const AppSheet = ({ targets, onChange, onClose }) => {
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <SearchField label={t('focus.searchApps')} value={search} onChangeText={setSearch} />
+      <SearchField
+        label={t('focus.searchApps')}
+        value={search}
+        onChangeText={setSearch}
+      />
       {error && <ErrorState error={error} onRetry={refetch} />}
       {!data && !error && <Skeleton height={52} />}
-      {data && groups.length === 0 && <Text tone="inkSoft">{t('focus.noApps')}</Text>}
+      {data && groups.length === 0 && (
+        <Text tone="inkSoft">{t('focus.noApps')}</Text>
+      )}
       {data &&
         groups.map(group => (
-          <TargetChoices key={group.title} {...group} targets={targets} onChange={choose} />
+          <TargetChoices
+            key={group.title}
+            {...group}
+            targets={targets}
+            onChange={choose}
+          />
         ))}
     </Sheet>
   );

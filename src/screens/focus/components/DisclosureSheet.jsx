@@ -1,4 +1,8 @@
-import { faEye, faGear, faShieldHalved } from '@fortawesome/free-solid-svg-icons';
+import {
+  faEye,
+  faGear,
+  faShieldHalved,
+} from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import Row from '../../../components/common/Row';
@@ -22,7 +26,11 @@ const DisclosureSheet = ({ onAgree, onClose }) => {
       footer={
         <>
           <Button label={t('focus.disclosure.agree')} onPress={agree} />
-          <Button kind="quiet" label={t('focus.disclosure.decline')} onPress={onClose} />
+          <Button
+            kind="quiet"
+            label={t('focus.disclosure.decline')}
+            onPress={onClose}
+          />
         </>
       }
     >

@@ -35,9 +35,17 @@ const EarnByPrayer = ({ header, onDone }) => {
     <Screen
       column="reading"
       header={header}
-      footer={<Button icon={faHandsPraying} label={t('focus.earn.amen')} onPress={finish} />}
+      footer={
+        <Button
+          icon={faHandsPraying}
+          label={t('focus.earn.amen')}
+          onPress={finish}
+        />
+      }
     >
-      <Text tone="inkSoft">{t(card ? 'focus.earn.prayCard' : 'focus.earn.noCards')}</Text>
+      <Text tone="inkSoft">
+        {t(card ? 'focus.earn.prayCard' : 'focus.earn.noCards')}
+      </Text>
       {card ? (
         <PrayerStep card={card} />
       ) : (

@@ -25,9 +25,16 @@ const RuleForm = ({ header }) => {
 
   const footer =
     isOn && !form.isUnsaved ? (
-      <Button kind="secondary" label={t('focus.turnOff')} onPress={form.turnOff} />
+      <Button
+        kind="secondary"
+        label={t('focus.turnOff')}
+        onPress={form.turnOff}
+      />
     ) : (
-      <Button label={t(isOn ? 'focus.saveChanges' : 'focus.turnOn')} onPress={form.submit} />
+      <Button
+        label={t(isOn ? 'focus.saveChanges' : 'focus.turnOn')}
+        onPress={form.submit}
+      />
     );
 
   return (
@@ -37,7 +44,12 @@ const RuleForm = ({ header }) => {
           title={t('focus.permission.title')}
           text={t(`focus.permission.${system}`)}
           action={
-            <Button compact kind="amber" label={t('focus.permission.allow')} onPress={whenAllowed} />
+            <Button
+              compact
+              kind="amber"
+              label={t('focus.permission.allow')}
+              onPress={whenAllowed}
+            />
           }
         />
       ) : (
@@ -57,10 +69,17 @@ const RuleForm = ({ header }) => {
           onChange={domains => change({ domains })}
         />
       </RowGroup>
-      <ScheduleRows schedule={values.schedule} onChange={schedule => change({ schedule })} />
+      <ScheduleRows
+        schedule={values.schedule}
+        onChange={schedule => change({ schedule })}
+      />
       <BreakRows values={values} onChange={change} />
       {rule.enabled && (form.isUnsaved || !isAllowed) && (
-        <Button kind="quiet" label={t('focus.turnOff')} onPress={form.turnOff} />
+        <Button
+          kind="quiet"
+          label={t('focus.turnOff')}
+          onPress={form.turnOff}
+        />
       )}
       {form.waitSheet}
       {form.permission.sheet}

@@ -9,7 +9,10 @@ import { useApp } from '../../../context/AppContext';
 import { useFormat } from '../../../context/useFormat.js';
 
 /** The rule in force, as a sentence. */
-const RuleSummary = ({ rule: { schedule, earnMethod, breakMinutes }, isOn }) => {
+const RuleSummary = ({
+  rule: { schedule, earnMethod, breakMinutes },
+  isOn,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
   const hasHabits = useStore(useApp().habits, state => state.chosen.length > 0);
@@ -19,7 +22,9 @@ const RuleSummary = ({ rule: { schedule, earnMethod, breakMinutes }, isOn }) => 
         days:
           schedule.days.length === 7
             ? t('focus.summary.everyDay')
-            : schedule.days.map(day => format.weekday(day, 'shortWeekday')).join(', '),
+            : schedule.days
+                .map(day => format.weekday(day, 'shortWeekday'))
+                .join(', '),
         start: format.time(schedule.start),
         end: format.time(schedule.end),
       })

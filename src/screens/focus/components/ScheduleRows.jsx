@@ -9,7 +9,11 @@ import TimeSheet from '../../../components/common/TimeSheet';
 import WeekdayPicker from '../../../components/common/WeekdayPicker';
 import { useFormat } from '../../../context/useFormat.js';
 
-const FIRST_SCHEDULE = { days: [0, 1, 2, 3, 4, 5, 6], start: '06:00', end: '22:00' };
+const FIRST_SCHEDULE = {
+  days: [0, 1, 2, 3, 4, 5, 6],
+  start: '06:00',
+  end: '22:00',
+};
 
 const ScheduleRows = ({ schedule, onChange }) => {
   const { t } = useTranslation();
@@ -40,7 +44,11 @@ const ScheduleRows = ({ schedule, onChange }) => {
             <Row
               key={edge}
               label={t(`focus.schedule.${edge}`)}
-              detail={edge === 'end' && schedule.end < schedule.start && t('focus.schedule.nextDay')}
+              detail={
+                edge === 'end' &&
+                schedule.end < schedule.start &&
+                t('focus.schedule.nextDay')
+              }
               value={format.time(schedule[edge])}
               onPress={() => setOpenEdge(edge)}
             />

@@ -19,7 +19,11 @@ const TargetChoices = ({ title, choices, targets, onChange }) => (
           detail={detail}
           trailing={<Tick isOn={isOn} />}
           onPress={() =>
-            onChange(isOn ? targets.filter(other => other !== target) : [...targets, target])
+            onChange(
+              isOn
+                ? targets.filter(other => other !== target)
+                : [...targets, target],
+            )
           }
         />
       );

@@ -40,7 +40,11 @@ const TargetsRow = ({ targets, whenAllowed, onChange }) => {
         onPress={open}
       />
       {isListOpen && (
-        <AppSheet targets={targets} onChange={onChange} onClose={() => setIsListOpen(false)} />
+        <AppSheet
+          targets={targets}
+          onChange={onChange}
+          onClose={() => setIsListOpen(false)}
+        />
       )}
     </>
   );

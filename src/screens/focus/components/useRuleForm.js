@@ -26,7 +26,10 @@ export const useRuleForm = rule => {
   /** Moves what is typed into the list, and gives the choices unless it is refused. */
   const addSite = () => {
     try {
-      const next = { ...values, domains: addDomains(values.domains, site.text) };
+      const next = {
+        ...values,
+        domains: addDomains(values.domains, site.text),
+      };
       setValues(next);
       setSite({ text: '' });
       return next;

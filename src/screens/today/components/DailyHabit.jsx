@@ -5,6 +5,7 @@ import IconDisc from '../../../components/common/IconDisc';
 import ListCard from '../../../components/common/ListCard';
 import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
+import { useBlockingWait } from '../../../components/focus/useBlockingWait';
 import { HABIT_ICONS } from '../../../constants/habitIcons.js';
 import { HABIT_SCREENS } from '../../../constants/habits.js';
 import { useApp } from '../../../context/AppContext';
@@ -21,6 +22,7 @@ const DailyHabit = ({ kind, date, isToday, log }) => {
   const navigation = useNavigation();
   const toast = useToast();
   const { habits } = useApp();
+  const { afterWait, waitSheet } = useBlockingWait();
   const useStatus = statuses[kind] ?? useNoStatus;
   const status = useStatus();
   const {
@@ -30,7 +32,10 @@ const DailyHabit = ({ kind, date, isToday, log }) => {
   } = (isToday && status) || {};
   const name = t(`habits.names.${kind}`);
 
-  const tick = isDone => habits.tick(kind, date, isDone).catch(toast.error);
+  const tick = isDone => {
+    const save = () => habits.tick(kind, date, isDone).catch(toast.error);
+    return isDone && isToday ? afterWait(t('focus.wait.tick'), save) : save();
+  };
 
   const open = () => {
     if (!isToday || !HABIT_SCREENS[kind]) {
@@ -52,23 +57,26 @@ const DailyHabit = ({ kind, date, isToday, log }) => {
   );
 
   return (
-    <ListCard
-      leading={
-        <Ring progress={log ? 1 : progress}>
-          <IconDisc icon={HABIT_ICONS[kind]} size={38} />
-        </Ring>
-      }
-      title={name}
-      detail={doneLine ?? detail}
-      action={
-        <Checkbox
-          label={t('today.markDone', { habit: name })}
-          isOn={Boolean(log)}
-          onChange={tick}
-        />
-      }
-      onPress={open}
-    />
+    <>
+      <ListCard
+        leading={
+          <Ring progress={log ? 1 : progress}>
+            <IconDisc icon={HABIT_ICONS[kind]} size={38} />
+          </Ring>
+        }
+        title={name}
+        detail={doneLine ?? detail}
+        action={
+          <Checkbox
+            label={t('today.markDone', { habit: name })}
+            isOn={Boolean(log)}
+            onChange={tick}
+          />
+        }
+        onPress={open}
+      />
+      {waitSheet}
+    </>
   );
 };
 
