@@ -71,19 +71,16 @@ export const createGroupsStore = account => {
         return result;
       });
 
-  const markSeen = async () => {
+  const markSeen = async groupId => {
     const { groups, inbox, unread } = store.getState();
-    const fresh = new Set(unread);
-    for (const group of groups) {
-      const newest = inbox.find(
-        ({ groupId, id }) => groupId === group.id && fresh.has(id),
-      );
-      if (newest) {
-        const { id } = await rings.demand(group.id);
-        await records.save('groupRings', { id, seenAt: newest.updatedAt });
-      }
+    const newest = inbox.find(
+      request => request.groupId === groupId && !request.isMine,
+    );
+    if (unread.includes(newest?.id)) {
+      const { id } = await rings.demand(groupId);
+      await records.save('groupRings', { id, seenAt: newest.updatedAt });
+      await show(groups);
     }
-    await show(groups);
   };
 
   inBackground(() => {
@@ -109,7 +106,7 @@ export const createGroupsStore = account => {
   return {
     ...store,
     refresh,
-    markSeen: () => inTurn(markSeen),
+    markSeen: groupId => inTurn(markSeen, groupId),
     describeInvite: membership.describeInvite,
     create: online(membership.create),
     invite: online(membership.invite),

@@ -14,16 +14,17 @@ export const createPrayerStore = ({ records, clock, habits }) => {
     /** The answer's note is kept, and is offered when the card is next answered. */
     reopen: id => change(id, { ...UNANSWERED, status: 'active' }),
 
-    markAnswered: async (id, { date, note }) => {
+    markAnswered: async (opened, { date, note }) => {
       if (date > clock.today()) {
         throw new Refusal('prayer.errors.futureAnswer');
       }
-      return change(id, {
+      // The note merges with what another device wrote since `opened`.
+      await records.save('prayerCards', { answerNote: note }, opened);
+      return change(opened.id, {
         status: 'answered',
         answeredOn: date,
         answeredAt:
           date === clock.today() ? clock.stamp() : fromDay(date).toISOString(),
-        answerNote: note,
       });
     },
 

@@ -67,12 +67,12 @@ test.each([
   await shareCard(anna, id, 'Mom');
   expect(account.groups.getState().unread).toEqual([]);
 
-  nudge(device);
-  await new Promise(resolve => setImmediate(resolve));
   const badges = [];
   account.groups.subscribe(state => badges.push(state.unread.length));
+  nudge(device);
+  await new Promise(resolve => setImmediate(resolve));
   // This waits its turn behind the refresh, and fetches nothing itself.
-  await account.groups.markSeen();
+  await account.groups.markSeen(id);
   expect(badges).toEqual([1, 0]);
 });
 

@@ -11,6 +11,7 @@ export default {
     person: 'People',
     topic: 'Topics',
   },
+  statuses: { answered: 'Answered', archived: 'Archived' },
   kinds: {
     person: 'Person',
     topic: 'Topic',

@@ -11,6 +11,7 @@ export default {
     person: 'Personas',
     topic: 'Temas',
   },
+  statuses: { answered: 'Respondida', archived: 'Archivada' },
   kinds: {
     person: 'Persona',
     topic: 'Tema',

@@ -11,6 +11,7 @@ export default {
     person: 'Personer',
     topic: 'Ämnen',
   },
+  statuses: { answered: 'Besvarad', archived: 'Arkiverat' },
   kinds: {
     person: 'Person',
     topic: 'Ämne',

@@ -28,7 +28,7 @@ export const toInbox = (groups, userId) =>
       return group.requests.map(request => ({
         ...request,
         groupId: group.id,
-        groupName: group.isPair ? null : group.name,
+        groupName: group.name,
         authorName: names.get(request.authorId),
         isMine: request.authorId === userId,
         prayedAt: request.prayers.find(prayer => prayer.userId === userId)

@@ -35,3 +35,14 @@ export const nextSession = (cards, day, cardsPerDay) => {
   const left = cardsLeftOn(cards, day, cardsPerDay);
   return left.length > 0 ? left : longestWaiting(cards).slice(0, cardsPerDay);
 };
+
+/** How many days it takes for every card in the rotation to come up. */
+export const daysPerRound = (cards, cardsPerDay) => {
+  const rotating = cards.filter(
+    card => card.status === 'active' && card.weekdays.length === 0,
+  );
+  return Math.max(Math.ceil(rotating.length / cardsPerDay), 1);
+};
+
+export const rhythmOf = weekdays =>
+  ({ 0: 'inTurn', 7: 'daily' })[weekdays.length] ?? 'weekdays';

@@ -1,20 +1,54 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import VaultGate from '../../components/VaultGate';
 import Header from '../../components/common/Header';
-import ListCard from '../../components/common/ListCard';
+import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import { useRecords } from '../../context/useRecords.js';
+import { useColumn } from '../../components/common/useColumn.js';
+import { ROUTES } from '../../constants/routes.js';
+import { useLayout } from '../../context/useLayout.js';
+import PrayList from './components/PrayList';
+import SideBySide from './components/SideBySide';
+import { VIEWS } from './components/ViewSwitch';
+import { useCards } from './components/usePrayer.js';
 
-const Pray = () => {
+const Pray = ({ route }) => {
   const { t } = useTranslation();
-  const cards = useRecords('prayerCards');
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const { content } = useColumn('list');
+  const cards = useCards();
+  const view = VIEWS.find(name => name === route.params?.view) ?? 'cards';
+
+  const lists = isWide ? (
+    <SideBySide cards={cards} view={view} />
+  ) : (
+    <PrayList
+      cards={cards}
+      view={view}
+      padding={content}
+      onOpen={id => navigation.navigate(ROUTES.prayerCard, { id })}
+    />
+  );
 
   return (
     <VaultGate root title={t('prayer.title')}>
-      <Screen column="list" header={<Header root title={t('prayer.title')} />}>
-        {cards?.map(card => (
-          <ListCard key={card.id} title={card.title} detail={card.body} />
-        ))}
+      <Screen
+        column={isWide ? 'page' : 'list'}
+        scrolls={false}
+        header={
+          <Header root title={t('prayer.title')}>
+            <IconButton
+              kind="leaf"
+              icon={faPlus}
+              label={t('prayer.newCard')}
+              onPress={() => navigation.navigate(ROUTES.prayerEditor)}
+            />
+          </Header>
+        }
+      >
+        {cards && lists}
       </Screen>
     </VaultGate>
   );

@@ -79,6 +79,7 @@ export const readGroups = async ({ backend, user, vault, rings }, known) => {
       ownerId,
       isPair,
       version,
+      keyNumber: group.keyNumber,
       name:
         friend?.displayName ??
         (ring && crypto.openName(ring, group.sealedName)),

@@ -1,0 +1,78 @@
+import {
+  faChevronLeft,
+  faChevronRight,
+} from '@fortawesome/free-solid-svg-icons';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import BackButton from '../../../components/common/BackButton';
+import Button from '../../../components/common/Button';
+import ErrorBanner from '../../../components/common/ErrorBanner';
+import IconButton from '../../../components/common/IconButton';
+import Screen from '../../../components/common/Screen';
+import StepHeader from '../../../components/common/StepHeader';
+import Text from '../../../components/common/Text';
+import PrayerStep from '../../../components/prayer/PrayerStep';
+import AnswerSheet from './AnswerSheet';
+
+const SessionStep = ({ card, step, steps, onNext, onBack }) => {
+  const { t } = useTranslation();
+  const [isAnswering, setIsAnswering] = useState(false);
+  const next = useMutation({ mutationFn: onNext });
+  const amen = () => next.mutate({ isPrayed: true });
+
+  return (
+    <Screen
+      column="list"
+      header={
+        <StepHeader leading={<BackButton closes />} step={step} steps={steps} />
+      }
+      footer={
+        <>
+          <Button
+            label={t('prayer.amen')}
+            busy={next.isPending}
+            onPress={amen}
+          />
+          <View className="flex-row items-center">
+            <IconButton
+              kind="bare"
+              icon={faChevronLeft}
+              label={t('prayer.previous')}
+              disabled={step === 1}
+              onPress={onBack}
+            />
+            <Button
+              kind="quiet"
+              label={t('prayer.markAnswered')}
+              onPress={() => setIsAnswering(true)}
+              className="flex-1"
+            />
+            <IconButton
+              kind="bare"
+              icon={faChevronRight}
+              label={t('prayer.skip')}
+              onPress={() => next.mutate({ isPrayed: false })}
+            />
+          </View>
+        </>
+      }
+    >
+      <ErrorBanner error={next.error} />
+      <PrayerStep card={card} />
+      <Text variant="small" tone="inkSoft" className="text-center">
+        {t('prayer.guidedHint')}
+      </Text>
+      {isAnswering && (
+        <AnswerSheet
+          card={card}
+          onSaved={amen}
+          onClose={() => setIsAnswering(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default SessionStep;
