@@ -1,4 +1,5 @@
 import { liveIn } from './demo/liveIn.js';
+import { addPrayerPartner } from './demo/prayerPartner.js';
 import { startMailbox } from './mailbox.js';
 import { TEST_LOGIN } from './testLogin.js';
 import { startThrowAwayServer } from './throwAwayServer.js';
@@ -11,12 +12,14 @@ const server = await startThrowAwayServer({
   PORT: process.env.PORT ?? '3000',
   PACKS: 'all',
 });
-await server.addAccount(TEST_LOGIN, liveIn);
+const { account } = await server.addAccount(TEST_LOGIN, liveIn);
+await addPrayerPartner(server, account);
 
 console.log(`The demo is running at ${server.url}`);
 console.log(
   `Sign in as ${TEST_LOGIN.email} with the password ${TEST_LOGIN.password}`,
 );
+console.log(`Its recovery code is ${account.vault.getState().recoveryCode}`);
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => server.discard().then(mailbox.close));
 }

@@ -2,3 +2,4 @@
 export { bible } from './bible.js';
 export { habits } from './habits.js';
 export { memory } from './memory.js';
+export { prayer } from './prayer.js';

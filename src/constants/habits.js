@@ -20,4 +20,5 @@ export const BACKFILL_DAYS = 6;
 // The root-stack screen, as `[route, params]`, where each habit's work is done.
 export const HABIT_SCREENS = {
   memory: [ROUTES.review],
+  prayer: [ROUTES.guidedPrayer],
 };

@@ -12,12 +12,13 @@ import MemorizeStack from './MemorizeStack.js';
 import MoreStack from './MoreStack.js';
 import PrayStack from './PrayStack.js';
 import TodayStack from './TodayStack.js';
+import InboxBadge from './components/InboxBadge';
 import TabBar from './components/TabBar';
 import TabScene from './components/TabScene';
 
-const tab = (screen, labelKey, icon) => ({
+const tab = (screen, labelKey, icon, Badge) => ({
   screen,
-  options: { labelKey, icon },
+  options: { labelKey, icon, Badge },
 });
 
 export default createBottomTabNavigator({
@@ -29,7 +30,7 @@ export default createBottomTabNavigator({
     [TABS.today]: tab(TodayStack, 'today.title', faHouse),
     [TABS.bible]: tab(BibleStack, 'bible.title', faBookBible),
     [TABS.memorize]: tab(MemorizeStack, 'memory.title', faBrain),
-    [TABS.pray]: tab(PrayStack, 'prayer.title', faHandsPraying),
+    [TABS.pray]: tab(PrayStack, 'prayer.title', faHandsPraying, InboxBadge),
     [TABS.more]: tab(MoreStack, 'more.title', faEllipsis),
   },
 });

@@ -44,7 +44,7 @@ test('a request is shared between two browsers, by a link that outlasts sign-up'
   await guest.keyboard.press('Enter');
   await guest.getByRole('checkbox', { name: /Prayer/ }).check();
   await press(guest, 'Continue');
-  await press(guest, /^(Start|Finish|Done|Begin)/);
+  await press(guest, 'Start today');
   await expect(shown(guest, 'Demo invites you')).toBeVisible();
   await checkScreen(guest, 'group-join');
   await press(guest, 'Join');

@@ -6,5 +6,6 @@ import { ringSchema } from '../groups/ring.js';
 export const groupRings = {
   kind: 'sealed',
   schema: z.looseObject({ ...ringSchema.shape, seenAt: z.string() }),
+  unexported: true,
   defaults: { seenAt: '' },
 };

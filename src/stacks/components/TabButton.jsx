@@ -4,7 +4,11 @@ import Icon from '../../components/common/Icon';
 import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 
-const TabButton = ({ options: { labelKey, icon }, isChosen, onPress }) => {
+const TabButton = ({
+  options: { labelKey, icon, Badge },
+  isChosen,
+  onPress,
+}) => {
   const { t } = useTranslation();
   const tone = isChosen ? 'leaf' : 'inkFaint';
 
@@ -19,6 +23,7 @@ const TabButton = ({ options: { labelKey, icon }, isChosen, onPress }) => {
         className={`h-[30px] w-[52px] items-center justify-center rounded-full ${isChosen ? 'bg-wash' : 'bg-transparent'}`}
       >
         <Icon icon={icon} tone={tone} />
+        {Badge && <Badge />}
       </View>
       <Text
         variant="tab"
