@@ -1,8 +1,12 @@
-import { compareRefs } from '../bible/references.js';
-import { shiftDay } from '../days.js';
+import { BOOKS } from '../../constants/canon.js';
+import { parseRef } from '../bible/references.js';
+import { listDays, shiftDay } from '../days.js';
 
 export const ROUND_SIZE = 10;
 export const MASTERED_INTERVAL = 90;
+export const PATTERNS = ['gradual', 'daily', 'everyFewDays', 'weekly'];
+export const REVIEW_MODES = ['firstLetter', 'full', 'missingWord', 'speak'];
+export const GOALS = { min: 50, max: 100 };
 
 const FIXED_INTERVALS = { daily: 1, everyFewDays: 3, weekly: 7 };
 // Ease is computed in whole tenths, so that no rounding error builds up.
@@ -16,6 +20,14 @@ const grownInterval = (interval, easeTenths) => {
 };
 
 export const isDue = (verse, today) => verse.dueDate <= today;
+
+/** New until its first review, then growing, then mastered. */
+export const stageOf = ({ interval, mastered }) => {
+  if (mastered) {
+    return 'mastered';
+  }
+  return interval === 0 ? 'new' : 'growing';
+};
 
 /** The schedule that a due verse gets from the day's first graded attempt. */
 export const reschedule = (verse, accuracy, today) => {
@@ -35,16 +47,52 @@ export const reschedule = (verse, accuracy, today) => {
   };
 };
 
-export const bySoonestDue = (a, b) => {
-  if (a.dueDate === b.dueDate) {
-    return compareRefs(a.ref, b.ref);
-  }
-  return a.dueDate < b.dueDate ? -1 : 1;
+/** A new pattern and goal. A fixed pattern also brings a far-off review nearer. */
+export const changeRoutine = (verse, { pattern, accuracyGoal }, today) => {
+  const days = FIXED_INTERVALS[pattern];
+  const latest = days ? shiftDay(today, days) : verse.dueDate;
+  return {
+    pattern,
+    accuracyGoal,
+    dueDate: verse.dueDate < latest ? verse.dueDate : latest,
+  };
 };
+
+// Records keep their identity, so each verse's place is worked out once.
+const sortKeys = new WeakMap();
+
+const sortKeyOf = verse => {
+  if (!sortKeys.has(verse)) {
+    const { book, chapter, verse: number = 0 } = parseRef(verse.ref).start;
+    const place = 1e8 + BOOKS.indexOf(book) * 1e6 + chapter * 1e3 + number;
+    sortKeys.set(verse, verse.dueDate + place);
+  }
+  return sortKeys.get(verse);
+};
+
+/** By due date, then in the Bible's order. */
+export const soonestFirst = verses =>
+  verses
+    .map(verse => ({ verse, key: sortKeyOf(verse) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ verse }) => verse);
+
+export const listDue = (verses, today) =>
+  verses.filter(verse => isDue(verse, today));
 
 /** The next ten due verses, most overdue first. */
 export const nextRound = (verses, today) =>
-  verses
-    .filter(verse => isDue(verse, today))
-    .sort(bySoonestDue)
-    .slice(0, ROUND_SIZE);
+  soonestFirst(listDue(verses, today)).slice(0, ROUND_SIZE);
+
+/** How many verses fall due on each of seven days: `[{day, count}]`. Today has the overdue too. */
+export const forecastWeek = (verses, today) => {
+  const counts = {};
+  for (const verse of verses) {
+    const day = isDue(verse, today) ? today : verse.dueDate;
+    counts[day] = (counts[day] ?? 0) + 1;
+  }
+  return listDays(today, shiftDay(today, 6)).map(day => ({
+    day,
+    count: counts[day] ?? 0,
+  }));
+};

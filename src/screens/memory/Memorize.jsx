@@ -1,59 +1,40 @@
-import { faBookBible, faBrain } from '@fortawesome/free-solid-svg-icons';
+import { faPlus, faSliders } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/common/Button';
-import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
+import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import { useColumn } from '../../components/common/useColumn.js';
-import { TABS } from '../../constants/routes.js';
+import { ROUTES } from '../../constants/routes.js';
 import { useRecords } from '../../context/useRecords.js';
-import { bySoonestDue } from '../../rules/memory/scheduler.js';
-import DueSummary from './components/DueSummary';
-import VerseCard from './components/VerseCard';
+import NoVerses from './components/NoVerses';
+import VerseList from './components/VerseList';
 
 const Memorize = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { content } = useColumn('list');
-  const records = useRecords('memoryVerses');
-  const verses = useMemo(
-    () => records && [...records].sort(bySoonestDue),
-    [records],
-  );
+  const verses = useRecords('memoryVerses');
+  const isEmpty = verses?.length === 0;
 
   return (
     <Screen
-      column="list"
-      scrolls={false}
-      header={<Header root title={t('memory.title')} />}
+      scrolls={isEmpty}
+      header={
+        <Header root title={t('memory.title')}>
+          <IconButton
+            icon={faSliders}
+            label={t('memory.settings.title')}
+            onPress={() => navigation.navigate(ROUTES.memorySettings)}
+          />
+          <IconButton
+            kind="leaf"
+            icon={faPlus}
+            label={t('memory.add.title')}
+            onPress={() => navigation.navigate(ROUTES.addVerse)}
+          />
+        </Header>
+      }
     >
-      {verses && (
-        <FlashList
-          data={verses}
-          keyExtractor={verse => verse.id}
-          renderItem={({ item }) => <VerseCard verse={item} />}
-          contentContainerStyle={content}
-          ListHeaderComponent={
-            verses.length > 0 ? <DueSummary verses={verses} /> : null
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon={faBrain}
-              title={t('memory.emptyTitle')}
-              text={t('memory.emptyText')}
-            >
-              <Button
-                icon={faBookBible}
-                label={t('memory.openBible')}
-                onPress={() => navigation.navigate(TABS.bible)}
-              />
-            </EmptyState>
-          }
-        />
-      )}
+      {isEmpty ? <NoVerses /> : verses && <VerseList verses={verses} />}
     </Screen>
   );
 };

@@ -1,55 +1,58 @@
-import { faBrain, faCheck, faTrash } from '@fortawesome/free-solid-svg-icons';
+import {
+  faBrain,
+  faCheck,
+  faEllipsisVertical,
+  faSeedling,
+} from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import IconButton from '../../../components/common/IconButton';
 import IconDisc from '../../../components/common/IconDisc';
 import ListCard from '../../../components/common/ListCard';
 import Ring from '../../../components/common/Ring';
+import { useDueLabel } from '../../../components/memory/useDueLabel.js';
+import { useVerseSource } from '../../../components/memory/useVerseSource.js';
 import { ROUTES } from '../../../constants/routes.js';
-import { useApp } from '../../../context/AppContext';
-import { useToast } from '../../../context/ToastContext';
 import { useFormat } from '../../../context/useFormat.js';
-import { MASTERED_INTERVAL } from '../../../rules/memory/scheduler.js';
-import { useDueLabel } from './useDueLabel.js';
+import { MASTERED_INTERVAL, stageOf } from '../../../rules/memory/scheduler.js';
 
-const VerseCard = ({ verse }) => {
+const ICONS = { new: faSeedling, growing: faBrain, mastered: faCheck };
+
+const VerseCard = ({ verse, onMenu }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
-  const { memory } = useApp();
   const passage = useFormat().ref(verse.ref);
-
-  const remove = () =>
-    memory
-      .remove(verse.id)
-      .then(
-        undo => toast.undoable(t('memory.removed', { passage }), undo),
-        toast.error,
-      );
+  const stage = stageOf(verse);
+  const details = [
+    stage !== 'growing' && t(`memory.stages.${stage}`),
+    useDueLabel()(verse),
+    useVerseSource(verse).abbreviation,
+  ];
 
   return (
-    <View className="pb-2">
+    <View className="grow p-1">
       <ListCard
         leading={
           <Ring key={verse.id} progress={verse.interval / MASTERED_INTERVAL}>
-            <IconDisc icon={verse.mastered ? faCheck : faBrain} size={38} />
+            <IconDisc icon={ICONS[stage]} size={38} />
           </Ring>
         }
         title={passage}
-        detail={useDueLabel(verse)}
+        detail={details.filter(Boolean).join(' · ')}
         action={
           <IconButton
             kind="bare"
-            icon={faTrash}
-            label={t('memory.remove', { passage })}
-            onPress={remove}
+            icon={faEllipsisVertical}
+            label={t('memory.menu', { passage })}
+            onPress={() => onMenu(verse.id)}
           />
         }
-        onPress={() => navigation.navigate(ROUTES.review, { id: verse.id })}
+        onPress={() => navigation.navigate(ROUTES.memoryVerse, { id: verse.id })}
       />
     </View>
   );
 };
 
-export default VerseCard;
+export default memo(VerseCard);

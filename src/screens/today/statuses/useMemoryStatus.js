@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../context/useCalendar.js';
 import { useRecords } from '../../../context/useRecords.js';
-import { isDue } from '../../../rules/memory/scheduler.js';
+import { listDue } from '../../../rules/memory/scheduler.js';
 
 export const useMemoryStatus = () => {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export const useMemoryStatus = () => {
   if (!verses?.length) {
     return undefined;
   }
-  const count = verses.filter(verse => isDue(verse, today)).length;
+  const count = listDue(verses, today).length;
   return count > 0
     ? { detail: t('memory.due', { count }) }
     : { detail: t('today.nothingDue'), isNothingDue: true };

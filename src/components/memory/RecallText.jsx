@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { SCREEN_WORDS, splitParts } from '../../rules/memory/parts.js';
+import RecallWord from './RecallWord';
+import { wordFlow } from './scriptStyle.js';
+
+// The end of the part before stays in view, to carry the thought on.
+const LEAD_IN = 3;
+const PLACES = ['said', 'current', 'ahead'];
+
+/**
+ * A text recalled up to `position`. From there on its words are blanks: all of
+ * them, or those in the set `hidden`. A long passage shows one part at a time.
+ */
+const RecallText = ({ words, position, missed, hidden, typed, hasInitials }) => {
+  const parts = useMemo(() => splitParts(words, SCREEN_WORDS), [words]);
+  const { start, end } = parts.find(part => position < part.end) ?? parts.at(-1);
+  const first = Math.max(start - LEAD_IN, 0);
+  const shown = words.slice(first, end);
+
+  return (
+    <View className={`gap-x-2 ${wordFlow(shown)}`}>
+      {shown.map((word, slot) => {
+        const at = first + slot;
+        const initial = hasInitials ? word.word[0] : undefined;
+        return (
+          <RecallWord
+            key={slot}
+            word={word}
+            place={PLACES[Math.sign(at - position) + 1]}
+            isHidden={at >= position && (!hidden || hidden.has(at))}
+            isMissed={missed?.includes(at)}
+            inside={(at === position && typed) || initial}
+          />
+        );
+      })}
+    </View>
+  );
+};
+
+export default RecallText;

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { printWord } from '../../rules/memory/words.js';
+import VerseText from './VerseText';
+
+const blankClasses = (isCurrent, isMissed) => {
+  if (!isCurrent) {
+    return 'border border-line bg-well';
+  }
+  return isMissed
+    ? 'border-2 border-alarm bg-alarmWash'
+    : 'border-2 border-leaf bg-wash';
+};
+
+const TONES = { said: 'ink', ahead: 'inkFaint', current: 'leaf' };
+
+/**
+ * A hidden word is a blank of its true width, so nothing moves as words appear.
+ * `place` is said, current or ahead. `inside` is shown in the blank.
+ */
+const RecallWord = ({ word, place, isHidden, isMissed, inside }) => (
+  <View>
+    <VerseText
+      text={printWord(word)}
+      tone={isMissed ? 'alarm' : TONES[place]}
+      aria-hidden={isHidden}
+      selectable={false}
+      className={`${isHidden ? 'opacity-0' : ''} ${isMissed || place === 'current' ? 'underline' : ''}`}
+    />
+    {isHidden && (
+      <View
+        className={`absolute -inset-x-0.5 inset-y-1 rounded-lg ${blankClasses(place === 'current', isMissed)}`}
+      />
+    )}
+    {isHidden && Boolean(inside) && (
+      <VerseText
+        text={inside}
+        tone="inkSoft"
+        numberOfLines={1}
+        ellipsizeMode="clip"
+        className="absolute inset-0 web:text-clip"
+      />
+    )}
+  </View>
+);
+
+export default memo(RecallWord);

@@ -1,0 +1,108 @@
+import Papa from 'papaparse';
+import { LIMITS } from '../../constants/limits.js';
+import { Refusal } from '../Refusal.js';
+import { findRefs } from '../bible/findRefs.js';
+import { refuseLargeFile } from '../refuseLargeFile.js';
+import { foldLetters } from './words.js';
+
+const HEADER = /^(?=.*\bpassage\b)(?=.*[,;\t|]).*\breference\b/im;
+// Anki opens its exports with settings, and a spreadsheet may name its separator.
+const SETTING = /^(#[a-z ]+:\S+|sep=.)$/;
+const TRANSLATION = /^[\s,(-]*([A-Z]{2,6}\d{0,4})\b(?! [a-z])/;
+// A line's references end with the last number that stands by itself.
+const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?/;
+const LONGEST_INTERVAL = 64;
+
+const tidy = (text = '') => text.replace(/\s+/g, ' ').trim();
+
+const refuseMany = count => {
+  if (count > LIMITS.importItems) {
+    throw new Refusal('memory.errors.tooMany');
+  }
+};
+
+/** The references of the first language, starting with the user's, whose reading `isGood`. */
+const readRefs = (text, language, isGood) => {
+  for (const candidate of new Set([language, 'en', 'es', 'sv'])) {
+    const refs = findRefs(text, candidate);
+    if (isGood(refs)) {
+      return refs;
+    }
+  }
+  return [];
+};
+
+/** The references that someone typed, in any of the app's languages. */
+export const readTypedRefs = (text, language) =>
+  readRefs(text, language, refs => refs.length > 0);
+
+const readLine = (line, language) => {
+  const [references = ''] = REFERENCES.exec(line) ?? [];
+  const source = TRANSLATION.exec(line.slice(references.length))?.[1];
+  return readTypedRefs(references, language).map(ref => ({ ref, source }));
+};
+
+const listLines = (text, language) =>
+  text
+    .split(/\r\n|\r|\n/)
+    .map(line => tidy(line.replace(/<[^<>]*>|&nbsp;/g, ' ')))
+    .filter(line => foldLetters(line) && !SETTING.test(line))
+    .map(line => ({ line, read: () => readLine(line, language) }));
+
+const readRow = ({ reference, passage, source, level, labels }, language) =>
+  readRefs(tidy(reference), language, refs => refs.length === 1).map(ref => ({
+    ref,
+    source: tidy(source) || undefined,
+    text: foldLetters(tidy(passage)) ? tidy(passage).normalize() : undefined,
+    collections: tidy(labels).normalize().split(/[,;]/).map(tidy).filter(Boolean),
+    // Each level there doubles the time to the next review.
+    interval:
+      parseInt(level, 10) > 0
+        ? Math.min(2 ** (parseInt(level, 10) - 1), LONGEST_INTERVAL)
+        : 0,
+  }));
+
+const listRows = (table, language) => {
+  const { data, errors } = Papa.parse(table.replace(/\r\n?/g, '\n'), {
+    delimiter: /[,;\t|]/.exec(table)[0],
+    skipEmptyLines: 'greedy',
+  });
+  if (errors.length > 0) {
+    throw new Refusal('memory.errors.brokenQuotes');
+  }
+  const [names, ...rows] = data;
+  const keys = names.map(foldLetters);
+  return rows.map(cells => ({
+    line: tidy(cells.filter(Boolean).join(', ')),
+    read: () =>
+      readRow(
+        Object.fromEntries(keys.map((key, column) => [key, cells[column]])),
+        language,
+      ),
+  }));
+};
+
+/**
+ * Reads a list of references, an Anki export or a Remember Me export. Gives
+ * `items`, `[{ref, source?, text?, collections?, interval?}]`, where `source`
+ * names a translation, and the `unread` lines.
+ */
+export const readVerseList = (text, language) => {
+  refuseLargeFile(text.length, LIMITS.importBytes);
+  const header = HEADER.exec(text);
+  const entries = header
+    ? listRows(text.slice(header.index), language)
+    : listLines(text, language);
+  refuseMany(entries.length);
+
+  const items = [];
+  const unread = [];
+  for (const { line, read } of entries) {
+    const found = read();
+    refuseMany(items.push(...found));
+    if (found.length === 0) {
+      unread.push(line);
+    }
+  }
+  return { items, unread };
+};

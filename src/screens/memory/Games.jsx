@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Grid from '../../components/common/Grid';
+import Header from '../../components/common/Header';
+import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
+import Tile from '../../components/common/Tile';
+import { ROUTES } from '../../constants/routes.js';
+import { useFormat } from '../../context/useFormat.js';
+import { useRecord } from '../../context/useRecords.js';
+import { GAMES } from './games/index.js';
+
+/** The games, to play with all the user's verses or with the one that `id` names. */
+const Games = ({ route }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const verse = useRecord('memoryVerses', route.params?.id);
+
+  return (
+    <Screen
+      column="list"
+      header={
+        <Header
+          title={t('memory.games.title')}
+          overline={verse && format.ref(verse.ref)}
+        />
+      }
+    >
+      <Text tone="inkSoft">{t('memory.games.text')}</Text>
+      <Grid columns={2} gap={12}>
+        {Object.entries(GAMES).map(([game, { icon }]) => (
+          <Tile
+            key={game}
+            icon={icon}
+            title={t(`memory.games.${game}.title`)}
+            detail={t(`memory.games.${game}.text`)}
+            onPress={() =>
+              navigation.navigate(ROUTES.game, { ...route.params, game })
+            }
+          />
+        ))}
+      </Grid>
+    </Screen>
+  );
+};
+
+export default Games;

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Banner from '../../../components/common/Banner';
+import RowGroup from '../../../components/common/RowGroup';
+import StepTitle from '../../../components/common/StepTitle';
+import Text from '../../../components/common/Text';
+import { useReadingTranslation } from '../../../context/useLibrary.js';
+import AddButton from './AddButton';
+import FoundVerses from './FoundVerses';
+import InPages from './InPages';
+import StepScreen from './StepScreen';
+import TranslationRow from './TranslationRow';
+import { useLookUp } from './useLookUp.js';
+
+const ImportPreview = ({ list: { items, unread }, onBack, onAdded }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const usual = useReadingTranslation();
+  const [chosen, setChosen] = useState();
+  const [leftOut, setLeftOut] = useState({});
+  const translation = chosen ?? usual;
+  const found = useLookUp(items, { translation });
+
+  return (
+    <StepScreen
+      step={2}
+      steps={2}
+      onBack={onBack}
+      footer={
+        <AddButton
+          verses={found.data?.filter((_, index) => !leftOut[index])}
+          onAdded={() => onAdded().then(() => navigation.goBack())}
+        />
+      }
+    >
+      <StepTitle
+        titleKey="memory.import.check"
+        text={t('memory.import.checkText')}
+      />
+      {items.length === 0 && (
+        <Banner tone="alarm" text={t('memory.import.nothing')} />
+      )}
+      {unread.length > 0 && (
+        <View className="gap-2 rounded-2xl border border-rim bg-amberWash p-4">
+          <Text variant="item" level={2}>
+            {t('memory.import.unread', { count: unread.length })}
+          </Text>
+          <InPages
+            items={unread}
+            render={(line, index) => (
+              <Text key={index} variant="small" tone="inkSoft" numberOfLines={1}>
+                {line.slice(0, 200)}
+              </Text>
+            )}
+          />
+        </View>
+      )}
+      {items.some(item => !item.text) && (
+        <RowGroup>
+          <TranslationRow value={translation} onChange={setChosen} />
+        </RowGroup>
+      )}
+      <FoundVerses
+        found={found}
+        propsFor={index => ({
+          isKept: !leftOut[index],
+          onToggle: isKept => setLeftOut({ ...leftOut, [index]: !isKept }),
+        })}
+      />
+    </StepScreen>
+  );
+};
+
+export default ImportPreview;

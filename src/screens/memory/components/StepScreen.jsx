@@ -1,0 +1,20 @@
+import BackButton from '../../../components/common/BackButton';
+import Screen from '../../../components/common/Screen';
+import StepHeader from '../../../components/common/StepHeader';
+
+/** The frame of a review, a lesson, a game or an import. Without `onBack`, its button closes it. */
+const StepScreen = ({ step, steps, onBack, ...props }) => (
+  <Screen
+    column="list"
+    header={
+      <StepHeader
+        leading={onBack ? <BackButton onPress={onBack} /> : <BackButton closes />}
+        step={step}
+        steps={steps}
+      />
+    }
+    {...props}
+  />
+);
+
+export default StepScreen;

@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Grid from '../../../components/common/Grid';
+import SearchField from '../../../components/common/SearchField';
+import SectionTitle from '../../../components/common/SectionTitle';
+import Text from '../../../components/common/Text';
+import { useColumn } from '../../../components/common/useColumn.js';
+import { useToday } from '../../../context/useCalendar.js';
+import { useFormat } from '../../../context/useFormat.js';
+import { useLayout } from '../../../context/useLayout.js';
+import { soonestFirst } from '../../../rules/memory/scheduler.js';
+import {
+  createVerseSearch,
+  listCollections,
+  versesOn,
+} from '../../../rules/memory/verseList.js';
+import CollectionBar from './CollectionBar';
+import DueSummary from './DueSummary';
+import MemoryVerseMenu from './MemoryVerseMenu';
+import PracticeTiles from './PracticeTiles';
+import Shelves from './Shelves';
+import VerseCard from './VerseCard';
+
+const ALL = { status: 'all' };
+// The list measures every row that it is given, so it gets them as they are neared.
+const PAGE_SIZE = 100;
+// Each card has this margin, which the list's own padding makes up for.
+const CARD_MARGIN = 4;
+// A filter changes the rows under the search field, which must stay where it is.
+const STAY_PUT = { disabled: true };
+
+const VerseList = ({ verses }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const columns = useLayout().isTablet ? 2 : 1;
+  const { content } = useColumn();
+  const [query, setQuery] = useState('');
+  const [chosenShelf, setShelf] = useState(ALL);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [menuId, setMenuId] = useState(null);
+
+  const collections = useMemo(() => listCollections(verses), [verses]);
+  // A collection goes when its last verse does.
+  const shelf =
+    chosenShelf.status || collections.includes(chosenShelf.collection)
+      ? chosenShelf
+      : ALL;
+  const shelved = useMemo(
+    () => soonestFirst(versesOn(verses, shelf, today)),
+    [verses, shelf, today],
+  );
+  const search = useMemo(
+    () => createVerseSearch(shelved, format.ref),
+    [shelved, format],
+  );
+  const shown = useMemo(
+    () => search(query).slice(0, limit),
+    [search, query, limit],
+  );
+  const menuVerse = menuId && verses.find(verse => verse.id === menuId);
+
+  return (
+    <>
+      <FlashList
+        key={columns}
+        data={shown}
+        numColumns={columns}
+        keyExtractor={verse => verse.id}
+        renderItem={({ item }) => <VerseCard verse={item} onMenu={setMenuId} />}
+        onEndReached={() => setLimit(shown.length + PAGE_SIZE)}
+        onEndReachedThreshold={3}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STAY_PUT}
+        contentContainerStyle={{
+          ...content,
+          paddingLeft: content.paddingLeft - CARD_MARGIN,
+          paddingRight: content.paddingRight - CARD_MARGIN,
+        }}
+        ListHeaderComponent={
+          <View className="gap-3 px-1">
+            {/* While searching, the results take the room above the keyboard. */}
+            {!query && (
+              <Grid columns={columns} gap={12}>
+                <DueSummary verses={verses} />
+                <PracticeTiles />
+              </Grid>
+            )}
+            <SectionTitle title={t('memory.yourVerses')} />
+            <View className="gap-1">
+              <SearchField
+                label={t('memory.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
+              <Shelves
+                collections={collections}
+                value={shelf}
+                onChange={setShelf}
+              />
+              {Boolean(shelf.collection) && (
+                <CollectionBar
+                  name={shelf.collection}
+                  verses={shelved}
+                  onRename={collection => setShelf({ collection })}
+                />
+              )}
+            </View>
+          </View>
+        }
+        ListEmptyComponent={
+          <Text tone="inkSoft" className="px-6 py-8 text-center">
+            {t(`memory.none.${query ? 'found' : shelf.status}`)}
+          </Text>
+        }
+      />
+      {menuVerse && (
+        <MemoryVerseMenu verse={menuVerse} onClose={() => setMenuId(null)} />
+      )}
+    </>
+  );
+};
+
+export default VerseList;
