@@ -4,9 +4,21 @@ import { reschedule } from '../../src/rules/memory/scheduler.js';
 // Each verse has been passed a number of times in a row, the last so long ago
 // that it falls due in `dueIn` days.
 const VERSES = [
-  { ref: 'EPH.2.8', passes: 2, dueIn: -1, collections: ['The gospel'], misses: { 5: 2, 13: 1 } },
+  {
+    ref: 'EPH.2.8',
+    passes: 2,
+    dueIn: -1,
+    collections: ['The gospel'],
+    misses: { 5: 2, 13: 1 },
+  },
   { ref: 'PSA.1.3', passes: 0, dueIn: 0 },
-  { ref: 'PHP.4.6', passes: 3, dueIn: 0, collections: ['Peace'], misses: { 10: 3, 12: 1, 15: 2 } },
+  {
+    ref: 'PHP.4.6',
+    passes: 3,
+    dueIn: 0,
+    collections: ['Peace'],
+    misses: { 10: 3, 12: 1, 15: 2 },
+  },
   { ref: 'ISA.26.3', passes: 2, dueIn: 1, collections: ['Peace'] },
   { ref: 'PSA.23', passes: 3, dueIn: 3 },
   { ref: 'JHN.14.27', passes: 3, dueIn: 3, collections: ['Peace'] },
@@ -28,7 +40,11 @@ export const memory = async account => {
       return verse.interval;
     });
     const dueDate = shiftDay(today, dueIn);
-    await account.records.save('memoryVerses', { ...verse, ...fields, dueDate });
+    await account.records.save('memoryVerses', {
+      ...verse,
+      ...fields,
+      dueDate,
+    });
 
     let date = dueDate;
     for (let pass = passes - 1; pass >= 0; pass -= 1) {

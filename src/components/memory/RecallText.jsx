@@ -12,9 +12,17 @@ const PLACES = ['said', 'current', 'ahead'];
  * A text recalled up to `position`. From there on its words are blanks: all of
  * them, or those in the set `hidden`. A long passage shows one part at a time.
  */
-const RecallText = ({ words, position, missed, hidden, typed, hasInitials }) => {
+const RecallText = ({
+  words,
+  position,
+  missed,
+  hidden,
+  typed,
+  hasInitials,
+}) => {
   const parts = useMemo(() => splitParts(words, SCREEN_WORDS), [words]);
-  const { start, end } = parts.find(part => position < part.end) ?? parts.at(-1);
+  const { start, end } =
+    parts.find(part => position < part.end) ?? parts.at(-1);
   const first = Math.max(start - LEAD_IN, 0);
   const shown = words.slice(first, end);
 

@@ -59,7 +59,11 @@ const ReviewAttempt = ({ heading, verse, words, firstMode, onFinish }) => {
         onFinish={grade => onFinish({ ...grade, mode })}
       />
       {speech.isOff && (
-        <Text variant="caption" tone="inkSoft" className="mt-2 px-4 text-center">
+        <Text
+          variant="caption"
+          tone="inkSoft"
+          className="mt-2 px-4 text-center"
+        >
           {t(`memory.speech.${speech.status}`)}
         </Text>
       )}

@@ -8,7 +8,12 @@ import { useDueLabel } from './useDueLabel.js';
 const NAMED_WORDS = 12;
 
 /** How a review went. `saved` is the verse afterwards, where it is one of the user's. */
-const ReviewResult = ({ words, grade: { accuracy, missed }, passed, saved }) => {
+const ReviewResult = ({
+  words,
+  grade: { accuracy, missed },
+  passed,
+  saved,
+}) => {
   const { t } = useTranslation();
   const dueLabel = useDueLabel();
   const named = missed.slice(0, NAMED_WORDS).map(at => words[at].word);

@@ -69,7 +69,9 @@ const SpokenRecall = ({ heading, words, speech, onFinish }) => {
       ) : (
         <>
           <Touchable
-            label={t(isListening ? 'memory.speech.stop' : 'memory.speech.start')}
+            label={t(
+              isListening ? 'memory.speech.stop' : 'memory.speech.start',
+            )}
             disabled={!speech.status || toggle.isPending}
             onPress={toggle.mutate}
             className="mt-2 self-center rounded-full"
@@ -85,8 +87,14 @@ const SpokenRecall = ({ heading, words, speech, onFinish }) => {
             </View>
           </Touchable>
           <Instruction
-            title={t(isListening ? 'memory.speech.listening' : 'memory.prompts.speak')}
-            text={t(isListening ? 'memory.speech.takeYourTime' : 'memory.speech.private')}
+            title={t(
+              isListening ? 'memory.speech.listening' : 'memory.prompts.speak',
+            )}
+            text={t(
+              isListening
+                ? 'memory.speech.takeYourTime'
+                : 'memory.speech.private',
+            )}
           />
         </>
       )}

@@ -23,7 +23,8 @@ const VerseReview = ({ verse, doneLabel, onDone }) => {
   const prefs = usePrefs('memoryPrefs');
   const words = useMemo(() => splitWords(verse.text), [verse.text]);
   const grading = useMutation({
-    mutationFn: async grade => (verse.id ? memory.grade(verse.id, grade) : null),
+    mutationFn: async grade =>
+      verse.id ? memory.grade(verse.id, grade) : null,
   });
   if (!prefs) {
     return null;
@@ -66,7 +67,11 @@ const VerseReview = ({ verse, doneLabel, onDone }) => {
       <RecallCard heading={heading}>
         <MarkedVerse words={words} missed={grade.missed} />
       </RecallCard>
-      <Button kind="quiet" label={t('memory.tryAgain')} onPress={grading.reset} />
+      <Button
+        kind="quiet"
+        label={t('memory.tryAgain')}
+        onPress={grading.reset}
+      />
     </>
   );
 };

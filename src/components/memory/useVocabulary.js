@@ -16,6 +16,8 @@ export const useVocabulary = ({ translation, ref, text }) => {
 
   return useMemo(() => {
     const texts = [text, ...(chapter ?? []).map(verse => verse.text)];
-    return isPending ? undefined : gatherVocabulary(splitWords(texts.join(' ')));
+    return isPending
+      ? undefined
+      : gatherVocabulary(splitWords(texts.join(' ')));
   }, [chapter, isPending, text]);
 };

@@ -5,7 +5,8 @@ import { foldLetters } from './words.js';
 // not have ("lord" + "s"). More are the next word, typed without its space.
 const LONGEST_ENDING = 3;
 
-const isWhole = (typed, word) => Boolean(word) && spells(typed, word) === 'whole';
+const isWhole = (typed, word) =>
+  Boolean(word) && spells(typed, word) === 'whole';
 
 const isEnding = ({ typed, ranOn }) => ranOn && typed.length <= LONGEST_ENDING;
 

@@ -54,7 +54,11 @@ const readRow = ({ reference, passage, source, level, labels }, language) =>
     ref,
     source: tidy(source) || undefined,
     text: foldLetters(tidy(passage)) ? tidy(passage).normalize() : undefined,
-    collections: tidy(labels).normalize().split(/[,;]/).map(tidy).filter(Boolean),
+    collections: tidy(labels)
+      .normalize()
+      .split(/[,;]/)
+      .map(tidy)
+      .filter(Boolean),
     // Each level there doubles the time to the next review.
     interval:
       parseInt(level, 10) > 0

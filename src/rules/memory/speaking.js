@@ -23,7 +23,7 @@ const divideLike = (verse, heard, join) => {
     ),
   );
   const divided = [];
-  for (let start = 0; start < heard.length; ) {
+  for (let start = 0; start < heard.length;) {
     const runs = runsFrom(heard, start, join);
     while (runs.length > 1 && !divisions.has(runs.at(-1))) {
       runs.pop();

@@ -11,7 +11,9 @@ const slotsOf = ({ word, letters }) => {
   const script = scriptOf(letters);
   if (script === 'latin') {
     return [...word.normalize('NFC').toLowerCase()].flatMap(letter =>
-      'ñåäö'.includes(letter) ? [[letter]] : [...foldLetters(letter)].map(key => [key]),
+      'ñåäö'.includes(letter)
+        ? [[letter]]
+        : [...foldLetters(letter)].map(key => [key]),
     );
   }
   const slots = [...letters].flatMap((letter, index) => {

@@ -8,8 +8,7 @@ import { foldLetters } from './words.js';
 const LANGUAGES = {
   en: {
     spellNumber: inEnglish,
-    joins:
-      /(hundred|thousand|(twen|thir|for|fif|six|seven|eigh|nine)ty)and$/,
+    joins: /(hundred|thousand|(twen|thir|for|fif|six|seven|eigh|nine)ty)and$/,
     alike: `son sun,sons suns,o oh,the thee,to too two,for four,one won,eight ate,
       there their theyre,your youre,no know,not knot,new knew,hear here,heard herd,
       peace piece,pray prey,praise prays,reign rain rein,reigns rains,soul sole,

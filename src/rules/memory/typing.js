@@ -24,7 +24,8 @@ export const startTyping = (words, mode) => ({
   missed: [],
 });
 
-export const isFinished = ({ words, cursor }) => cursor.position >= words.length;
+export const isFinished = ({ words, cursor }) =>
+  cursor.position >= words.length;
 
 const withMiss = (missed, position) =>
   position === undefined || missed.includes(position)
@@ -34,7 +35,11 @@ const withMiss = (missed, position) =>
 const typeKeys = (attempt, keys) => {
   const { words, mode } = attempt;
   let { cursor, missed } = attempt;
-  for (let at = 0; at < keys.length && cursor.position < words.length; at += 1) {
+  for (
+    let at = 0;
+    at < keys.length && cursor.position < words.length;
+    at += 1
+  ) {
     const next = KEY_RULES[mode](words, cursor, keys[at].toLowerCase());
     next.before = cursor;
     cursor = next;
@@ -58,7 +63,8 @@ export const readField = (attempt, text) => {
   const next = typeKeys({ ...attempt, text, cursor }, added);
 
   // Letters swapped in one report are the keyboard's doing, and never cost a word.
-  const isRewritten = foldLetters(attempt.text.slice(kept)) && foldLetters(added);
+  const isRewritten =
+    foldLetters(attempt.text.slice(kept)) && foldLetters(added);
   if (isRewritten && next.missed !== attempt.missed) {
     return typeKeys(
       { ...attempt, text, cursor: { ...attempt.cursor, before: null } },

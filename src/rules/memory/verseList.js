@@ -13,7 +13,9 @@ export const versesOn = (verses, { status, collection }, today) => {
   if (status === 'due') {
     return verses.filter(verse => isDue(verse, today));
   }
-  return status === 'mastered' ? verses.filter(verse => verse.mastered) : verses;
+  return status === 'mastered'
+    ? verses.filter(verse => verse.mastered)
+    : verses;
 };
 
 /** A text as searches compare it: no case, accents or kinds of dash and apostrophe. */

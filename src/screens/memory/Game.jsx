@@ -57,7 +57,10 @@ const Play = ({ game, verses }) => {
       steps={turns.length}
       footer={
         isSolved && (
-          <Button label={t('common.continue')} onPress={() => goTo(index + 1)} />
+          <Button
+            label={t('common.continue')}
+            onPress={() => goTo(index + 1)}
+          />
         )
       }
     >
@@ -84,7 +87,9 @@ const Game = ({ route }) => {
       </Screen>
     );
   }
-  return verses && <Play game={GAMES[game] ?? GAMES.wordOrder} verses={verses} />;
+  return (
+    verses && <Play game={GAMES[game] ?? GAMES.wordOrder} verses={verses} />
+  );
 };
 
 export default Game;

@@ -14,7 +14,8 @@ const MemorySettings = () => {
   const prefs = usePrefs('memoryPrefs');
   const count = useRecords('memoryVerses')?.filter(
     ({ pattern, accuracyGoal }) =>
-      prefs && (pattern !== prefs.pattern || accuracyGoal !== prefs.accuracyGoal),
+      prefs &&
+      (pattern !== prefs.pattern || accuracyGoal !== prefs.accuracyGoal),
   ).length;
 
   const applyToAll = () =>
@@ -26,7 +27,10 @@ const MemorySettings = () => {
       );
 
   return (
-    <Screen column="list" header={<Header title={t('memory.settings.title')} />}>
+    <Screen
+      column="list"
+      header={<Header title={t('memory.settings.title')} />}
+    >
       {prefs && (
         <RoutineRows
           title={t('memory.settings.forNewVerses')}

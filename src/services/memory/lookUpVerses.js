@@ -32,7 +32,10 @@ export const lookUpVerses = async (
     if (verse.text) {
       return [verse];
     }
-    if (verse.ref.includes('-') && versesIn(verse.ref).length > TOO_MANY_VERSES) {
+    if (
+      verse.ref.includes('-') &&
+      versesIn(verse.ref).length > TOO_MANY_VERSES
+    ) {
       return [{ ...verse, problem: 'memory.errors.tooLong' }];
     }
     const found = await library.readPassage(verse.translation, verse.ref);

@@ -13,11 +13,32 @@ export const root = {
     'review',
     () => import('../../screens/memory/Review'),
   ),
-  [ROUTES.memoryVerse]: lazyScreen('memorize/verse', () => import('../../screens/memory/MemoryVerse')),
-  [ROUTES.addVerse]: lazyScreen('memorize/add', () => import('../../screens/memory/AddVerse')),
-  [ROUTES.importVerses]: lazyScreen('memorize/import', () => import('../../screens/memory/ImportVerses')),
-  [ROUTES.learnVerse]: lazyScreen('memorize/learn', () => import('../../screens/memory/LearnVerse')),
-  [ROUTES.games]: lazyScreen('memorize/games', () => import('../../screens/memory/Games')),
-  [ROUTES.game]: lazyScreen('memorize/game', () => import('../../screens/memory/Game')),
-  [ROUTES.memorySettings]: lazyScreen('memorize/settings', () => import('../../screens/memory/MemorySettings')),
+  [ROUTES.memoryVerse]: lazyScreen(
+    'memorize/verse',
+    () => import('../../screens/memory/MemoryVerse'),
+  ),
+  [ROUTES.addVerse]: lazyScreen(
+    'memorize/add',
+    () => import('../../screens/memory/AddVerse'),
+  ),
+  [ROUTES.importVerses]: lazyScreen(
+    'memorize/import',
+    () => import('../../screens/memory/ImportVerses'),
+  ),
+  [ROUTES.learnVerse]: lazyScreen(
+    'memorize/learn',
+    () => import('../../screens/memory/LearnVerse'),
+  ),
+  [ROUTES.games]: lazyScreen(
+    'memorize/games',
+    () => import('../../screens/memory/Games'),
+  ),
+  [ROUTES.game]: lazyScreen(
+    'memorize/game',
+    () => import('../../screens/memory/Game'),
+  ),
+  [ROUTES.memorySettings]: lazyScreen(
+    'memorize/settings',
+    () => import('../../screens/memory/MemorySettings'),
+  ),
 };

@@ -19,7 +19,10 @@ const AddButton = ({ verses = [], onAdded }) => {
     mutationFn: () => memory.addMany(ready),
     onSuccess: () => {
       toast.success(
-        t(passage ? 'memory.added' : 'memory.add.addedMany', { passage, count }),
+        t(passage ? 'memory.added' : 'memory.add.addedMany', {
+          passage,
+          count,
+        }),
       );
       return onAdded();
     },

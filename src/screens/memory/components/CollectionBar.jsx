@@ -32,7 +32,9 @@ const CollectionBar = ({ name, verses, onRename }) => {
           kind="secondary"
           compact
           label={t('memory.collections.review', { count })}
-          onPress={() => navigation.navigate(ROUTES.review, { collection: name })}
+          onPress={() =>
+            navigation.navigate(ROUTES.review, { collection: name })
+          }
         />
       )}
       {isEditing && (

@@ -30,7 +30,11 @@ const CollectionEditor = ({ name, onRename, onClose }) => {
       );
 
   return (
-    <FormSheet title={t('memory.collections.edit')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('memory.collections.edit')}
+      form={form}
+      onClose={onClose}
+    >
       <Field
         label={t('memory.collections.name')}
         onSubmitEditing={form.submitForm}

@@ -47,7 +47,9 @@ const CollectionsSheet = ({ verse, onClose }) => {
               label={name}
               trailing={<Tick isOn={isIn} />}
               onPress={() =>
-                memory.setInCollection(verse.id, name, !isIn).catch(form.setStatus)
+                memory
+                  .setInCollection(verse.id, name, !isIn)
+                  .catch(form.setStatus)
               }
             />
           );

@@ -25,7 +25,8 @@ const DueSummary = ({ verses }) => {
         </Text>
         <Text variant="small" tone="groveMist">
           {t('memory.total', { count: verses.length })}
-          {mastered > 0 && ` · ${t('memory.masteredCount', { count: mastered })}`}
+          {mastered > 0 &&
+            ` · ${t('memory.masteredCount', { count: mastered })}`}
         </Text>
         {count > 0 && (
           <Button

@@ -50,7 +50,12 @@ const ImportPreview = ({ list: { items, unread }, onBack, onAdded }) => {
           <InPages
             items={unread}
             render={(line, index) => (
-              <Text key={index} variant="small" tone="inkSoft" numberOfLines={1}>
+              <Text
+                key={index}
+                variant="small"
+                tone="inkSoft"
+                numberOfLines={1}
+              >
                 {line.slice(0, 200)}
               </Text>
             )}

@@ -77,7 +77,9 @@ const LearnStep = ({ verse, steps, index, onGoTo }) => {
           <Button
             kind="quiet"
             icon={faLightbulb}
-            label={t(hasInitials ? 'memory.learn.hideHints' : 'memory.learn.showHints')}
+            label={t(
+              hasInitials ? 'memory.learn.hideHints' : 'memory.learn.showHints',
+            )}
             onPress={() => setHasInitials(!hasInitials)}
           />
         </>

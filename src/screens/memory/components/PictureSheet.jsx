@@ -64,7 +64,9 @@ const PictureSheet = ({ verse, onClose }) => {
           </Text>
           <VerseText
             text={verse.text}
-            variant={verse.text.length > LARGE_TYPE_UP_TO ? 'scripture' : 'recall'}
+            variant={
+              verse.text.length > LARGE_TYPE_UP_TO ? 'scripture' : 'recall'
+            }
             tone="white"
             className="text-center"
           />

@@ -7,7 +7,11 @@ import Text from '../../../components/common/Text';
 import { GOALS, PATTERNS } from '../../../rules/memory/scheduler.js';
 
 /** The pattern and accuracy goal of one verse, or of new ones. */
-const RoutineRows = ({ title, routine: { pattern, accuracyGoal }, onChange }) => {
+const RoutineRows = ({
+  title,
+  routine: { pattern, accuracyGoal },
+  onChange,
+}) => {
   const { t } = useTranslation();
 
   return (

@@ -8,7 +8,9 @@ const StepScreen = ({ step, steps, onBack, ...props }) => (
     column="list"
     header={
       <StepHeader
-        leading={onBack ? <BackButton onPress={onBack} /> : <BackButton closes />}
+        leading={
+          onBack ? <BackButton onPress={onBack} /> : <BackButton closes />
+        }
         step={step}
         steps={steps}
       />

@@ -49,7 +49,9 @@ const VerseCard = ({ verse, onMenu }) => {
             onPress={() => onMenu(verse.id)}
           />
         }
-        onPress={() => navigation.navigate(ROUTES.memoryVerse, { id: verse.id })}
+        onPress={() =>
+          navigation.navigate(ROUTES.memoryVerse, { id: verse.id })
+        }
       />
     </View>
   );

@@ -17,7 +17,11 @@ const MatchReference = ({ verse, words, onSolved }) => {
   const format = useFormat();
   const verses = useRecords('memoryVerses');
   const [refs] = useState(() =>
-    referenceChoices(verse.ref, verses.map(({ ref }) => ref), Math.random),
+    referenceChoices(
+      verse.ref,
+      verses.map(({ ref }) => ref),
+      Math.random,
+    ),
   );
   const { isSolved, tileFor } = useGuesses(verse.ref, onSolved);
 
@@ -27,7 +31,9 @@ const MatchReference = ({ verse, words, onSolved }) => {
         <VerseText text={joinWords(words)} />
       </RecallCard>
       <Instruction
-        title={t(isSolved ? 'memory.games.solved' : 'memory.games.matchReference.text')}
+        title={t(
+          isSolved ? 'memory.games.solved' : 'memory.games.matchReference.text',
+        )}
       />
       <View role="group" aria-label={t('memory.choices')}>
         <Grid columns={2}>

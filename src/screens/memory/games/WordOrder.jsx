@@ -32,7 +32,9 @@ const WordOrder = ({ verse, words, onSolved }) => {
         <RecallText words={words} position={used.length} />
       </RecallCard>
       <Instruction
-        title={t(isSolved ? 'memory.games.solved' : 'memory.games.wordOrder.text')}
+        title={t(
+          isSolved ? 'memory.games.solved' : 'memory.games.wordOrder.text',
+        )}
       />
       {!isSolved && (
         <View

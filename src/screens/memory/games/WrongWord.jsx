@@ -47,7 +47,9 @@ const WrongWord = ({ verse, words, onSolved }) => {
         )}
       </RecallCard>
       <Instruction
-        title={t(isSolved ? 'memory.games.solved' : 'memory.games.wrongWord.text')}
+        title={t(
+          isSolved ? 'memory.games.solved' : 'memory.games.wrongWord.text',
+        )}
         text={
           isSolved &&
           t('memory.games.wrongWord.answer', {
