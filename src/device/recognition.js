@@ -20,13 +20,12 @@ export const getSupport = async locale =>
     : StreamsideSpeech.getSupport(locale);
 
 export const requestPermission = async () => {
-  if (Platform.OS === 'android') {
-    await PermissionsAndroid.request(
-      PermissionsAndroid.PERMISSIONS.RECORD_AUDIO,
-    );
-    wasRefused = !(await mayRecord());
+  if (Platform.OS === 'ios') {
+    return StreamsideSpeech.requestPermission();
   }
-  return StreamsideSpeech.requestPermission();
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.RECORD_AUDIO);
+  wasRefused = !(await mayRecord());
+  return !wasRefused;
 };
 
 export const downloadLanguage = locale =>

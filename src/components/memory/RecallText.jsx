@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SCREEN_WORDS, splitParts } from '../../rules/memory/parts.js';
 import RecallWord from './RecallWord';
@@ -20,6 +21,7 @@ const RecallText = ({
   typed,
   hasInitials,
 }) => {
+  const { t } = useTranslation();
   const parts = useMemo(() => splitParts(words, SCREEN_WORDS), [words]);
   const { start, end } =
     parts.find(part => position < part.end) ?? parts.at(-1);
@@ -38,6 +40,7 @@ const RecallText = ({
             place={PLACES[Math.sign(at - position) + 1]}
             isHidden={at >= position && (!hidden || hidden.has(at))}
             isMissed={missed?.includes(at)}
+            name={at === position && t('memory.blank')}
             inside={(at === position && typed) || initial}
           />
         );

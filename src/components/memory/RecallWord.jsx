@@ -16,9 +16,10 @@ const TONES = { said: 'ink', ahead: 'inkFaint', current: 'leaf' };
 
 /**
  * A hidden word is a blank of its true width, so nothing moves as words appear.
- * `place` is said, current or ahead. `inside` is shown in the blank.
+ * `place` is said, current or ahead. `inside` is shown in the blank, and screen
+ * readers call the blank `name`.
  */
-const RecallWord = ({ word, place, isHidden, isMissed, inside }) => (
+const RecallWord = ({ word, place, isHidden, isMissed, inside, name }) => (
   <View>
     <VerseText
       text={printWord(word)}
@@ -29,6 +30,7 @@ const RecallWord = ({ word, place, isHidden, isMissed, inside }) => (
     />
     {isHidden && (
       <View
+        {...(name && { accessible: true, role: 'img', 'aria-label': name })}
         className={`absolute -inset-x-0.5 inset-y-1 rounded-lg ${blankClasses(place === 'current', isMissed)}`}
       />
     )}

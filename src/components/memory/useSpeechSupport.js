@@ -3,16 +3,16 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useApp } from '../../context/AppContext';
 import { getSupport } from '../../device/recognition';
-import { localeFor } from '../../rules/memory/listening.js';
+import { findSupport } from '../../rules/memory/listening.js';
 
 /** Whether speak mode can run in a language. `status` is undefined until known. */
 export const useSpeechSupport = language => {
-  const locale = localeFor(language, useApp().device.getLocale());
-  const { data: status, refetch } = useQuery({
-    queryKey: ['speech', locale],
-    queryFn: () =>
-      locale ? getSupport(locale).catch(() => 'unavailable') : 'unavailable',
+  const { device } = useApp();
+  const { data, refetch } = useQuery({
+    queryKey: ['speech', language],
+    queryFn: () => findSupport(getSupport, language, device.getLocale()),
   });
+  const { locale, status } = data ?? {};
 
   // Permission is given in the system's settings, away from the app.
   useEffect(() => {

@@ -64,6 +64,7 @@ export default {
   nearbyCounts: 'A nearby key counts too.',
   wordCount: '{{position}} of {{total}} words · {{missed}} missed',
   showWord: 'Show word',
+  blank: 'Missing word',
   choices: 'Choices',
   verdicts: {
     right: '{{label}}, right',

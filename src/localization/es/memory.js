@@ -64,6 +64,7 @@ export default {
   nearbyCounts: 'Una tecla vecina también vale.',
   wordCount: '{{position}} de {{total}} palabras · fallos: {{missed}}',
   showWord: 'Ver palabra',
+  blank: 'Palabra que falta',
   choices: 'Opciones',
   verdicts: {
     right: '{{label}}, correcto',

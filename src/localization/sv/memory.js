@@ -64,6 +64,7 @@ export default {
   nearbyCounts: 'En tangent intill räknas också.',
   wordCount: '{{position}} av {{total}} ord · missade: {{missed}}',
   showWord: 'Visa ordet',
+  blank: 'Ord som saknas',
   choices: 'Alternativ',
   verdicts: {
     right: '{{label}}, rätt',

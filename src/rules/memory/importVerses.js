@@ -8,9 +8,9 @@ import { foldLetters } from './words.js';
 const HEADER = /^(?=.*\bpassage\b)(?=.*[,;\t|]).*\breference\b/im;
 // Anki opens its exports with settings, and a spreadsheet may name its separator.
 const SETTING = /^(#[a-z ]+:\S+|sep=.)$/;
-const TRANSLATION = /^[\s,(-]*([A-Z]{2,6}\d{0,4})\b(?! [a-z])/;
+const TRANSLATION = /^[\s,(-]*([A-Z]{2,6}\d{0,4})\b(?! [a-z])/i;
 // A line's references end with the last number that stands by itself.
-const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?/;
+const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?/i;
 const LONGEST_INTERVAL = 64;
 
 const tidy = (text = '') => text.replace(/\s+/g, ' ').trim();
@@ -37,15 +37,24 @@ export const readTypedRefs = (text, language) =>
   readRefs(text, language, refs => refs.length > 0);
 
 const readLine = (line, language) => {
-  const [references = ''] = REFERENCES.exec(line) ?? [];
-  const source = TRANSLATION.exec(line.slice(references.length))?.[1];
+  // An Anki note has its reference on the front and its words on the back.
+  const cell =
+    line.split('\t').find(text => /\p{L}\.? ?\d/u.test(text)) ?? line;
+  const [references = ''] = REFERENCES.exec(cell) ?? [];
+  const source = TRANSLATION.exec(cell.slice(references.length))?.[1];
   return readTypedRefs(references, language).map(ref => ({ ref, source }));
 };
 
+// In a numbered list, "1. John 3:16" is not from John's first letter.
+const withoutNumbering = text =>
+  /^[ \t]*1[.)] .*[\r\n]\s*2[.)] /m.test(text)
+    ? text.replace(/^[ \t]*\d+[.)] /gm, '')
+    : text;
+
 const listLines = (text, language) =>
-  text
+  withoutNumbering(text)
     .split(/\r\n|\r|\n/)
-    .map(line => tidy(line.replace(/<[^<>]*>|&nbsp;/g, ' ')))
+    .map(line => line.replace(/(<[^<>]*>|&nbsp;|[^\S\t])+/g, ' ').trim())
     .filter(line => foldLetters(line) && !SETTING.test(line))
     .map(line => ({ line, read: () => readLine(line, language) }));
 
@@ -53,12 +62,8 @@ const readRow = ({ reference, passage, source, level, labels }, language) =>
   readRefs(tidy(reference), language, refs => refs.length === 1).map(ref => ({
     ref,
     source: tidy(source) || undefined,
-    text: foldLetters(tidy(passage)) ? tidy(passage).normalize() : undefined,
-    collections: tidy(labels)
-      .normalize()
-      .split(/[,;]/)
-      .map(tidy)
-      .filter(Boolean),
+    text: foldLetters(tidy(passage)) ? tidy(passage) : undefined,
+    collections: tidy(labels).split(/[,;]/).map(tidy).filter(Boolean),
     // Each level there doubles the time to the next review.
     interval:
       parseInt(level, 10) > 0
@@ -91,8 +96,9 @@ const listRows = (table, language) => {
  * `items`, `[{ref, source?, text?, collections?, interval?}]`, where `source`
  * names a translation, and the `unread` lines.
  */
-export const readVerseList = (text, language) => {
-  refuseLargeFile(text.length, LIMITS.importBytes);
+export const readVerseList = (given, language) => {
+  refuseLargeFile(given.length, LIMITS.importBytes);
+  const text = given.normalize();
   const header = HEADER.exec(text);
   const entries = header
     ? listRows(text.slice(header.index), language)

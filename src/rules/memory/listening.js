@@ -2,14 +2,28 @@ import { Refusal } from '../Refusal.js';
 
 const LOCALES = { en: 'en-US', es: 'es-ES', sv: 'sv-SE' };
 
-/** The locale in which to listen for a text: the device's own accent where it fits. */
-export const localeFor = (language, deviceLocale) =>
-  deviceLocale.startsWith(`${language}-`) ? deviceLocale : LOCALES[language];
+// A recogniser that is stopped between two stretches may never answer.
+const LAST_WORDS_MS = 3000;
+
+/**
+ * Finds `{locale, status}` for a text's language: the device's own accent where
+ * it can be recognised, or else the language's commonest.
+ */
+export const findSupport = async (getSupport, language, deviceLocale) => {
+  const own = deviceLocale.startsWith(`${language}-`) && deviceLocale;
+  for (const locale of new Set([own, LOCALES[language]].filter(Boolean))) {
+    const status = await getSupport(locale).catch(() => 'unavailable');
+    if (status !== 'unavailable') {
+      return { locale, status };
+    }
+  }
+  return { status: 'unavailable' };
+};
 
 /**
  * Recognisers stop at every pause. This starts one again until `stop()`, which
  * resolves all that was heard. `listenOnce({onText, onEnd})` hears one stretch of
- * speech and gives `{stop, cancel}`; `onEnd` gets "denied" or "failed" on a failure.
+ * speech and gives `{stop, cancel}`; `onEnd` gets the kind of failure, if any.
  */
 export const keepListening = (listenOnce, { onText, onError }) => {
   const stretches = [];
@@ -36,8 +50,7 @@ export const keepListening = (listenOnce, { onText, onError }) => {
           return;
         }
         if (finish) {
-          cancel();
-          finish(transcript());
+          finish();
         } else if (failure) {
           cancel();
           onError(new Refusal(`memory.speech.${failure}`));
@@ -53,12 +66,13 @@ export const keepListening = (listenOnce, { onText, onError }) => {
     cancel,
     stop: () =>
       new Promise(resolve => {
-        if (isOver) {
+        const timer = setTimeout(() => finish(), LAST_WORDS_MS);
+        finish = () => {
+          clearTimeout(timer);
+          cancel();
           resolve(transcript());
-        } else {
-          finish = resolve;
-          recogniser.stop();
-        }
+        };
+        recogniser.stop();
       }),
   };
 };

@@ -63,9 +63,11 @@ export const readField = (attempt, text) => {
   const next = typeKeys({ ...attempt, text, cursor }, added);
 
   // Letters swapped in one report are the keyboard's doing, and never cost a word.
-  const isRewritten =
-    foldLetters(attempt.text.slice(kept)) && foldLetters(added);
-  if (isRewritten && next.missed !== attempt.missed) {
+  const isRewritten = foldLetters(attempt.text.slice(kept)) && added;
+  const isSetBack =
+    next.missed !== attempt.missed ||
+    next.cursor.position < attempt.cursor.position;
+  if (isRewritten && isSetBack) {
     return typeKeys(
       { ...attempt, text, cursor: { ...attempt.cursor, before: null } },
       added.slice(added.trimEnd().length),

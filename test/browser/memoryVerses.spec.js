@@ -1,0 +1,101 @@
+import fs from 'node:fs';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  openTab,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
+
+const choose = (page, name) => page.getByRole('radio', { name }).click();
+
+test('verses are added, imported, found, filed, edited, shared and deleted', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await openTab(page, 'Memorize');
+  await press(page, 'Add your first verse');
+  await checkScreen(page, 'add-verse');
+  await field(page, 'Reference').fill('Acts 8:37');
+  await expect(shown(page, 'This translation has no such verse')).toBeVisible();
+  await expect(button(page, 'Add')).toBeDisabled();
+  await press(page, /^Translation/);
+  await choose(page, 'KJV');
+  await field(page, 'Reference').fill('ps 117');
+  await expect(button(page, 'Add Psalm 117')).toBeEnabled();
+  await page.getByRole('switch', { name: 'Verse by verse' }).click();
+  await press(page, 'Add 2 verses');
+
+  await press(page, 'Add verses');
+  await press(page, /^Peace/);
+  await press(page, 'Add 6 verses');
+
+  await press(page, 'Add verses');
+  await press(page, 'Import a list');
+  await field(page, 'References').fill('John 11:35\nfoo\nPs 117:1 KJV');
+  await press(page, 'Preview');
+  await expect(shown(page, '1 line could not be read')).toBeVisible();
+  await expect(shown(page, 'You are already memorizing this')).toBeVisible();
+  await checkScreen(page, 'import-verses');
+  await press(page, 'Back');
+  const picker = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  await (await picker).setFiles('test/cases/imports/remember-me.csv');
+  await page.getByRole('checkbox', { name: 'Jude 24 (KJV)' }).click();
+  await press(page, 'Add 3 verses');
+  await expect(shown(page, '11 verses in all')).toBeVisible();
+
+  await field(page, 'Search your verses').pressSequentially('ceasing');
+  const menu = button(page, /^Menu for/);
+  await expect(menu).toHaveCount(1);
+  await menu.click();
+  await press(page, 'Edit the text');
+  await field(page, 'Words to memorize').fill('Pray without ceasing!');
+  await press(page, 'Save');
+  await menu.click();
+  await press(page, 'Share as text');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Pray without ceasing!\n1 Thessalonians 5:17 (BSB)');
+
+  await menu.click();
+  await press(page, 'Share as a picture');
+  await choose(page, 'Dawn');
+  await checkScreen(page, 'share-picture');
+  const download = page.waitForEvent('download');
+  await press(page, 'Share');
+  const picture = fs.readFileSync(await (await download).path());
+  expect(picture.toString('latin1', 1, 4)).toBe('PNG');
+  expect(picture.readUInt32BE(16)).toBeGreaterThan(1000);
+
+  await menu.click();
+  await press(page, 'Collections');
+  await field(page, 'New collection').fill('Short');
+  await press(page, 'Add');
+  await expect(page.getByRole('checkbox', { name: 'Short' })).toBeChecked();
+  await press(page, 'Close');
+  await press(page, 'Clear');
+  await choose(page, 'Short');
+  await press(page, 'Edit collection');
+  await field(page, 'Name').fill('Brief');
+  await press(page, 'Save');
+  await expect(page.getByRole('radio', { name: 'Brief' })).toBeChecked();
+
+  await menu.click();
+  await press(page, 'Delete');
+  await expect(shown(page, '10 verses in all')).toBeVisible();
+  await press(page, 'Undo');
+  await expect(shown(page, '11 verses in all')).toBeVisible();
+
+  await press(page, 'Review settings');
+  await press(page, /^Pattern/);
+  await choose(page, 'Every week');
+  await checkScreen(page, 'memory-settings');
+  await press(page, 'Also use for 11 verses you have');
+  await expect(shown(page, '11 verses changed')).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import fs from 'node:fs';
+import { readVerseList } from '../../src/rules/memory/importVerses.js';
+
+const readCase = file => fs.readFileSync(`test/cases/imports/${file}`, 'utf8');
+const named = (text, language = 'en') =>
+  readVerseList(text, language).items.map(
+    ({ ref, source = '-' }) => `${ref} ${source}`,
+  );
+
+// prettier-ignore
+test.each([
+  ['remember-me.csv', ['PSA.24.1 KJV', 'EPH.2.8-EPH.2.9 BSB', '1TH.5.17 BSB', 'JUD.1.24 KJV']],
+  ['remember-me-es.csv', ['JHN.3.30 RV1909', '1JN.4.19 RV1909', 'GAL.5.22-GAL.5.23 RV1909']],
+  ['anki-notes.txt', ['ROM.3.23 BSB', 'PSA.121.1-PSA.121.2 KJV', 'JHN.11.35 -']],
+])('%s gives its references and translations', (file, expected) => {
+  expect(named(readCase(file))).toEqual(expected);
+});
+
+test('an export keeps its wording, labels and level', () => {
+  expect(
+    readVerseList(readCase('remember-me.csv'), 'en').items[1],
+  ).toMatchObject({
+    text: expect.stringContaining('gift of God, not by works'),
+    collections: ['Grace'],
+    interval: 8,
+  });
+});
+
+test('an export saved by a spreadsheet reads the same', () => {
+  const text =
+    'My verses\r\n\r\nPASSAGE;reference\r\nJesus wept.;John 11:35\r\n;\r\n';
+  expect(readVerseList(text, 'en')).toMatchObject({
+    items: [{ ref: 'JHN.11.35', text: 'Jesus wept.' }],
+    unread: [],
+  });
+});
+
+test('a pasted list may have numbers, several to a line and the words after them', () => {
+  expect(
+    named(
+      '1. john 3:16 (kjv)\n2. Ps 23; Rom 8:28\nActs 1:5 John baptized with water',
+    ),
+  ).toEqual(['JHN.3.16 kjv', 'PSA.23 -', 'ROM.8.28 -', 'ACT.1.5 -']);
+});
+
+test('lines that cannot be read are listed', () => {
+  expect(
+    readVerseList('Job interview\n\nMark 23:1\nJude 24', 'en').unread,
+  ).toEqual(['Job interview', 'Mark 23:1']);
+});
+
+test.each([
+  ['John 3:16\n'.repeat(5001), 'memory.errors.tooMany'],
+  ['a'.repeat(3 * 1024 * 1024), 'errors.fileTooLarge'],
+  [
+    'Reference,Passage\nJohn 1:1,"In\nJohn 1:2,He',
+    'memory.errors.brokenQuotes',
+  ],
+])('refusal %#', (text, key) => {
+  expect(() => readVerseList(text, 'en')).toThrow(key);
+});

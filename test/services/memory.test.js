@@ -1,0 +1,112 @@
+import { versesIn } from '../../src/rules/bible/references.js';
+import { mostMissed } from '../../src/rules/memory/misses.js';
+import { STARTER_SETS } from '../../src/rules/memory/starterSets.js';
+import { setUpWorld } from '../support/world.js';
+
+const world = setUpWorld();
+const PASS = { mode: 'firstLetter', accuracy: 100 };
+let memory;
+let records;
+let habits;
+
+beforeEach(async () => {
+  ({ memory, records, habits } = (await world.addPhone()).account);
+  await habits.choose([{ kind: 'memory' }]);
+});
+
+const addAll = async (refs, fields) =>
+  memory.addMany(
+    await memory.lookUp(
+      refs.map(ref => ({ ref, ...fields })),
+      { translation: 'web' },
+    ),
+  );
+
+test('only the day’s first pass reschedules, and all are logged', async () => {
+  const { id } = await memory.add('web', 'JHN.11.35');
+  await records.save('memoryVerses', { id, interval: 3, ease: 2 });
+  await Promise.all(Array.from({ length: 5 }, () => memory.grade(id, PASS)));
+
+  expect(await records.get('memoryVerses', id)).toMatchObject({
+    interval: 6,
+    ease: 2.1,
+    mastered: false,
+  });
+  expect(await records.list('reviewLogs')).toHaveLength(5);
+});
+
+test.each([
+  ['ACT.8.37', 'errors.noSuchVerse'],
+  ['3JN.1.15', 'errors.noSuchVerse'],
+  ['GEN.1-GEN.50', 'memory.errors.tooLong'],
+  ['GEN.1-REV.22', 'memory.errors.tooLong'],
+])('%s is refused, and nothing stands in for it', async (ref, key) => {
+  await expect(memory.add('web', ref)).rejects.toThrow(key);
+  expect(await records.list('memoryVerses')).toEqual([]);
+});
+
+test('the second round logs the habit, though more is due', async () => {
+  const verses = await addAll(versesIn('JHN.1.1-JHN.1.21'));
+  for (const { id } of [verses[0], ...verses.slice(0, 19)]) {
+    await memory.grade(id, PASS);
+  }
+  expect(habits.getState().pending).toEqual(['memory']);
+  await memory.grade(verses[19].id, PASS);
+  expect(habits.getState().pending).toEqual([]);
+});
+
+test('misses are counted by word, until the wording changes', async () => {
+  const { id } = await memory.add('web', '1TH.5.17');
+  await memory.grade(id, { ...PASS, missed: [0, 2] });
+  const verse = await memory.grade(id, { ...PASS, missed: [2] });
+
+  expect(mostMissed(verse)).toEqual([
+    { word: 'ceasing', count: 2 },
+    { word: 'Pray', count: 1 },
+  ]);
+  expect(mostMissed(await memory.reword(verse, 'Pray always.'))).toEqual([]);
+});
+
+test('defaults reach new verses, and the others on request', async () => {
+  const { id } = await memory.add('web', 'JHN.3.16');
+  const before = await records.save('memoryVerses', {
+    id,
+    dueDate: '2027-06-01',
+  });
+  await memory.setPrefs({ pattern: 'weekly', accuracyGoal: 95 });
+  expect(await memory.add('web', 'JHN.3.17')).toMatchObject({
+    pattern: 'weekly',
+    accuracyGoal: 95,
+  });
+
+  const undo = await memory.applyDefaultsToAll();
+  expect(await records.get('memoryVerses', id)).toMatchObject({
+    pattern: 'weekly',
+    dueDate: '2027-01-14',
+  });
+  await undo();
+  expect(await records.get('memoryVerses', id)).toEqual(before);
+});
+
+test('deleting a collection keeps its verses', async () => {
+  await addAll(['JHN.3.16'], { collections: ['Love', 'Gospel'] });
+  await memory.renameCollection('Love', null);
+  expect(await records.list('memoryVerses')).toMatchObject([
+    { collections: ['Gospel'] },
+  ]);
+});
+
+test('a translation that is not installed names only words that the user brought', async () => {
+  const verses = await memory.lookUp(
+    [
+      { ref: 'JHN.11.35', source: 'ESV' },
+      { ref: 'JHN.11.35', source: 'ESV', text: 'Jesus wept.' },
+    ],
+    { translation: 'web' },
+  );
+  expect(verses.map(verse => verse.translation)).toEqual(['web', 'esv']);
+});
+
+test('every passage of the twelve starter sets can be added', async () => {
+  expect(await addAll(Object.values(STARTER_SETS).flat())).toHaveLength(72);
+});
