@@ -2,6 +2,7 @@
 const NEED_BABEL = [
   '@exodus',
   'bible-passage',
+  'n2words',
   'p-limit',
   'uuid',
   'yocto-queue',

@@ -6,6 +6,8 @@ const ONLY_ON = {
   'StreamsideFocus.listApps': 'android',
   'StreamsideFocus.pickTargets': 'ios',
   StreamsideFold: 'android',
+  'StreamsideSpeech.downloadLanguage': 'android',
+  'StreamsideSpeech.requestPermission': 'ios',
 };
 
 const CALLS = readSources('src/device', '.js')

@@ -9,6 +9,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({}));
 // Nothing is measured under Jest, and FlashList draws only what it has measured.
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
