@@ -17,10 +17,9 @@ export const narrationRoutes = async server => {
         .map(entry => ({ ...entry, shelf })),
     );
 
-  const describe = async ({ id, translation, version }) => ({
+  const describe = async ({ id, translation }) => ({
     id,
     translation,
-    version,
     files: await listRecordings(folderOf(settings, id)),
   });
 

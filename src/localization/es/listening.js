@@ -1,1 +1,146 @@
-export default {};
+export default {
+  listen: 'Escuchar',
+  listenTo: 'Escuchar {{passage}}',
+  player: 'Reproductor',
+  play: 'Reproducir',
+  pause: 'Pausar',
+  stop: 'Dejar de escuchar',
+  back: {
+    verse: 'Versículo anterior',
+    chapter: 'Capítulo anterior',
+    seconds: 'Retroceder {{seconds}} segundos',
+  },
+  forward: {
+    verse: 'Versículo siguiente',
+    chapter: 'Capítulo siguiente',
+    seconds: 'Avanzar {{seconds}} segundos',
+  },
+  options: 'Opciones de audio',
+  speed: 'Velocidad',
+  skipBy: 'Saltar por',
+  skips: {
+    verse: 'Versículo',
+    chapter: 'Capítulo',
+  },
+  seconds: '{{seconds}} s',
+  minutes: '{{minutes}} min',
+  sleepTimer: 'Temporizador',
+  sleepsAt: 'Se detiene: {{time}}',
+  endOfChapter: 'Fin del capítulo',
+  position: 'Posición',
+  timeOf: '{{time}} de {{total}}',
+  deviceVoice: 'Voz del dispositivo',
+  myRecording: 'Mi grabación',
+  standIn: 'La grabación no se pudo reproducir. Sigue la voz del dispositivo.',
+  verses_one: '{{count}} versículo',
+  verses_other: '{{count}} versículos',
+  devotionals: {
+    morning: 'Devocional de la mañana',
+    evening: 'Devocional de la noche',
+  },
+  spurgeon: 'C. H. Spurgeon',
+  fullText: 'Texto completo',
+  playsFromHere: 'Reproduce desde este párrafo',
+  readingPace:
+    'Este dispositivo no tiene voz en inglés, así que las palabras aparecen a ritmo de lectura.',
+  devotionalDone: 'Terminado y marcado como leído.',
+  playlists: {
+    all: 'Todos los versículos',
+    due: 'Para hoy',
+  },
+  radio: {
+    title: 'Radio de versículos',
+    tile: 'Escucha y repite',
+    about:
+      'Cada versículo se lee en voz alta, con una pausa para que lo repitas.',
+    emptyList: 'Esta lista está vacía hoy. Elige otra abajo.',
+    start: 'Empezar a escuchar',
+    playlist: 'Lista',
+    voice: 'Voz',
+    readsOnly: 'Lee tus versículos de {{translation}}',
+    recordFirst: 'Abre un versículo para grabarlo.',
+    pauseLength: 'Duración de la pausa',
+    asLongAsVerse: 'Igual que el versículo',
+    repeats: 'Cada versículo',
+    loop: 'Repetir la lista',
+    toDevice_one:
+      '{{count}} versículo no tiene grabación, así que lo lee la voz del dispositivo.',
+    toDevice_other:
+      '{{count}} versículos no tienen grabación, así que los lee la voz del dispositivo.',
+    leftOut_one:
+      'Se omite {{count}} versículo: el dispositivo no tiene voz para leerlo. Grábalo tú o instala una voz en los ajustes del dispositivo.',
+    leftOut_other:
+      'Se omiten {{count}} versículos: el dispositivo no tiene voz para leerlos. Grábalos tú o instala una voz en los ajustes del dispositivo.',
+    sayItBack: 'Repítelo',
+    showWords: 'Mostrar las palabras en las pausas',
+    hideWords: 'Ocultar las palabras en las pausas',
+    done: 'Ese fue el último versículo.',
+    choose: 'Elegir qué escuchar',
+    emptyTitle: 'Aún no hay versículos',
+    emptyText:
+      'Añade un versículo y escúchalo una y otra vez mientras caminas o conduces.',
+    addVerse: 'Añadir un versículo',
+  },
+  record: {
+    title: 'Grabar mi voz',
+    hint: 'Lee el versículo en voz alta. La radio podrá reproducirlo con tu voz.',
+    start: 'Empezar a grabar',
+    stop: 'Detener la grabación',
+    retake: 'Repetir',
+    unsaved: 'Grabación nueva · {{length}}',
+    saved: 'Guardada · {{length}}',
+    delete: 'Eliminar la grabación',
+    deleteTitle: '¿Eliminar esta grabación?',
+    deleteText: 'Se elimina de todos tus dispositivos.',
+    leaveText: 'Aún no está guardada y se eliminará si sales.',
+    sealed: 'Tu grabación está cifrada de extremo a extremo',
+    limit: 'La grabación se detuvo en el límite de {{minutes}} minutos.',
+    denied:
+      'No se puede grabar porque el micrófono no está permitido. Permítelo para Streamside en los ajustes del dispositivo o del navegador.',
+  },
+  downloads: {
+    title: 'Descargas de audio',
+    about:
+      'Leída por {{narrator}}. Un libro descargado se escucha sin conexión.',
+    status_one: '{{here}} de {{count}} capítulo · {{megabytes}} MB',
+    status_other: '{{here}} de {{count}} capítulos · {{megabytes}} MB',
+    get: 'Descargar {{book}}',
+    stop: 'Detener la descarga de {{book}}',
+    remove: 'Quitar el audio de {{book}}',
+    removed: 'Se quitó el audio de {{book}}',
+    offline:
+      'No se puede conectar con el servidor. Lo descargado se sigue escuchando.',
+    emptyTitle: 'No hay narración en este servidor',
+    emptyText:
+      'Mientras tanto, la voz del dispositivo lee la Biblia. Quien administra el servidor puede añadir un narrador con «streamside narration».',
+  },
+  car: {
+    bible: 'Biblia',
+    plans: 'Planes',
+    devotionals: 'Devocionales',
+    radio: 'Radio',
+    oldTestament: 'Antiguo Testamento',
+    newTestament: 'Nuevo Testamento',
+    planDay: '{{plan}} · Día {{day}}',
+    back: 'Retroceder',
+    forward: 'Avanzar',
+    more: 'Más',
+    empty: 'Aún no hay nada que escuchar',
+    noVoice: 'El teléfono no tiene voz para este idioma.',
+    unplayable: 'Este audio no está disponible ahora.',
+  },
+  errors: {
+    unplayable:
+      'No se pudo reproducir este audio. Revisa la conexión y pulsa Reproducir.',
+    noVoice:
+      'Este texto no tiene narración y el dispositivo no tiene voz para su idioma. Puedes instalar una en los ajustes del dispositivo.',
+    nothingToPlay: 'No hay nada aquí que este dispositivo pueda reproducir.',
+    download:
+      'La descarga se detuvo. Revisa la conexión y el espacio libre, y descarga de nuevo para continuar.',
+    noMicrophone:
+      'No se pudo abrir el micrófono. Comprueba que ninguna otra app lo esté usando.',
+    badRecording:
+      'Este dispositivo no puede reproducir la grabación. Graba el versículo de nuevo aquí.',
+    verseGone: 'Este versículo ya no está entre los que memorizas.',
+  },
+};

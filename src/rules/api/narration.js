@@ -9,7 +9,6 @@ export const narrationReply = z.object({
     z.object({
       id: narrationId,
       translation: z.string(),
-      version: z.string(),
       // The size in bytes of each chapter's file.
       files: z.record(audioFile, z.int()),
     }),

@@ -1,0 +1,99 @@
+import { Refusal } from '../../rules/Refusal.js';
+
+export const itemsOfAll = async (source, parts = source.parts) => {
+  const items = [];
+  for (const part of parts) {
+    items.push(...(await source.itemsOf(part)));
+  }
+  return items;
+};
+
+const placeIn = (items, ref) => {
+  for (const [index, { marks }] of items.entries()) {
+    const mark = marks.find(each => each.ref === ref);
+    if (mark) {
+      return { index, positionMs: mark.ms };
+    }
+  }
+  return { index: 0, positionMs: 0 };
+};
+
+/**
+ * Hands a programme to the platform in two steps: the first part, so that sound
+ * starts at once, and then all the others.
+ */
+export const createQueueLoader = account => {
+  const { player, hasVoice } = account.device;
+  let latest = 0;
+  let growing = null;
+
+  const open = async (programme, failedParts) =>
+    (await import('./programmes/index.js')).openProgramme(
+      account,
+      programme,
+      failedParts,
+    );
+
+  const whenStarted = () =>
+    new Promise(resolve => {
+      const stopHearing = player.onState(({ status }) => {
+        if (status !== 'loading') {
+          stopHearing();
+          resolve();
+        }
+      });
+    });
+
+  /** After `failedParts`, the device's voice reads those and whatever needs the network. */
+  const load = async (programme, from = {}, failedParts = []) => {
+    const turn = (latest += 1);
+    const source = await open(programme, failedParts);
+    const { parts, loop = false, reach = [Infinity, Infinity] } = source;
+    const { part, ref, after } = source.locate?.(from) ?? from;
+    if (failedParts.length > 0 && !(await hasVoice(source.languageOf(part)))) {
+      throw new Refusal('listening.errors.noVoice');
+    }
+
+    const first = after
+      ? parts.indexOf(after) + 1
+      : Math.max(parts.indexOf(part), 0);
+    let next = first;
+    let items = [];
+    while (items.length === 0) {
+      if (next === parts.length) {
+        throw new Refusal('listening.errors.nothingToPlay');
+      }
+      items = await source.itemsOf(parts[next]);
+      next += 1;
+    }
+
+    const grow = async () => {
+      const [back, ahead] = reach;
+      const earlier = await itemsOfAll(
+        source,
+        parts.slice(Math.max(first - back, 0), first),
+      );
+      const later = await itemsOfAll(source, parts.slice(next, next + ahead));
+      return turn === latest && player.extend(earlier, later);
+    };
+    if (turn === latest) {
+      // If the rest cannot be read, the first part still plays.
+      growing = whenStarted()
+        .then(grow)
+        .catch(() => {});
+      await player.load(
+        { programme: JSON.stringify(programme), loop, items },
+        placeIn(items, ref),
+      );
+    }
+  };
+
+  return {
+    open,
+    load,
+    whenWhole: () => growing,
+    cancel: () => {
+      latest += 1;
+    },
+  };
+};

@@ -1,0 +1,118 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { Refusal } from '../rules/Refusal.js';
+import { narrationReply } from '../rules/api/narration.js';
+import {
+  chapterOfFile,
+  listNarrations,
+} from '../rules/listening/narrations.js';
+
+const LIST_TIMEOUT_MS = 4000;
+const DOWNLOADS_AT_ONCE = 3;
+
+/**
+ * Recorded Bibles. State, by narration: the files that the server has `offered` and
+ * those `downloaded`. `downloading` lists the books on their way, as "id/BOOK".
+ */
+export const createNarrationStore = ({ backend, storage, library, device }) => {
+  const store = createStore(() => ({
+    offered: {},
+    downloaded: {},
+    downloading: [],
+  }));
+  const inTurn = pLimit(DOWNLOADS_AT_ONCE);
+  let loading = null;
+
+  const sourceOf = (id, name) => ({
+    uri: `${backend.serverUrl}/narration/${id}/${name}`,
+    file: `${id}/${name}`,
+  });
+
+  const readDownloaded = async id => {
+    const names = (await device.audioFiles.list(id)).filter(chapterOfFile);
+    store.setState(({ downloaded }) => ({
+      downloaded: { ...downloaded, [id]: names },
+    }));
+  };
+
+  const adopt = async offered => {
+    await Promise.all(Object.keys(offered).map(readDownloaded));
+    store.setState({ offered });
+  };
+
+  /** Asks the server what it has, and fetches the timings for the Bibles on this device. */
+  const refresh = async () => {
+    const { narrations } = await backend.call('get', '/narration', {
+      reply: narrationReply,
+      timeout: LIST_TIMEOUT_MS,
+    });
+    const offered = Object.fromEntries(
+      narrations.map(({ id, files }) => [id, files]),
+    );
+    await adopt(offered);
+    await storage.set('narrations', offered);
+    for (const { id, translation } of narrations) {
+      const { installed } = library.getState();
+      if (installed[translation] && !installed[id]) {
+        await library.download(id);
+      }
+    }
+  };
+
+  // Only the very first use waits for the server. Offline, what is known will do.
+  const load = async () => {
+    const saved = await storage.get('narrations');
+    await adopt(saved ?? {});
+    const refreshing = refresh().catch(() => {
+      loading = null;
+    });
+    return saved ? undefined : refreshing;
+  };
+
+  const setDownloading = (key, isOn) =>
+    store.setState(({ downloading }) => ({
+      downloading: downloading
+        .filter(each => each !== key)
+        .concat(isOn ? key : []),
+    }));
+
+  return {
+    ...store,
+    sourceOf,
+    refresh,
+
+    list: async () => {
+      await (loading ??= load());
+      return listNarrations(library.getState().installed, store.getState());
+    },
+
+    /** Fetches a book's missing chapters. After a failure or a stop, it goes on from there. */
+    download: async (id, { book, files }) => {
+      const key = `${id}/${book}`;
+      const fetchFile = async ({ name, bytes }) => {
+        const { downloading, downloaded } = store.getState();
+        if (downloading.includes(key) && !downloaded[id].includes(name)) {
+          await device.audioFiles.download({ ...sourceOf(id, name), bytes });
+          await readDownloaded(id);
+        }
+      };
+      setDownloading(key, true);
+      try {
+        await inTurn.map(files, fetchFile);
+      } catch (cause) {
+        throw new Refusal('listening.errors.download', undefined, { cause });
+      } finally {
+        setDownloading(key, false);
+      }
+    },
+
+    stopDownload: (id, { book }) => setDownloading(`${id}/${book}`, false),
+
+    removeDownload: async (id, { files }) => {
+      for (const { name } of files) {
+        await device.audioFiles.remove(sourceOf(id, name).file);
+      }
+      await readDownloaded(id);
+    },
+  };
+};
