@@ -1,4 +1,5 @@
 export { backupCommand, restoreCommand } from './backup.js';
+export { narrationCommand } from './narration.js';
 export { packsCommand } from './packs.js';
 export { resetPasswordCommand } from './resetPassword.js';
 export { serveCommand } from './serve.js';

@@ -13,9 +13,12 @@ import { openFocusStore } from './stores/focus.js';
 import { createGroupsStore } from './stores/groups.js';
 import { openHabitsStore } from './stores/habits.js';
 import { createMemoryStore } from './stores/memory.js';
+import { createNarrationStore } from './stores/narration.js';
 import { createPlansStore } from './stores/plans.js';
+import { createPlayerStore } from './stores/player.js';
 import { createPrayerStore } from './stores/prayer.js';
 import { createProfileStore } from './stores/profile.js';
+import { createRecordingsStore } from './stores/recordings.js';
 import { createRemindersStore } from './stores/reminders.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
@@ -55,6 +58,9 @@ export const openAccount = async (app, { user, backend }) => {
   account.prayer = createPrayerStore(account);
   account.groups = createGroupsStore(account);
   account.plans = createPlansStore(account);
+  account.narration = createNarrationStore(account);
+  account.recordings = createRecordingsStore(account);
+  account.player = createPlayerStore(account);
 
   account.start();
   return account;

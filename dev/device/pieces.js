@@ -4,6 +4,7 @@ export { identity } from './identity.js';
 export { mediaFiles } from './mediaFiles.js';
 export { notifications } from './notifications.js';
 export { packFiles } from './packFiles.js';
+export { player } from './player.js';
 export { pushChannel } from './pushChannel.js';
 export { sodium } from './sodium.js';
 export { storage } from './storage.js';

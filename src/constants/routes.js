@@ -66,6 +66,8 @@ export const ROUTES = {
   attribute: 'Attribute',
   devotionalListen: 'DevotionalListen',
   verseRadio: 'VerseRadio',
+  radioPlayer: 'RadioPlayer',
+  audioDownloads: 'AudioDownloads',
   recordVoice: 'RecordVoice',
   focus: 'Focus',
   earnBreak: 'EarnBreak',

@@ -133,5 +133,6 @@ export const LAYOUT = {
   pageWidth: 1080,
   sidePaneWidth: 360,
   tabBarHeight: 68,
+  playerHeight: 64,
   railWidth: 80,
 };

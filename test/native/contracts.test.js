@@ -6,6 +6,7 @@ const ONLY_ON = {
   'StreamsideFocus.listApps': 'android',
   'StreamsideFocus.pickTargets': 'ios',
   StreamsideFold: 'android',
+  'StreamsideVoice.isMicrophoneDenied': 'ios',
   'StreamsideSpeech.downloadLanguage': 'android',
   'StreamsideSpeech.requestPermission': 'ios',
 };

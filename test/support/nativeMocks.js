@@ -7,6 +7,11 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 );
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-nitro-sound', () => ({
+  AudioEncoderAndroidType: {},
+  OutputFormatAndroidType: {},
+}));
+jest.mock('react-native-video', () => 'Video');
 jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({}));

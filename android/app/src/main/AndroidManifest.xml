@@ -4,6 +4,9 @@
     <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
@@ -25,6 +28,9 @@
         </intent>
         <intent>
             <action android:name="android.speech.RecognitionService" />
+        </intent>
+        <intent>
+            <action android:name="android.intent.action.TTS_SERVICE" />
         </intent>
     </queries>
 
@@ -84,5 +90,15 @@
         </intent-filter>
         <meta-data android:name="android.appwidget.provider" android:resource="@xml/verse_widget_info" />
       </receiver>
+      <service
+        android:name=".player.PlayerService"
+        android:foregroundServiceType="mediaPlayback"
+        android:exported="true">
+        <intent-filter>
+            <action android:name="androidx.media3.session.MediaLibraryService" />
+            <action android:name="android.media.browse.MediaBrowserService" />
+        </intent-filter>
+      </service>
+      <meta-data android:name="com.google.android.gms.car.application" android:resource="@xml/automotive_app" />
     </application>
 </manifest>
