@@ -27,6 +27,7 @@ export const ROUTES = {
   settings: 'Settings',
   search: 'Search',
   compare: 'Compare',
+  article: 'Article',
   annotations: 'Annotations',
   downloads: 'Downloads',
   credits: 'Credits',

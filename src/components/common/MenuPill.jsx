@@ -5,20 +5,25 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Shows the present choice in a header, and opens the sheet that changes it. */
-const MenuPill = ({ label, name, onPress }) => (
+/** Shows the present choice in a header, and opens the sheet that changes it. A long `label` is cut short; its `suffix` never is. */
+const MenuPill = ({ label, suffix, name, onPress }) => (
   <Touchable
     label={name}
     onPress={onPress}
     className="shrink justify-center rounded-full"
   >
     <View
-      className="min-h-10 flex-row items-center gap-2 rounded-full border border-rim bg-paper px-4"
+      className="min-h-10 flex-row items-center gap-1.5 rounded-full border border-rim bg-paper px-3"
       style={useTheme().shadows.resting}
     >
       <Text variant="item" numberOfLines={1} className="shrink">
         {label}
       </Text>
+      {suffix && (
+        <Text variant="item" className="-ml-0.5">
+          {suffix}
+        </Text>
+      )}
       <Icon icon={faChevronDown} size={12} tone="inkSoft" />
     </View>
   </Touchable>

@@ -1,22 +1,48 @@
-import { useRef } from 'react';
 import { Text } from 'react-native';
 
 const LONG_PRESS_MS = 450;
+const DRIFT = 10;
 
-// react-native-web's Text has no long press.
+// There is one pointer, so all words share the state of its press.
+let press = {};
+
+const release = () => clearTimeout(press.timer);
+
+const cancelOnDrift = ({ buttons, clientX, clientY }) => {
+  if (
+    buttons &&
+    Math.hypot(clientX - press.clientX, clientY - press.clientY) > DRIFT
+  ) {
+    press.isSpent = true;
+    release();
+  }
+};
+
+// react-native-web's Text has no long press. The click that ends one, or a drag, is ignored.
 const PressableWords = ({ onPress, ...props }) => {
-  const timer = useRef();
-  const cancel = () => clearTimeout(timer.current);
+  const hold = ({ clientX, clientY }) => {
+    const timer = setTimeout(() => {
+      press.isSpent = true;
+      onPress();
+    }, LONG_PRESS_MS);
+    press = { clientX, clientY, timer };
+  };
+
+  const click = () => {
+    if (!press.isSpent) {
+      onPress();
+    }
+    press = {};
+  };
 
   return (
     <Text
-      onPress={onPress}
-      onPointerDown={() => {
-        timer.current = setTimeout(onPress, LONG_PRESS_MS);
-      }}
-      onPointerUp={cancel}
-      onPointerLeave={cancel}
-      onPointerCancel={cancel}
+      onPress={click}
+      onPointerDown={hold}
+      onPointerMove={cancelOnDrift}
+      onPointerUp={release}
+      onPointerLeave={release}
+      onPointerCancel={release}
       onContextMenu={event => event.preventDefault()}
       selectable={false}
       {...props}

@@ -9,7 +9,15 @@ import Overlay from './Overlay';
 import Text from './Text';
 
 /** A bottom sheet, or a centred panel on a tablet. `clear` leaves out the scrim. */
-const Sheet = ({ title, leading, footer, clear, onClose, children }) => {
+const Sheet = ({
+  title,
+  leading,
+  footer,
+  clear,
+  scrollProps,
+  onClose,
+  children,
+}) => {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { shadows } = useTheme();
@@ -50,6 +58,7 @@ const Sheet = ({ title, leading, footer, clear, onClose, children }) => {
           key={title}
           keyboardShouldPersistTaps="handled"
           className="grow-0"
+          {...scrollProps}
         >
           <View className="gap-3 px-6 pb-3 pt-1">{children}</View>
         </ScrollView>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import Tuck from '../../components/common/Tuck';
 import { LAYOUT } from '../../constants/tokens.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout.js';
@@ -18,6 +19,8 @@ const TabBar = ({ state, descriptors, navigation }) => {
   const { shadows } = useTheme();
   const { isWide, tabBarBottom, clearance } = useLayout();
   const isKeyboardShown = useIsKeyboardShown();
+  const isTucked =
+    !isWide && descriptors[state.routes[state.index].key].options.isTucked;
   useReminderTaps(navigation);
 
   // The chosen tab's stack answers the event by returning to its root.
@@ -40,20 +43,27 @@ const TabBar = ({ state, descriptors, navigation }) => {
       className={`absolute items-center justify-center ${isWide ? 'inset-y-0' : 'inset-x-4'}`}
       style={isWide ? { left: clearance.left + 16 } : { bottom: tabBarBottom }}
     >
-      <View
-        role="tablist"
-        className={`rounded-full border border-rim bg-paper ${isWide ? 'py-4' : 'flex-row px-2'}`}
-        style={[isWide ? RAIL : PILL, shadows.floating]}
+      <Tuck
+        isTucked={isTucked}
+        distance={tabBarBottom + 2 * LAYOUT.tabBarHeight}
+        style={isWide ? RAIL : PILL}
       >
-        {state.routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            options={descriptors[route.key].options}
-            isChosen={index === state.index}
-            onPress={() => press(route)}
-          />
-        ))}
-      </View>
+        <View
+          role="tablist"
+          aria-hidden={isTucked}
+          className={`flex-1 web:transition-[visibility] web:duration-200 ${isTucked ? 'web:invisible' : ''} rounded-full border border-rim bg-paper ${isWide ? 'py-4' : 'flex-row px-2'}`}
+          style={shadows.floating}
+        >
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              options={descriptors[route.key].options}
+              isChosen={index === state.index}
+              onPress={() => press(route)}
+            />
+          ))}
+        </View>
+      </Tuck>
     </View>
   );
 };
