@@ -67,5 +67,7 @@ test('every Android resource that is used exists', () => {
       /[^.\w]R\.([a-z]+)\.(\w+)/g,
     ),
   ];
-  expect(used.filter(name => !defined.includes(name))).toEqual([]);
+  // Names that start with abc_ come from AppCompat.
+  const ours = used.filter(name => !name.includes('/abc_'));
+  expect(ours.filter(name => !defined.includes(name))).toEqual([]);
 });
