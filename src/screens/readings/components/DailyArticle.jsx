@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ErrorState from '../../../components/common/ErrorState';
+import Header from '../../../components/common/Header';
+import Screen from '../../../components/common/Screen';
+import Skeleton from '../../../components/common/Skeleton';
+import { useToday } from '../../../context/useCalendar.js';
+import { useFormat } from '../../../context/useFormat.js';
+import { useDailyReading } from '../../../context/useDailyReading.js';
+import DateButton from './DateButton';
+import EnglishNote from './EnglishNote';
+import FinishButton from './FinishButton';
+
+/** The frame of one of our own daily readings. `children(entry)` draws the day's entry. */
+const DailyArticle = ({ habit, children }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [date, setDate] = useState(useToday());
+  const { data: entry, error, refetch } = useDailyReading(habit, date);
+
+  return (
+    <Screen
+      key={date}
+      column="reading"
+      header={
+        <Header overline={format.day(date, 'full')} title={t(`habits.names.${habit}`)}>
+          <DateButton date={date} onChange={setDate} />
+        </Header>
+      }
+    >
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {!error && !entry && <Skeleton rows={8} height={24} />}
+      {entry && (
+        <>
+          {children(entry)}
+          <EnglishNote />
+          <FinishButton habit={habit} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default DailyArticle;

@@ -1,0 +1,56 @@
+import { faHeadphones } from '@fortawesome/free-solid-svg-icons';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../../components/common/Button';
+import ErrorState from '../../../components/common/ErrorState';
+import FeatureCard from '../../../components/common/FeatureCard';
+import Skeleton from '../../../components/common/Skeleton';
+import Text from '../../../components/common/Text';
+import Scripture from '../../../components/scripture/Scripture';
+import { ROUTES } from '../../../constants/routes.js';
+import { useApp } from '../../../context/AppContext';
+import { usePackQuery } from '../../../context/useLibrary.js';
+import { DEVOTIONAL_PACK } from '../../../stores/readings.js';
+import EnglishNote from './EnglishNote';
+import FinishButton from './FinishButton';
+import { useModernTranslation } from './useModernTranslation.js';
+
+const SpurgeonReading = ({ date, part }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { readings } = useApp();
+  const translation = useModernTranslation();
+  const [isOriginal, setIsOriginal] = useState(false);
+  const { data: reading, error, refetch } = usePackQuery(DEVOTIONAL_PACK, [date, part], () => readings.devotionalOn(date, part));
+
+  if (!reading) {
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rows={10} height={24} />;
+  }
+  return (
+    <>
+      <FeatureCard className="gap-4">
+        {reading.refs.map(ref => (
+          <Scripture key={ref} passage={ref} translation={isOriginal ? 'kjv' : translation} variant="scripture" onGrove />
+        ))}
+      </FeatureCard>
+      <View className="flex-row flex-wrap justify-between">
+        <Button kind="secondary" compact icon={faHeadphones} label={t('readings.listen')} onPress={() => navigation.navigate(ROUTES.devotionalListen, { date, part })} />
+        <Button kind="quiet" compact label={t(isOriginal ? 'readings.showUpdated' : 'readings.showOriginal')} onPress={() => setIsOriginal(!isOriginal)} className="-mr-4" />
+      </View>
+      {reading.paragraphs.map(({ kind, text, original = text }) => (
+        <Text key={text} lang="en" variant={kind === 'poetry' ? 'quotation' : 'reading'} className={kind === 'poetry' ? 'pl-4' : ''}>
+          {isOriginal ? original : text}
+        </Text>
+      ))}
+      <Text variant="caption" tone="inkSoft">
+        {t('readings.spurgeon')}
+      </Text>
+      <EnglishNote />
+      <FinishButton habit={part} />
+    </>
+  );
+};
+
+export default SpurgeonReading;

@@ -1,0 +1,23 @@
+import { placeInYear } from '../rules/readings/calendar.js';
+
+export const READINGS_PACK = 'readings';
+export const DEVOTIONAL_PACK = 'morning-evening';
+
+/** The readings that the calendar appoints for a date. */
+export const createReadingsStore = ({ library }) => {
+  // A series shorter than the year starts again when it ends.
+  const entryOf = series => async date => {
+    const pack = await library.open(READINGS_PACK);
+    const keys = pack.keys.filter(key => key.startsWith(`${series}/`));
+    return pack.read(keys[placeInYear(date) % keys.length]);
+  };
+
+  return {
+    verseOn: entryOf('verses'),
+    wordOn: entryOf('vocabulary'),
+    attributeOn: entryOf('attributes'),
+
+    /** `{ref, refs, paragraphs: [{kind, text, original?}]}`; kind is prose or poetry. */
+    devotionalOn: async (date, part) => (await library.open(DEVOTIONAL_PACK)).read(`${date.slice(5)}-${part}`),
+  };
+};

@@ -1,0 +1,60 @@
+import { checkScreen, expect, needPacks, press, shown, test } from './support/fixtures.js';
+
+const withHabits = (...kinds) => ({ time: '2027-01-01T07:00', fill: account => account.habits.choose(kinds.map(kind => ({ kind }))) });
+
+test('each daily reading is read and logged with only the core library', async ({ openApp }) => {
+  const page = await openApp(withHabits('verse', 'vocab', 'attribute', 'evening'));
+
+  await press(page, /^Daily verse/);
+  await expect(shown(page, 'God created the heavens and the earth')).toBeVisible();
+  await checkScreen(page, 'daily-verse');
+  await press(page, 'Read in context');
+  await expect(shown(page, /Let there be light/)).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Mark as read');
+
+  await press(page, /^Daily vocabulary/);
+  await page.getByRole('radio', { name: /^Boasting/ }).click();
+  await expect(shown(page, 'That’s right.')).toBeVisible();
+  await press(page, 'Choose a date');
+  await checkScreen(page, 'date-sheet');
+  await press(page, 'Saturday, January 2');
+  await expect(shown(page, /^Hebrew$/)).toBeVisible();
+  await checkScreen(page, 'vocabulary');
+  await press(page, 'Mark as read');
+
+  await press(page, /^Attribute of God/);
+  await expect(shown(page, /^A prayer$/)).toBeVisible();
+  await checkScreen(page, 'attribute');
+  await press(page, 'Mark as read');
+
+  await press(page, /^Evening devotional/);
+  await expect(shown(page, 'A psalm for the evening')).toBeVisible();
+  await checkScreen(page, 'devotional-psalm');
+  await press(page, 'Mark as read');
+  await expect(shown(page, 'All done')).toBeVisible();
+});
+
+test.describe('with Morning and Evening', () => {
+  needPacks('morning-evening');
+
+  test('the morning and the evening each log their own habit', async ({ openApp }) => {
+    const page = await openApp(withHabits('morning', 'evening'));
+
+    await press(page, /^Morning devotional/);
+    await expect(shown(page, 'this may be your case or mine')).toBeVisible();
+    await checkScreen(page, 'devotional');
+    await press(page, 'Show original');
+    await expect(shown(page, 'this may be thy case or mine')).toBeVisible();
+
+    await page.mouse.move(330, 600);
+    await page.mouse.down();
+    await page.mouse.move(60, 600, { steps: 8 });
+    await page.mouse.up();
+    await expect(page.getByRole('tab', { name: 'Evening', selected: true })).toBeVisible();
+    await press(page, 'Mark as read');
+
+    await expect(page.getByRole('checkbox', { name: 'Evening devotional done' })).toBeChecked();
+    await expect(shown(page, '1 left today')).toBeVisible();
+  });
+});
