@@ -20,6 +20,7 @@ import { createPrayerStore } from './stores/prayer.js';
 import { createProfileStore } from './stores/profile.js';
 import { createRecordingsStore } from './stores/recordings.js';
 import { createRemindersStore } from './stores/reminders.js';
+import { createReadingsStore } from './stores/readings.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
 
@@ -53,6 +54,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.habits = await openHabitsStore(account);
   account.focus = await openFocusStore(account);
   account.reminders = createRemindersStore(account);
+  account.readings = createReadingsStore(account);
   account.bible = createBibleStore(account);
   account.memory = createMemoryStore(account);
   account.prayer = createPrayerStore(account);

@@ -28,17 +28,25 @@ const SECOND_PERSON = words(`
   remember renew require say see sleep speak stand think wait wake walk want wave
   weep`);
 
-const DOUBLING = words('acquit blot forget gad get put run set shut sit skim win');
+const DOUBLING = words(
+  'acquit blot forget gad get put run set shut sit skim win',
+);
 
 const archaic = (verb, ending) =>
-  (DOUBLING.includes(verb) ? verb + verb.at(-1) : verb.replace(/([^aeiou])y$/, '$1i').replace(/e$/, '')) + ending;
+  (DOUBLING.includes(verb)
+    ? verb + verb.at(-1)
+    : verb.replace(/([^aeiou])y$/, '$1i').replace(/e$/, '')) + ending;
 
-const withS = verb => `${verb.replace(/([^aeiou])y$/, '$1ie').replace(/(o|s|sh|ch)$/, '$1e')}s`;
+const withS = verb =>
+  `${verb.replace(/([^aeiou])y$/, '$1ie').replace(/(o|s|sh|ch)$/, '$1e')}s`;
 
-const pairs = text => words(text).map(pair => pair.replaceAll('_', ' ').split(':'));
+const pairs = text =>
+  words(text).map(pair => pair.replaceAll('_', ' ').split(':'));
 
 /** Verbs whose question needs "do": "lovest thou" is "do you love". */
-export const THOU_VERBS = new Map(SECOND_PERSON.map(verb => [archaic(verb, 'est'), verb]));
+export const THOU_VERBS = new Map(
+  SECOND_PERSON.map(verb => [archaic(verb, 'est'), verb]),
+);
 
 export const ARCHAIC_FORMS = new Map([
   ...THIRD_PERSON.map(verb => [archaic(verb, 'eth'), withS(verb)]),
@@ -61,7 +69,9 @@ export const ARCHAIC_FORMS = new Map([
 
 // "Thine" is "yours", and "mine" stays, unless a noun follows.
 export const NEVER_NOUNS = words('alone and be is now prove the to was');
-export const NOUNS_AFTER_MINE = words('affliction anger ear enemies eye eyes honour horn infernal iniquity own unbelief');
+export const NOUNS_AFTER_MINE = words(
+  'affliction anger ear enemies eye eyes honour horn infernal iniquity own unbelief',
+);
 
 // "Art" is the noun after these.
 export const BEFORE_THE_NOUN_ART = words('heavenly his no rarest the');

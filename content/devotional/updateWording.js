@@ -1,4 +1,11 @@
-import { ARCHAIC_FORMS, BEFORE_THE_NOUN_ART, COMMANDS, NEVER_NOUNS, NOUNS_AFTER_MINE, THOU_VERBS } from './archaicForms.js';
+import {
+  ARCHAIC_FORMS,
+  BEFORE_THE_NOUN_ART,
+  COMMANDS,
+  NEVER_NOUNS,
+  NOUNS_AFTER_MINE,
+  THOU_VERBS,
+} from './archaicForms.js';
 
 const anyOf = list => [...list].join('|');
 const phrase = pattern => new RegExp(`\\b(?:${pattern})\\b`, 'gi');
@@ -7,22 +14,45 @@ const phrase = pattern => new RegExp(`\\b(?:${pattern})\\b`, 'gi');
 const PHRASES = [
   [/['’]tis\b/gi, () => 'it is'],
   [phrase('which art in heaven'), () => 'in heaven'],
-  [phrase('(if|whether|though|unless|except) (?:thou|ye) be'), word => `${word} you are`],
+  [
+    phrase('(if|whether|though|unless|except) (?:thou|ye) be'),
+    word => `${word} you are`,
+  ],
   [phrase('like unto'), () => 'like'],
   [phrase('yea rather'), () => 'or rather'],
   [phrase('to-(day|morrow|night)'), time => `to${time}`],
   [phrase('(?<!and )wherefore(?= then should| should| thou)'), () => 'why'],
   [phrase('(?<!and )wherefore'), () => 'therefore'],
-  [phrase('(know|want) ye( not)?'), (verb, not = '') => `do you${not} ${verb.toLowerCase()}`],
-  [phrase('(what|why) (say|stand) ye'), (asking, verb) => `${asking} do you ${verb}`],
+  [
+    phrase('(know|want) ye( not)?'),
+    (verb, not = '') => `do you${not} ${verb.toLowerCase()}`,
+  ],
+  [
+    phrase('(what|why) (say|stand) ye'),
+    (asking, verb) => `${asking} do you ${verb}`,
+  ],
   [phrase('dost not thou'), () => 'do you not'],
-  [phrase('(be|come) not thou|(fear) thou not'), (first, second) => `do not ${(first ?? second).toLowerCase()}`],
-  [phrase(`(?<!thou )(${anyOf(THOU_VERBS.keys())}) thou( not)?`), (verb, not = '') => `do you${not} ${THOU_VERBS.get(verb.toLowerCase())}`],
+  [
+    phrase('(be|come) not thou|(fear) thou not'),
+    (first, second) => `do not ${(first ?? second).toLowerCase()}`,
+  ],
+  [
+    phrase(`(?<!thou )(${anyOf(THOU_VERBS.keys())}) thou( not)?`),
+    (verb, not = '') => `do you${not} ${THOU_VERBS.get(verb.toLowerCase())}`,
+  ],
   // In "I know thou art", the pronoun is the subject of the next verb.
-  [phrase(`(${anyOf(COMMANDS)}) (?:thou|ye)(?! (?:art|wilt|shalt|\\w+[adeno]st)\\b)`), verb => verb],
+  [
+    phrase(
+      `(${anyOf(COMMANDS)}) (?:thou|ye)(?! (?:art|wilt|shalt|\\w+[adeno]st)\\b)`,
+    ),
+    verb => verb,
+  ],
   [phrase('(get|turn) thee'), verb => verb],
   [phrase('bethink thee'), () => 'think'],
-  [phrase(`thine(?! “?\\w)|thine(?= (?:${anyOf(NEVER_NOUNS)})\\b| only,)`), () => 'yours'],
+  [
+    phrase(`thine(?! “?\\w)|thine(?= (?:${anyOf(NEVER_NOUNS)})\\b| only,)`),
+    () => 'yours',
+  ],
   [phrase(`mine(?= (?:${anyOf(NOUNS_AFTER_MINE)})\\b)`), () => 'my'],
 ];
 
@@ -32,12 +62,20 @@ const inCaseOf = (original, modern) => {
   if (original === original.toUpperCase()) {
     return modern.toUpperCase();
   }
-  return /^\W?[A-Z]/.test(original) ? modern[0].toUpperCase() + modern.slice(1) : modern;
+  return /^\W?[A-Z]/.test(original)
+    ? modern[0].toUpperCase() + modern.slice(1)
+    : modern;
 };
 
 /** Spurgeon's prose with today's pronouns and verbs. Nothing else is reworded. */
 export const updateWording = prose =>
-  PHRASES.reduce((text, [pattern, reword]) => text.replace(pattern, (original, ...groups) => inCaseOf(original, reword(...groups))), prose).replace(WORD, word => {
+  PHRASES.reduce(
+    (text, [pattern, reword]) =>
+      text.replace(pattern, (original, ...groups) =>
+        inCaseOf(original, reword(...groups)),
+      ),
+    prose,
+  ).replace(WORD, word => {
     const modern = ARCHAIC_FORMS.get(word.toLowerCase());
     return modern ? inCaseOf(word, modern) : word;
   });

@@ -22,8 +22,15 @@ const toParagraph = block => {
   return { kind: 'prose', text, ...(text !== original && { original }) };
 };
 
-const toReading = ({ entry_id: id, primary_reference: reference, content_blocks: blocks }) => {
-  const refs = [...reference.osis.flatMap(osis => findRefs(osis)), ...(FURTHER_TEXTS[id] ?? [])];
+const toReading = ({
+  entry_id: id,
+  primary_reference: reference,
+  content_blocks: blocks,
+}) => {
+  const refs = [
+    ...reference.osis.flatMap(osis => findRefs(osis)),
+    ...(FURTHER_TEXTS[id] ?? []),
+  ];
   const body = blocks.slice(blocks.findIndex(block => !isKeyPhrase(block)));
   return [id, { ref: refs[0], refs, paragraphs: body.map(toParagraph) }];
 };

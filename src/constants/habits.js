@@ -19,6 +19,11 @@ export const BACKFILL_DAYS = 6;
 
 // The root-stack screen, as `[route, params]`, where each habit's work is done.
 export const HABIT_SCREENS = {
+  verse: [ROUTES.dailyVerse],
+  morning: [ROUTES.devotional, { part: 'morning' }],
+  evening: [ROUTES.devotional, { part: 'evening' }],
+  vocab: [ROUTES.vocabulary],
+  attribute: [ROUTES.attribute],
   memory: [ROUTES.review],
   prayer: [ROUTES.guidedPrayer],
 };

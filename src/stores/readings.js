@@ -18,6 +18,7 @@ export const createReadingsStore = ({ library }) => {
     attributeOn: entryOf('attributes'),
 
     /** `{ref, refs, paragraphs: [{kind, text, original?}]}`; kind is prose or poetry. */
-    devotionalOn: async (date, part) => (await library.open(DEVOTIONAL_PACK)).read(`${date.slice(5)}-${part}`),
+    devotionalOn: async (date, part) =>
+      (await library.open(DEVOTIONAL_PACK)).read(`${date.slice(5)}-${part}`),
   };
 };

@@ -1,12 +1,28 @@
-import { checkScreen, expect, needPacks, press, shown, test } from './support/fixtures.js';
+import {
+  checkScreen,
+  expect,
+  needPacks,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
 
-const withHabits = (...kinds) => ({ time: '2027-01-01T07:00', fill: account => account.habits.choose(kinds.map(kind => ({ kind }))) });
+const withHabits = (...kinds) => ({
+  time: '2027-01-01T07:00',
+  fill: account => account.habits.choose(kinds.map(kind => ({ kind }))),
+});
 
-test('each daily reading is read and logged with only the core library', async ({ openApp }) => {
-  const page = await openApp(withHabits('verse', 'vocab', 'attribute', 'evening'));
+test('each daily reading is read and logged with only the core library', async ({
+  openApp,
+}) => {
+  const page = await openApp(
+    withHabits('verse', 'vocab', 'attribute', 'evening'),
+  );
 
   await press(page, /^Daily verse/);
-  await expect(shown(page, 'God created the heavens and the earth')).toBeVisible();
+  await expect(
+    shown(page, 'God created the heavens and the earth'),
+  ).toBeVisible();
   await checkScreen(page, 'daily-verse');
   await press(page, 'Read in context');
   await expect(shown(page, /Let there be light/)).toBeVisible();
@@ -38,7 +54,9 @@ test('each daily reading is read and logged with only the core library', async (
 test.describe('with Morning and Evening', () => {
   needPacks('morning-evening');
 
-  test('the morning and the evening each log their own habit', async ({ openApp }) => {
+  test('the morning and the evening each log their own habit', async ({
+    openApp,
+  }) => {
     const page = await openApp(withHabits('morning', 'evening'));
 
     await press(page, /^Morning devotional/);
@@ -51,10 +69,14 @@ test.describe('with Morning and Evening', () => {
     await page.mouse.down();
     await page.mouse.move(60, 600, { steps: 8 });
     await page.mouse.up();
-    await expect(page.getByRole('tab', { name: 'Evening', selected: true })).toBeVisible();
+    await expect(
+      page.getByRole('tab', { name: 'Evening', selected: true }),
+    ).toBeVisible();
     await press(page, 'Mark as read');
 
-    await expect(page.getByRole('checkbox', { name: 'Evening devotional done' })).toBeChecked();
+    await expect(
+      page.getByRole('checkbox', { name: 'Evening devotional done' }),
+    ).toBeChecked();
     await expect(shown(page, '1 left today')).toBeVisible();
   });
 });

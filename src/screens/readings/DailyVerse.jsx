@@ -24,8 +24,21 @@ const DailyVerse = () => {
             {study}
           </Text>
           <Grid columns={2} gap={12}>
-            <Tile icon={faBookOpen} title={t('readings.context')} onPress={() => navigation.push(ROUTES.passage, { passage })} />
-            <Tile icon={faCommentDots} title={t('readings.commentary')} onPress={() => navigation.push(ROUTES.passage, { passage, study: 'commentary' })} />
+            <Tile
+              icon={faBookOpen}
+              title={t('readings.context')}
+              onPress={() => navigation.push(ROUTES.passage, { passage })}
+            />
+            <Tile
+              icon={faCommentDots}
+              title={t('readings.commentary')}
+              onPress={() =>
+                navigation.push(ROUTES.passage, {
+                  passage,
+                  study: 'commentary',
+                })
+              }
+            />
           </Grid>
         </>
       )}

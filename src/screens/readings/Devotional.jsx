@@ -22,7 +22,9 @@ const Devotional = ({ route }) => {
   const format = useFormat();
   const { clock } = useApp();
   const [middle, setMiddle] = useState(clock.today);
-  const [page, setPage] = useState(() => pageOf(route.params?.part ?? partAt(clock.now().getHours())));
+  const [page, setPage] = useState(() =>
+    pageOf(route.params?.part ?? partAt(clock.now().getHours())),
+  );
   const { date, part } = readingAfter(middle, page - REACH);
 
   const goToDate = picked => {
@@ -36,14 +38,22 @@ const Devotional = ({ route }) => {
       scrolls={false}
       header={
         <View className="gap-1 pb-2">
-          <Header overline={format.day(date, 'full')} title={t('readings.devotional')}>
+          <Header
+            overline={format.day(date, 'full')}
+            title={t('readings.devotional')}
+          >
             <DateButton date={date} onChange={goToDate} />
           </Header>
           <Segments
             label={t('readings.devotional')}
-            options={PARTS.map(value => ({ value, label: t(`readings.${value}`) }))}
+            options={PARTS.map(value => ({
+              value,
+              label: t(`readings.${value}`),
+            }))}
             value={part}
-            onChange={chosen => setPage(page + PARTS.indexOf(chosen) - PARTS.indexOf(part))}
+            onChange={chosen =>
+              setPage(page + PARTS.indexOf(chosen) - PARTS.indexOf(part))
+            }
           />
         </View>
       }
@@ -51,7 +61,9 @@ const Devotional = ({ route }) => {
       <Pager key={middle} page={page} onChange={setPage}>
         {Array.from({ length: 2 * REACH + 2 }, (_, index) => (
           <View key={index} className="flex-1">
-            {Math.abs(index - page) <= 1 && <DevotionalPage {...readingAfter(middle, index - REACH)} />}
+            {Math.abs(index - page) <= 1 && (
+              <DevotionalPage {...readingAfter(middle, index - REACH)} />
+            )}
           </View>
         ))}
       </Pager>

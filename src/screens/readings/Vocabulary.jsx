@@ -17,7 +17,16 @@ const Vocabulary = () => {
 
   return (
     <DailyArticle habit="vocab">
-      {({ word, original, language, pronunciation, meaning, ref, note, check }) => (
+      {({
+        word,
+        original,
+        language,
+        pronunciation,
+        meaning,
+        ref,
+        note,
+        check,
+      }) => (
         <>
           <FeatureCard className="items-center gap-1">
             <Text variant="overline" tone="groveMist">
@@ -28,10 +37,17 @@ const Vocabulary = () => {
                 {original}
               </Text>
             )}
-            <Text variant="display" tone="white" level={2} className="text-center">
+            <Text
+              variant="display"
+              tone="white"
+              level={2}
+              className="text-center"
+            >
               {word}
             </Text>
-            <Text tone="groveMist">{t('readings.sayIt', { pronunciation })}</Text>
+            <Text tone="groveMist">
+              {t('readings.sayIt', { pronunciation })}
+            </Text>
           </FeatureCard>
           <Text variant="reading" lang="en" className="my-2">
             {meaning}

@@ -2,8 +2,20 @@ import { ROUTES } from '../../constants/routes.js';
 import { lazyScreen } from '../lazyScreen';
 
 export const root = {
-  [ROUTES.devotional]: lazyScreen('devotional', () => import('../../screens/readings/Devotional')),
-  [ROUTES.dailyVerse]: lazyScreen('daily-verse', () => import('../../screens/readings/DailyVerse')),
-  [ROUTES.vocabulary]: lazyScreen('vocabulary', () => import('../../screens/readings/Vocabulary')),
-  [ROUTES.attribute]: lazyScreen('attribute', () => import('../../screens/readings/Attribute')),
+  [ROUTES.devotional]: lazyScreen(
+    'devotional',
+    () => import('../../screens/readings/Devotional'),
+  ),
+  [ROUTES.dailyVerse]: lazyScreen(
+    'daily-verse',
+    () => import('../../screens/readings/DailyVerse'),
+  ),
+  [ROUTES.vocabulary]: lazyScreen(
+    'vocabulary',
+    () => import('../../screens/readings/Vocabulary'),
+  ),
+  [ROUTES.attribute]: lazyScreen(
+    'attribute',
+    () => import('../../screens/readings/Attribute'),
+  ),
 };

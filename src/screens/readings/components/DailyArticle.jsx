@@ -23,7 +23,10 @@ const DailyArticle = ({ habit, children }) => {
       key={date}
       column="reading"
       header={
-        <Header overline={format.day(date, 'full')} title={t(`habits.names.${habit}`)}>
+        <Header
+          overline={format.day(date, 'full')}
+          title={t(`habits.names.${habit}`)}
+        >
           <DateButton date={date} onChange={setDate} />
         </Header>
       }

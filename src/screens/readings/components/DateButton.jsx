@@ -10,8 +10,19 @@ const DateButton = ({ date, onChange }) => {
 
   return (
     <>
-      <IconButton icon={faCalendarDays} label={t('readings.pickDate')} onPress={() => setIsOpen(true)} />
-      {isOpen && <DateSheet title={t('readings.pickDate')} value={date} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      <IconButton
+        icon={faCalendarDays}
+        label={t('readings.pickDate')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateSheet
+          title={t('readings.pickDate')}
+          value={date}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 };

@@ -7,7 +7,9 @@ import SpurgeonReading from './SpurgeonReading';
 
 const DevotionalPage = reading => {
   const { content } = useColumn('reading');
-  const Reading = useInstalledPacks()[DEVOTIONAL_PACK] ? SpurgeonReading : PsalmReading;
+  const Reading = useInstalledPacks()[DEVOTIONAL_PACK]
+    ? SpurgeonReading
+    : PsalmReading;
 
   return (
     <ScrollView>

@@ -12,7 +12,16 @@ const FinishButton = ({ habit }) => {
   const toast = useToast();
   const { habits } = useApp();
 
-  return <Button icon={faCheck} label={t('readings.finish')} onPress={() => habits.complete(habit).then(navigation.goBack, toast.error)} className="mt-3" />;
+  return (
+    <Button
+      icon={faCheck}
+      label={t('readings.finish')}
+      onPress={() =>
+        habits.complete(habit).then(navigation.goBack, toast.error)
+      }
+      className="mt-3"
+    />
+  );
 };
 
 export default FinishButton;

@@ -23,24 +23,61 @@ const SpurgeonReading = ({ date, part }) => {
   const { readings } = useApp();
   const translation = useModernTranslation();
   const [isOriginal, setIsOriginal] = useState(false);
-  const { data: reading, error, refetch } = usePackQuery(DEVOTIONAL_PACK, [date, part], () => readings.devotionalOn(date, part));
+  const {
+    data: reading,
+    error,
+    refetch,
+  } = usePackQuery(DEVOTIONAL_PACK, [date, part], () =>
+    readings.devotionalOn(date, part),
+  );
 
   if (!reading) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rows={10} height={24} />;
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <Skeleton rows={10} height={24} />
+    );
   }
   return (
     <>
       <FeatureCard className="gap-4">
         {reading.refs.map(ref => (
-          <Scripture key={ref} passage={ref} translation={isOriginal ? 'kjv' : translation} variant="scripture" onGrove />
+          <Scripture
+            key={ref}
+            passage={ref}
+            translation={isOriginal ? 'kjv' : translation}
+            variant="scripture"
+            onGrove
+          />
         ))}
       </FeatureCard>
       <View className="flex-row flex-wrap justify-between">
-        <Button kind="secondary" compact icon={faHeadphones} label={t('readings.listen')} onPress={() => navigation.navigate(ROUTES.devotionalListen, { date, part })} />
-        <Button kind="quiet" compact label={t(isOriginal ? 'readings.showUpdated' : 'readings.showOriginal')} onPress={() => setIsOriginal(!isOriginal)} className="-mr-4" />
+        <Button
+          kind="secondary"
+          compact
+          icon={faHeadphones}
+          label={t('readings.listen')}
+          onPress={() =>
+            navigation.navigate(ROUTES.devotionalListen, { date, part })
+          }
+        />
+        <Button
+          kind="quiet"
+          compact
+          label={t(
+            isOriginal ? 'readings.showUpdated' : 'readings.showOriginal',
+          )}
+          onPress={() => setIsOriginal(!isOriginal)}
+          className="-mr-4"
+        />
       </View>
       {reading.paragraphs.map(({ kind, text, original = text }) => (
-        <Text key={text} lang="en" variant={kind === 'poetry' ? 'quotation' : 'reading'} className={kind === 'poetry' ? 'pl-4' : ''}>
+        <Text
+          key={text}
+          lang="en"
+          variant={kind === 'poetry' ? 'quotation' : 'reading'}
+          className={kind === 'poetry' ? 'pl-4' : ''}
+        >
           {isOriginal ? original : text}
         </Text>
       ))}

@@ -22,12 +22,25 @@ const WordCheck = ({ question, answer, others }) => {
       </Text>
       <View role="radiogroup" aria-label={question}>
         {choices.map(choice => (
-          <Row key={choice} role="radio" aria-checked={choice === picked} label={choice} trailing={<Tick isOn={choice === picked} />} onPress={() => setPicked(choice)} />
+          <Row
+            key={choice}
+            role="radio"
+            aria-checked={choice === picked}
+            label={choice}
+            trailing={<Tick isOn={choice === picked} />}
+            onPress={() => setPicked(choice)}
+          />
         ))}
       </View>
       {picked && (
-        <Text role="alert" variant="label" tone={picked === answer ? 'leaf' : 'amber'}>
-          {picked === answer ? t('readings.right') : t('readings.answerIs', { answer })}
+        <Text
+          role="alert"
+          variant="label"
+          tone={picked === answer ? 'leaf' : 'amber'}
+        >
+          {picked === answer
+            ? t('readings.right')
+            : t('readings.answerIs', { answer })}
         </Text>
       )}
     </Card>

@@ -1,7 +1,19 @@
-import { useInstalledPacks, useReadingTranslation } from '../../../context/useLibrary.js';
+import {
+  useInstalledPacks,
+  useReadingTranslation,
+} from '../../../context/useLibrary.js';
 import { pickTranslation } from '../../../rules/bible/translations.js';
 
-const OLD_WORDING = ['asv', 'darby', 'geneva', 'kjv', 'sblgnt', 'webster', 'wlc', 'ylt'];
+const OLD_WORDING = [
+  'asv',
+  'darby',
+  'geneva',
+  'kjv',
+  'sblgnt',
+  'webster',
+  'wlc',
+  'ylt',
+];
 
 /** The reader's translation, unless its language is older than Spurgeon's updated prose. */
 export const useModernTranslation = () => {

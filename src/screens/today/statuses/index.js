@@ -2,3 +2,8 @@
 // {detail, progress?, isNothingDue?}, or undefined while the module has no content.
 export { useMemoryStatus as memory } from './useMemoryStatus.js';
 export { usePrayerStatus as prayer } from './usePrayerStatus.js';
+export {
+  useAttributeStatus as attribute,
+  useVerseStatus as verse,
+  useWordStatus as vocab,
+} from './readingStatuses.js';

@@ -12,4 +12,6 @@ export const useVerseStatus = () => {
 
 export const useWordStatus = () => ({ detail: useTodaysEntry('vocab')?.word });
 
-export const useAttributeStatus = () => ({ detail: useTodaysEntry('attribute')?.title });
+export const useAttributeStatus = () => ({
+  detail: useTodaysEntry('attribute')?.title,
+});
