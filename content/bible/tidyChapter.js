@@ -1,4 +1,5 @@
 const CLOSING_MARK = /^[,.;:?!”’)\]]/;
+const SPACE_BEFORE_STOP = /(?<!\.) (?=[,;:?!]|\.(?! ?\.))/g;
 
 const hasSameStyle = (a, b) =>
   !a.note &&
@@ -25,7 +26,9 @@ const tidySpaces = spans => {
   let previous;
   let isAfterNote = false;
   for (const span of spans) {
-    span.text = span.text.replace(/[ \t\r\n]+/g, ' ');
+    span.text = span.text
+      .replace(/[ \t\r\n]+/g, ' ')
+      .replace(SPACE_BEFORE_STOP, '');
     if (isAfterNote && (span.text[0] === ' ' || CLOSING_MARK.test(span.text))) {
       previous.text = previous.text.trimEnd();
     } else if (!previous || previous.text.endsWith(' ')) {

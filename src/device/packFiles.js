@@ -43,8 +43,6 @@ export const download = async (file, { url, signal, onProgress }) => {
     fromUrl: url,
     toFile,
     progressInterval: 200,
-    // iOS reports progress only to those who also listen for the beginning.
-    begin: () => onProgress(0),
     progress: ({ bytesWritten }) => onProgress(bytesWritten),
   });
   // On iOS a stopped download may never settle its own promise.

@@ -71,6 +71,7 @@ export const createNumbering = ({ verseCounts, shifts }) => {
   return {
     chapters: Object.keys(verseCounts),
     verseCounts,
+    isTitle,
     toOwn: convert(english, own),
     toEnglish: convert(own, english),
     /** The translation's verses that hold an English one; none if its number means another. */

@@ -1,0 +1,59 @@
+// Where each text departs from English numbering, as "English=own" runs. No
+// published table covers these, so they were worked out against the King James.
+
+const shifts = table =>
+  table
+    .trim()
+    .split(/\s+/)
+    .map(shift => {
+      const [english, own] = shift.split('=');
+      return [english, english.slice(0, 4) + own];
+    });
+
+const END_OF_ACTS_19 = 'ACT.19.40-41=19.40';
+const END_OF_2_CORINTHIANS = '2CO.13.12-13=13.12 2CO.13.14=13.13';
+
+// The chapter divisions of the Latin Bible, which Geneva and Sweden both kept.
+const LATIN_CHAPTERS = `
+  NUM.12.16=13.1 NUM.13.1-33=13.2-34 NUM.29.40=30.1 NUM.30.1-16=30.2-17
+  1SA.20.42=20.42-43 1SA.23.29=24.1 1SA.24.1-22=24.2-23
+  JOB.38.39-41=39.1-3 JOB.39.1-30=39.4-33 JOB.40.1-5=39.34-38
+  JOB.40.6-24=40.1-19 JOB.41.1-9=40.20-28 JOB.41.10-34=41.1-25
+  ECC.5.1=4.17 ECC.5.2-20=5.1-19 SNG.6.1=5.17 SNG.6.2-13=6.1-12
+  DAN.4.1-3=3.31-33 DAN.4.4-37=4.1-34 HOS.13.16=14.1 HOS.14.1-9=14.2-10
+  HAG.1.15=2.1 HAG.2.1-23=2.2-24`;
+
+export const GREEK_SHIFTS = shifts(`${END_OF_ACTS_19} ${END_OF_2_CORINTHIANS}`);
+
+export const GENEVA_SHIFTS = shifts(`
+  ${LATIN_CHAPTERS} ${END_OF_2_CORINTHIANS}
+  2SA.1.26-27=1.26 EST.2.22-23=2.22 JOB.6.29-30=6.29
+  PSA.13.5-6=13.5 PSA.72.19-20=72.19 PRO.8.33-34=8.33 PRO.8.35-36=8.34-35
+  ECC.6.11-12=7.1-2 ECC.7.1-29=7.3-31 SNG.1.2-17=1.1-16
+  ISA.52.14-15=52.14 JER.49.38-39=49.38 EZK.1.28=1.28-29 EZK.20.48-49=20.48
+  LUK.15.31-32=15.31 ROM.1.30-31=1.30 ROM.1.32=1.31
+  GAL.1.21-22=1.21 GAL.1.23-24=1.22-23
+  HEB.13.5=13.5-6 HEB.13.6=13.7 HEB.13.7-8=13.8 2JN.1.11-12=1.11 2JN.1.13=1.12`);
+
+export const SPANISH_SHIFTS = shifts(`
+  ${END_OF_ACTS_19} ${END_OF_2_CORINTHIANS}
+  NUM.12.16=13.1 NUM.13.1-31=13.2-32 NUM.13.32-33=13.33
+  NUM.29.40=30.1 NUM.30.1-14=30.2-15 NUM.30.15-16=30.16
+  JDG.14.18=14.18-19 JDG.14.19-20=14.20
+  1SA.23.29=24.1 1SA.24.1-20=24.2-21 1SA.24.21-22=24.22 2SA.20.25-26=20.25
+  1KI.22.43=22.43-44 1KI.22.44-51=22.45-52 1KI.22.52-53=22.53
+  1CH.1.30-31=1.30 1CH.1.32=1.31-32
+  1CH.21.15=21.15-16 1CH.21.16-28=21.17-29 1CH.21.29-30=21.30
+  2CH.33.10-11=33.10 2CH.33.12-25=33.11-24 JOB.35.15-16=35.15
+  JOB.38.39-41=39.1-3 JOB.39.1-26=39.4-29 JOB.39.27-30=39.30
+  JOB.40.1-5=39.30 JOB.40.6-24=40.1-19
+  HOS.11.12=12.1 HOS.12.1-12=12.2-13 HOS.12.13-14=12.14
+  JON.1.17=2.1 JON.2.1-8=2.2-9 JON.2.9-10=2.10`);
+
+// Beside these, its psalms are numbered as in Hebrew.
+export const SWEDISH_SHIFTS = shifts(`
+  ${LATIN_CHAPTERS} ${END_OF_ACTS_19} ${END_OF_2_CORINTHIANS}
+  1SA.4.1=3.22 1SA.4.1=4.1 1KI.22.43=22.43-44 1KI.22.44-53=22.45-54
+  EZR.7.28=7.28-29 PSA.49.0-17=49.1-18 PSA.49.18-19=49.19
+  ECC.6.12=7.1 ECC.7.1-29=7.2-30 JON.1.17=2.1 JON.2.1-10=2.2-11
+  LUK.17.37=17.36 JHN.11.34-35=11.34 JHN.11.36=11.35 JHN.11.37=11.36-37`);

@@ -1,0 +1,75 @@
+import { readHebrewShifts } from '../bible/hebrewShifts.js';
+import { readHebrew } from '../bible/readHebrew.js';
+import { textsOf } from '../sources/textsOf.js';
+import { child, entriesIn, textOf } from './xml.js';
+
+// A number that covers several words has a gloss for each: "1254 a", "1254 b".
+const readGlosses = xml => {
+  const glosses = {};
+  for (const entry of entriesIn(xml)) {
+    const { strong, aug } = child(entry, 'xref')?.attribs ?? {};
+    glosses[aug ? `${strong} ${aug}` : strong] ||= textOf(child(entry, 'def'));
+  }
+  return glosses;
+};
+
+const readEntries = (xml, glosses) =>
+  entriesIn(xml).map(entry => {
+    const number = entry.attribs.id.slice(1);
+    return {
+      strongs: entry.attribs.id,
+      lemma: textOf(child(entry, 'w')),
+      translit: child(entry, 'w').attribs.xlit,
+      gloss: glosses[number] ?? glosses[`${number} a`] ?? '',
+      definition: textOf(child(entry, 'meaning')),
+      origin: textOf(child(entry, 'source')).replace(/;$/, ''),
+      usage: textOf(child(entry, 'usage')),
+    };
+  });
+
+// The lexicon's gloss is a first sense ("completeness" for shalom), so the Berean
+// wording is better wherever it is clear which word it renders.
+const readRenderings = texts => {
+  const renderings = new Map();
+  for (const line of texts.flatMap(text => text.trim().split('\n'))) {
+    const { b, c, v, w: phrases } = JSON.parse(line);
+    for (const [phrase, strongs] of phrases) {
+      if (strongs?.startsWith('H')) {
+        const key = `${b}.${c}.${v} ${strongs}`;
+        const words = phrase
+          .match(/[\p{L}\d]+(?:[’,-][\p{L}\d]+)*/gu)
+          ?.join(' ');
+        const isClear = !renderings.has(key) && !phrase.includes('vvv');
+        renderings.set(key, isClear ? words : undefined);
+      }
+    }
+  }
+  return renderings;
+};
+
+export const readHebrewWords = async readSource => {
+  const lexicon = await readSource('lexicon-strongs-hebrew');
+  const glosses = readGlosses(lexicon.get('LexicalIndex.xml'));
+
+  const toWord = (ref, { text, lemma }) => {
+    // Prefixes come before a slash, and a plus joins the words of a name.
+    const key = lemma.split('/').at(-1).replace('+', '');
+    const number = parseInt(key, 10);
+    return {
+      ref,
+      text,
+      gloss: glosses[key],
+      strongs: number ? `H${number}` : undefined,
+    };
+  };
+
+  return {
+    shifts: await readHebrewShifts(readSource),
+    entries: readEntries(lexicon.get('HebrewStrong.xml'), glosses),
+    renderings: readRenderings(textsOf(await readSource('wordtags-bsb'))),
+    words: readHebrew(await readSource('bible-wlc')).flatMap(
+      ({ ref, pieces }) =>
+        pieces.filter(({ lemma }) => lemma).map(piece => toWord(ref, piece)),
+    ),
+  };
+};
