@@ -1,4 +1,5 @@
 import { v4 } from 'uuid';
+import { chaptersFinishedBy } from '../rules/plans/passages.js';
 import {
   daysOf,
   habitOf,
@@ -7,9 +8,9 @@ import {
   todaysPortion,
   withPortions,
 } from '../rules/plans/portion.js';
-import { startDateFor } from '../rules/plans/schedule.js';
+import { dayIndexOn, startDateFor } from '../rules/plans/schedule.js';
 
-export const createPlansStore = ({ records, habits, clock }) => {
+export const createPlansStore = ({ records, habits, bible, clock }) => {
   const listDays = async plan =>
     daysOf(plan, await records.list('planDays', monthsOf([plan])));
 
@@ -23,10 +24,12 @@ export const createPlansStore = ({ records, habits, clock }) => {
       days.map(day => ({ ...day, planId: id, createdOn })),
     );
 
+  const change = (id, fields) => records.update('plans', id, () => fields);
+
   const markDay = async (planId, dayIndex, isDone) => {
     const plan = await records.get('plans', planId);
     const today = clock.today();
-    await saveDays(plan, [
+    const [day] = await saveDays(plan, [
       {
         dayIndex,
         stepsRead: 0,
@@ -38,6 +41,9 @@ export const createPlansStore = ({ records, habits, clock }) => {
     await records.update('plans', planId, ({ finishedOn }) => ({
       finishedOn: next ? null : (finishedOn ?? today),
     }));
+    if (isDone && plan.type !== 'creed') {
+      await bible.markRead(chaptersFinishedBy(day.refs));
+    }
     if (isDone) {
       await habits.complete(habitOf(plan));
     }
@@ -47,6 +53,7 @@ export const createPlansStore = ({ records, habits, clock }) => {
     listDays,
     saveDays,
     markDay,
+    change,
 
     /** Marks a day read, and logs the plan's habit. */
     finishDay: (planId, dayIndex) => markDay(planId, dayIndex, true),
@@ -73,15 +80,19 @@ export const createPlansStore = ({ records, habits, clock }) => {
       return records.save('plans', plan);
     },
 
-    change: (id, fields) => records.update('plans', id, () => fields),
-
     /** Moves the dates so that the first unread day is today's. Resolves an undo. */
     shift: async plan => {
-      const moveTo = startDate =>
-        records.update('plans', plan.id, () => ({ startDate }));
       const { next } = await portionOf(plan);
-      await moveTo(startDateFor(plan.weekdays, next.dayIndex, clock.today()));
-      return () => moveTo(plan.startDate);
+      await change(plan.id, {
+        startDate: startDateFor(plan.weekdays, next.dayIndex, clock.today()),
+      });
+      return () => change(plan.id, { startDate: plan.startDate });
+    },
+
+    /** Leaves the missed days unread, and goes on from today's. Resolves an undo. */
+    skip: async plan => {
+      await change(plan.id, { startAt: dayIndexOn(plan, clock.today()) });
+      return () => change(plan.id, { startAt: plan.startAt });
     },
 
     /** Shares the missed readings out over the next `count` days. Resolves an undo. */
@@ -94,7 +105,9 @@ export const createPlansStore = ({ records, habits, clock }) => {
       return () =>
         saveDays(
           plan,
-          days.filter(day => changed.has(day.dayIndex)),
+          days
+            .filter(day => changed.has(day.dayIndex))
+            .map(({ dayIndex, refs }) => ({ dayIndex, refs })),
         );
     },
 

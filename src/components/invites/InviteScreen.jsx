@@ -17,8 +17,9 @@ import OpenInApp from './OpenInApp';
 /**
  * The frame of an invite from `useInvite`. Its children say what it is for.
  * `action` accepts it, and shows only to someone signed in on the invite's server.
+ * One that `isClosed` offers no way to join.
  */
-const InviteScreen = ({ invite, action, children }) => {
+const InviteScreen = ({ invite, isClosed, action, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -26,7 +27,7 @@ const InviteScreen = ({ invite, action, children }) => {
   const serverUrl = useStore(session, state => state.serverUrl);
   const header = (
     <Header closes title={t('invites.title')}>
-      {invite && <OpenInApp invite={invite} />}
+      {invite && !isClosed && <OpenInApp invite={invite} />}
     </Header>
   );
 
@@ -71,7 +72,11 @@ const InviteScreen = ({ invite, action, children }) => {
   );
 
   return (
-    <Screen column="form" header={header} footer={user ? answer : waysIn}>
+    <Screen
+      column="form"
+      header={header}
+      footer={!isClosed && (user ? answer : waysIn)}
+    >
       {isElsewhere && (
         <Banner
           icon={faServer}

@@ -1,37 +1,17 @@
-import { bcv_parser as ReferenceParser } from 'bible-passage-reference-parser/esm/bcv_parser.js';
-import * as en from 'bible-passage-reference-parser/esm/lang/en.js';
-import * as es from 'bible-passage-reference-parser/esm/lang/es.js';
-import * as sv from 'bible-passage-reference-parser/esm/lang/sv.js';
-import { BOOKS } from '../../constants/canon.js';
-import { refExists } from './references.js';
+import { LETTER, matchAt, sticky } from '../matchAt.js';
+import { readCitation, styleOf, tidyText } from './readCitation.js';
 
-const GRAMMARS = { en, es, sv };
-const parsers = {};
-
-const createParser = language => {
-  const parser = new ReferenceParser(GRAMMARS[language]);
-  parser.set_options({
-    book_alone_strategy: 'full',
-    book_range_strategy: 'include',
-    book_sequence_strategy: 'include',
-    consecutive_combination_strategy: 'separate',
-    osis_compaction_strategy: 'bc',
-  });
-  return parser;
-};
+const TOKEN = sticky`${LETTER}+|\d+|[^]`;
 
 /** The references that a person typed, in English, Spanish or Swedish, in order. */
-export const findRefs = (text, language = 'en') => {
-  const parser = (parsers[language] ??= createParser(language));
-  const { books } = parser.translation_info();
-  // Spanish and Swedish may put a comma where English has a colon.
-  const hasVerseComma =
-    language !== 'en' && !text.includes(':') && /\d,\d/.test(text);
-  parser.set_options({ punctuation_strategy: hasVerseComma ? 'eu' : 'us' });
-  return parser
-    .parse(text)
-    .osis()
-    .replace(/\d?[A-Za-z]+/g, name => BOOKS[books.indexOf(name)])
-    .split(',')
-    .filter(refExists);
+export const findRefs = (typed, language = 'en') => {
+  const text = tidyText(typed.replace(/[\r\n]+/g, '|'));
+  const style = styleOf(text, language);
+  const refs = [];
+  for (let position = 0; position < text.length;) {
+    const citation = readCitation(text, position, style);
+    citation?.refs.forEach(ref => ref && refs.push(ref));
+    position = (citation ?? matchAt(TOKEN, text, position)).end;
+  }
+  return refs;
 };

@@ -10,11 +10,12 @@ export const plans = {
     // Days fall on these weekdays (Sunday is 0), from the start date on.
     startDate: dayField,
     weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
-    // The index of the day at which this reader began.
+    // Unread days before this index are left out: the reader began later, or skipped.
     startAt: z.int().min(0),
     finishedOn: dayField.nullable(),
     role: z.enum(['owner', 'member']).nullable(),
     shareCode: z.string().nullable(),
+    shareUrl: z.string().nullable(),
     showsProgress: z.boolean(),
   }),
   defaults: {
@@ -23,8 +24,10 @@ export const plans = {
     finishedOn: null,
     role: null,
     shareCode: null,
+    shareUrl: null,
     showsProgress: false,
   },
+  together: [['role', 'shareCode', 'shareUrl']],
 };
 
 // Days are filed under the month in which their plan was made, which never

@@ -1,4 +1,5 @@
 import {
+  chapterOf,
   chaptersIn,
   countVerses,
   formatRef,
@@ -27,6 +28,38 @@ export const splitByChapter = refs =>
         index === all.length - 1 ? end : whole,
       );
     });
+  });
+
+/** The chapters whose last verse these references reach. */
+export const chaptersFinishedBy = refs =>
+  splitByChapter(refs)
+    .filter(ref => {
+      const { end } = parseRef(ref);
+      return !(end.verse < countVerses(end));
+    })
+    .map(chapterOf);
+
+/**
+ * The pages that a translation needs to show these references: `[{ref, index}]`,
+ * where `index` counts English chapters. English Joel 2 is two chapters in Hebrew.
+ */
+export const readingSteps = (refs, numbering) =>
+  splitByChapter(refs).flatMap((ref, index) => {
+    const { start, end } = parseRef(numbering?.toOwn(ref) ?? ref);
+    if (start.chapter === end.chapter) {
+      return { ref, index };
+    }
+    const lastOf = ({ book, chapter }) =>
+      numbering.verseCounts[`${book}.${chapter}`];
+    return [
+      [start, start.verse ?? 1, lastOf(start)],
+      [end, 1, end.verse ?? lastOf(end)],
+    ].map(([point, first, last]) => ({
+      ref: numbering.toEnglish(
+        formatRef({ ...point, verse: first }, { ...point, verse: last }),
+      ),
+      index,
+    }));
   });
 
 const follows = (end, start) => {

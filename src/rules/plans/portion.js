@@ -21,7 +21,9 @@ export const daysOf = (plan, planDays) =>
 
 /** The days that this reader has taken on. */
 export const ownDays = (plan, days) =>
-  days.filter(day => day.dayIndex >= plan.startAt && day.refs.length > 0);
+  days.filter(
+    day => (day.dayIndex >= plan.startAt || day.doneAt) && day.refs.length > 0,
+  );
 
 /**
  * How a plan stands, given its days in order:
@@ -53,9 +55,23 @@ export const todaysPortion = (plan, days, today) => {
   };
 };
 
+/** Whether a portion is still to be read today. */
+export const isWaiting = ({ next, isDone, isResting }) =>
+  Boolean(next) && !isDone && !isResting;
+
 /** Each plan with its days and today's portion: `[{plan, days, day, isDone, ...}]`. */
 export const withPortions = (plans, planDays, today) =>
   [...plans].sort(byAge).map(plan => {
     const days = daysOf(plan, planDays);
     return { plan, days, ...todaysPortion(plan, days, today) };
   });
+
+/** What the other members of a shared plan may see. */
+export const progressOf = (plan, days) => {
+  const own = ownDays(plan, days);
+  const dates = own.map(day => day.doneOn).filter(Boolean);
+  return {
+    percent: Math.floor((100 * dates.length) / (own.length || 1)),
+    lastReadOn: dates.sort().at(-1) ?? null,
+  };
+};

@@ -1,0 +1,27 @@
+import { FlashList } from '@shopify/flash-list';
+import { useColumn } from '../common/useColumn.js';
+import CreedUnit from './CreedUnit';
+
+/** A scrolling run of units. The rest of its props go to the list. */
+const CreedUnits = ({ units, hidesAnswers, ...props }) => (
+  <FlashList
+    data={units}
+    extraData={hidesAnswers}
+    keyExtractor={unit => unit.ref}
+    contentContainerStyle={useColumn('reading').content}
+    // Text without controls must still be reachable by keyboard.
+    tabIndex={0}
+    renderItem={({ item, index }) => (
+      // The key closes a recycled row's proofs, and hides its answer anew.
+      <CreedUnit
+        key={item.ref + hidesAnswers}
+        unit={item}
+        before={units[index - 1]}
+        hidesAnswer={hidesAnswers}
+      />
+    )}
+    {...props}
+  />
+);
+
+export default CreedUnits;

@@ -1,0 +1,124 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { LANGUAGES } from '../../../constants/languages.js';
+import { LIMITS } from '../../../constants/limits.js';
+import { Refusal } from '../../Refusal.js';
+import { refuseLargeFile } from '../../refuseLargeFile.js';
+import { MOST_READINGS } from '../limits.js';
+import { flattenTable } from './flattenTable.js';
+import { groupDays } from './groupDays.js';
+import { readEntries } from './readEntries.js';
+import { repairLine } from './repairLine.js';
+import { tokenize } from './tokenize.js';
+
+// A longer line is no day's reading, and is listed without being searched.
+const LONGEST_LINE = 1000;
+
+const isMarch = token => token.kind === 'date' && /^mar\b/i.test(token.text);
+
+// Whether every reading has a number in front, and some are surely day numbers.
+const looksNumbered = lines => {
+  let sure = 0;
+  let unsure = 0;
+  let plain = 0;
+  for (const { tokens } of lines) {
+    const place = tokens.findIndex(token => token.kind === 'citation');
+    if (tokens[place - 1]?.kind === 'number') {
+      sure += 1;
+    } else if (/^\d /.test(tokens[place]?.text)) {
+      unsure += 1;
+    } else if (place >= 0) {
+      plain += 1;
+    }
+  }
+  return unsure > 0 && sure > plain * 4;
+};
+
+const readLines = (rows, options) => {
+  const lines = rows.map(({ source, text, isRow }) => {
+    const tokens = tokenize(text, options);
+    const entries = readEntries(tokens, isRow);
+    entries[0].indent = source.search(/\S/);
+    entries[0].isUnmatched ||=
+      source.length > LONGEST_LINE ||
+      (tokens.length === 0 && /[^-\s,;|:="#]/.test(text));
+    return { source, tokens, entries };
+  });
+  return { lines, days: groupDays(lines.flatMap(line => line.entries)) };
+};
+
+// In a dated plan most days have a date, and most dates have a reading.
+const looksDated = ({ lines, days }) => {
+  const tokens = lines.flatMap(line => line.tokens);
+  const kinds = tokens
+    .map(token => token.kind)
+    .filter(kind => ['date', 'citation', 'rest'].includes(kind));
+  const followers = kinds.flatMap((kind, place) =>
+    kind === 'date' ? [kinds[place + 1] ?? 'date'] : [],
+  );
+  const used = followers.filter(kind => kind !== 'date').length;
+  return (
+    !tokens.some(isMarch) ||
+    (used > days.length / 2 && used > followers.length / 2)
+  );
+};
+
+// Columns of numbered days are read across, and then put in order.
+const inOrder = ({ lines, days }) => {
+  const numbers = new Set(days.map(day => day.number));
+  return lines.some(line => line.entries.length > 1) &&
+    numbers.size === days.length &&
+    !numbers.has(NaN)
+    ? [...days].sort((a, b) => a.number - b.number)
+    : days;
+};
+
+/** Reads a plan as people write it: `{days: [[ref]], unmatched: [line]}`. */
+export const importPlan = (text, language) => {
+  refuseLargeFile(text.length, LIMITS.importBytes);
+  const sources = text.split(/[\r\n\u2028\f]/).filter(line => line.trim());
+  if (sources.length > LIMITS.importItems) {
+    throw new Refusal('plans.errors.tooLong');
+  }
+  const rows = flattenTable(
+    sources.map(source => (source.length > LONGEST_LINE ? '' : source)),
+    language,
+  ).map((row, index) => ({
+    ...row,
+    source: sources[index],
+    text: repairLine(row.text),
+  }));
+
+  let plan = readLines(rows, { language, hasMarch: true });
+  const hasMarch = looksDated(plan);
+  const isNumbered = looksNumbered(plan.lines);
+  if (!hasMarch || isNumbered) {
+    plan = readLines(rows, { language, hasMarch, isNumbered });
+  }
+
+  const days = inOrder(plan).map(day => day.refs);
+  if (days.length > LIMITS.importItems || days.flat().length > MOST_READINGS) {
+    throw new Refusal('plans.errors.tooLong');
+  }
+  return {
+    days,
+    unmatched: plan.lines
+      .filter(line => line.entries.some(entry => entry.isUnmatched))
+      .map(line => line.source.trim()),
+  };
+};
+
+/** As `importPlan`, in whichever language finds most; it is added as `language`. */
+export const importPlanInAnyLanguage = (text, preferred) => {
+  const read = language => ({ ...importPlan(text, language), language });
+  return Object.keys(LANGUAGES)
+    .filter(language => language !== preferred)
+    .reduce((best, language) => {
+      const other = best.unmatched.length > 0 ? read(language) : best;
+      return other.unmatched.length < best.unmatched.length ? other : best;
+    }, read(preferred));
+};
+
+export const decodePlanFile = bytes => {
+  refuseLargeFile(bytes.length, LIMITS.importBytes);
+  return legacyHookDecode(bytes);
+};

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
+import ErrorBanner from '../../components/common/ErrorBanner';
+import Field from '../../components/common/Field';
+import Header from '../../components/common/Header';
+import Screen from '../../components/common/Screen';
+import { useDraft } from '../../context/useDraft.js';
+import { useForm } from '../../context/useForm.js';
+import { importPlanInAnyLanguage } from '../../rules/plans/import/importPlan.js';
+import ImportPreview from './components/ImportPreview';
+import ImportSources from './components/ImportSources';
+import * as z from 'zod';
+
+const schema = z.object({ text: z.string() });
+
+/** Takes a plan's text, then shows what was found in it. */
+const ImportPlan = () => {
+  const { t, i18n } = useTranslation();
+  const [found, setFound] = useState(null);
+  const find = text => setFound(importPlanInAnyLanguage(text, i18n.language));
+  const form = useForm({
+    schema,
+    initialValues: { text: '' },
+    onSubmit: ({ text }) => find(text),
+  });
+  const draft = useDraft('importPlan', form);
+
+  const take = text => {
+    find(text);
+    form.setFieldValue('text', text);
+  };
+
+  if (found) {
+    return (
+      <ImportPreview
+        found={found}
+        onChange={setFound}
+        onEditText={() => setFound(null)}
+        onStarted={draft.discard}
+      />
+    );
+  }
+  return (
+    <Screen
+      column="form"
+      header={<Header title={t('plans.import.title')} />}
+      footer={
+        <Button
+          label={t('plans.import.find')}
+          disabled={!form.values.text.trim()}
+          busy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <ErrorBanner error={form.status} />
+      <Field
+        multiline
+        label={t('plans.import.text')}
+        placeholder={t('plans.import.example')}
+        autoCorrect={false}
+        numberOfLines={10}
+        {...form.field('text')}
+      />
+      <ImportSources onText={take} />
+    </Screen>
+  );
+};
+
+export default ImportPlan;

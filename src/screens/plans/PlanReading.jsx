@@ -1,0 +1,53 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/common/Button';
+import { useApp } from '../../context/AppContext';
+import { useToast } from '../../context/ToastContext';
+import { usePortion } from '../../context/usePlans.js';
+import BibleReading from './components/BibleReading';
+import CreedReading from './components/CreedReading';
+import PlanGone from './components/PlanGone';
+
+/** One day of a plan. `day` is its number, counted from 1. */
+const PlanReading = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { plans } = useApp();
+  const portion = usePortion(params.id);
+  const number = Number(params.day);
+  const day = portion?.days.find(({ dayIndex }) => dayIndex === number - 1);
+  const finishing = useMutation({
+    mutationFn: () => plans.finishDay(params.id, day.dayIndex),
+    onSuccess: () => {
+      navigation.goBack();
+      toast.success(t('plans.reading.finished', { number }));
+    },
+    onError: toast.error,
+  });
+
+  if (!day?.refs.length) {
+    return <PlanGone isLoading={portion === undefined} />;
+  }
+  const Reading = portion.plan.type === 'creed' ? CreedReading : BibleReading;
+
+  return (
+    <Reading
+      key={day.id}
+      plan={portion.plan}
+      day={day}
+      finish={
+        <Button
+          icon={faCheck}
+          label={t('plans.reading.finish', { number })}
+          busy={finishing.isPending}
+          onPress={finishing.mutate}
+        />
+      }
+    />
+  );
+};
+
+export default PlanReading;

@@ -1,0 +1,38 @@
+import { BOOKS } from '../../src/constants/canon.js';
+import { createTranslator } from '../../src/localization/translator.js';
+import { describeRef } from '../../src/rules/bible/describeRef.js';
+import { findRefs } from '../../src/rules/bible/findRefs.js';
+
+test.each([
+  ['en', 'Jude 20', 'JUD.1.20'],
+  ['en', 'Jude 1:20', 'JUD.1.20'],
+  ['en', 'Jude', 'JUD.1'],
+  ['en', 'Jude 1-4', 'JUD.1.1-JUD.1.4'],
+  ['en', 'Judges 1', 'JDG.1'],
+  ['en', 'Gen 2:5; 15', 'GEN.2.5 GEN.15'],
+  ['en', 'Gen 2:5, 15', 'GEN.2.5 GEN.2.15'],
+  ['en', 'please read jn 3.16 (KJV)', 'JHN.3.16'],
+  ['en', 'First John 1 v 9', '1JN.1.9'],
+  ['en', 'Rom 8:31ff', 'ROM.8.31-ROM.8.39'],
+  ['en', 'EZK.1.1-EZK.2.3', 'EZK.1.1-EZK.2.3'],
+  ['en', 'Ruth\n1 John 2', 'RUT.1-RUT.4 1JN.2'],
+  ['en', 'Mark 23:1-12', ''],
+  ['en', 'Acts 27-31', ''],
+  ['es', 'Mt 1,3', 'MAT.1.3'],
+  ['es', 'Mt 5, 1-12', 'MAT.5.1-MAT.5.12'],
+  ['es', 'Mt 5,1-3.7', 'MAT.5.1-MAT.5.3 MAT.5.7'],
+  ['es', 'Sal 42, 43', 'PSA.42 PSA.43'],
+  ['es', '1ª de Juan 2', '1JN.2'],
+  ['sv', 'Joh 3,16', 'JHN.3.16'],
+  ['sv', 'Första Moseboken 1', 'GEN.1'],
+])('in %s, %j is "%s"', (language, text, refs) => {
+  expect(findRefs(text, language).join(' ')).toBe(refs);
+});
+
+test.each(['en', 'es', 'sv'])('every book is found by its %s name', code => {
+  const { t } = createTranslator({ device: { getLocale: () => code } });
+  const refs = BOOKS.map(book => `${book}.1.2`);
+  expect(refs.flatMap(ref => findRefs(describeRef(ref, t), code))).toEqual(
+    refs,
+  );
+});

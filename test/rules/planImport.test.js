@@ -1,0 +1,132 @@
+import fs from 'node:fs';
+import fc from 'fast-check';
+import { refExists } from '../../src/rules/bible/references.js';
+import {
+  decodePlanFile,
+  importPlan,
+  importPlanInAnyLanguage,
+} from '../../src/rules/plans/import/importPlan.js';
+
+const FOLDER = 'test/cases/plans';
+// The expected values are model-labelled.
+const CASES = Object.entries(
+  JSON.parse(fs.readFileSync(`${FOLDER}/expected.json`, 'utf8')),
+).map(([file, expected]) => ({
+  ...expected,
+  file,
+  text: decodePlanFile(new Uint8Array(fs.readFileSync(`${FOLDER}/${file}`))),
+}));
+
+const brief = ({ days }) => days.map(refs => refs.join(' ')).join(' | ');
+
+describe.each(CASES)('$file', ({ text, language, days, unmatched }) => {
+  test('gives its days and lists its unmatched lines', () => {
+    expect(importPlan(text, language)).toEqual({
+      days,
+      unmatched: expect.arrayContaining(unmatched),
+    });
+  });
+
+  test('gives the same days however it is typed or saved', () => {
+    for (const variant of [
+      text.toUpperCase(),
+      text.toLowerCase(),
+      text.normalize('NFD'),
+      text.replace(/\r?\n/g, '\r'),
+      text.replace(/\r?\n/g, '  \n\n'),
+      `Our readings for 2027\n\n${text}`,
+    ]) {
+      expect(importPlan(variant, language).days).toEqual(days);
+    }
+  });
+
+  test('is read without being told its language', () => {
+    expect(importPlanInAnyLanguage(text, 'en').days).toEqual(days);
+  });
+});
+
+test.each([
+  ['1 John 1\n2 John 2\n3 John 3\n4 John 4', 'JHN.1 | JHN.2 | JHN.3 | JHN.4'],
+  ['1 John 1\n1 John 2\n2 John\nJude', '1JN.1 | 1JN.2 | 2JN.1 | JUD.1'],
+  ['Matt 28\nMar 1\nMar 2\nLuke 1', 'MAT.28 | MRK.1 | MRK.2 | LUK.1'],
+  ['Day 1: Mar 1\nDay 2: Mar 2', 'MRK.1 | MRK.2'],
+  ['Mar 1\nGen 1\nPs 1\nMar 2\nGen 2', 'GEN.1 PSA.1 | GEN.2'],
+  ['Mar 1: Gen 1; Mar 5\nMar 2: Mar 6', 'GEN.1 MRK.5 | MRK.6'],
+  [
+    '3-Mar-27,Gen 1\n"March 4, 2027",Gen 2\n5.3.2027 Gen 3',
+    'GEN.1 | GEN.2 | GEN.3',
+  ],
+  ['Gen 1,2027-01-05\nGen 2,1/6', 'GEN.1 | GEN.2'],
+  ['Reading,Day,Minutes\nGen 1,1,5\nGen 2,2,6', 'GEN.1 | GEN.2'],
+  ['Day,Book,Chapter\n1,John,1-3\n2,1 John,4', 'JHN.1-JHN.3 | 1JN.4'],
+  ['1,John,1-3\n2,John,4', 'JHN.1-JHN.3 | JHN.4'],
+  ['Book;From;To\nGenesis;1;3', 'GEN.1-GEN.3'],
+  ['Day,Psalms,Proverbs\n1,1-5,1', 'PSA.1-PSA.5 PRO.1'],
+  ['Week,Mon,Tue\n1,Gen 1,Gen 2\n2,Gen 3,Rest', 'GEN.1 | GEN.2 | GEN.3'],
+  ['Day,Reading,Leader\n1,Ruth 1,Mark', 'RUT.1'],
+  ['| Day | Reading |\n|---|---|\n| 1 | John 1 |', 'JHN.1'],
+  ['Day 1 Gen 1  Day 3 Gen 3\nDay 2 Gen 2', 'GEN.1 | GEN.2 | GEN.3'],
+  ['Day 1: Gen 1\nPs 1\nDay 2: Gen 2\nPs 2', 'GEN.1 PSA.1 | GEN.2 PSA.2'],
+  ['Day 1 - Genesis 1 - Matthew 1', 'GEN.1 MAT.1'],
+  [
+    'Day 1: 1-3 John\nDay 2: 1 & 2 Peter',
+    '1JN.1-1JN.5 2JN.1 3JN.1 | 1PE.1-1PE.5 2PE.1-2PE.3',
+  ],
+  ['Creation: Genesis chapters 1 to 2', 'GEN.1-GEN.2'],
+])('%j is read whole', (text, days) => {
+  const plan = importPlan(text, 'en');
+  expect([brief(plan), plan.unmatched]).toEqual([days, []]);
+});
+
+test.each([
+  ['Mark 23:1-12', ''],
+  ['Kings 3', ''],
+  ['Gen 5-3', ''],
+  ['John 3:0', ''],
+  ['Call John 5 times', ''],
+  ['James and John leave', ''],
+  ['Day 1: Gen 1; Hezekiah 4', 'GEN.1'],
+  ['Day 1: Gen 50, 51', 'GEN.50'],
+  ['Day 1: Gen 1 3', 'GEN.1'],
+  ['Day 1: Gen 1; Obadaiha', 'GEN.1'],
+])('%j is listed, and nothing in it is guessed', (line, days) => {
+  const plan = importPlan(line, 'en');
+  expect([brief(plan), plan.unmatched]).toEqual([days, [line]]);
+});
+
+test('a book as a title and junk under a heading are listed', () => {
+  expect(importPlan('Romans\nDay 1\nRom 1\nfoo\nPs 1', 'en')).toEqual({
+    days: [['ROM.1', 'PSA.1']],
+    unmatched: ['Romans', 'foo'],
+  });
+});
+
+test('input past the limits is refused', () => {
+  expect(() => importPlan('Gen 1\n'.repeat(5001), 'en')).toThrow('tooLong');
+  expect(() => importPlan('x'.repeat(2 ** 21 + 1), 'en')).toThrow('TooLarge');
+});
+
+test('no text crashes the importer or yields a passage that does not exist', () => {
+  const pieces = CASES.flatMap(({ text }) => text.split(/\b/));
+  const texts = fc
+    .array(
+      fc.oneof(
+        { weight: 12, arbitrary: fc.constantFrom(...pieces) },
+        { weight: 2, arbitrary: fc.constantFrom(...'"\n\t|,;:-.') },
+        { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 4 }) },
+      ),
+      { maxLength: 80, size: 'max' },
+    )
+    .map(parts => parts.join(''));
+
+  fc.assert(
+    fc.property(texts, fc.constantFrom('en', 'es', 'sv'), (text, language) => {
+      const { days, unmatched } = importPlan(text, language);
+      expect(days.every(refs => refs.length && refs.every(refExists))).toBe(
+        true,
+      );
+      expect(unmatched.every(line => text.includes(line))).toBe(true);
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});
