@@ -6,5 +6,6 @@ export { healthRoutes } from './health/routes.js';
 export { mediaRoutes } from './media/routes.js';
 export { narrationRoutes } from './narration/routes.js';
 export { packRoutes } from './packs/routes.js';
+export { planRoutes } from './plans/routes.js';
 export { syncRoutes } from './sync/routes.js';
 export { vaultRoutes } from './vault/routes.js';

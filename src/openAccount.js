@@ -21,6 +21,7 @@ import { createProfileStore } from './stores/profile.js';
 import { createRecordingsStore } from './stores/recordings.js';
 import { createRemindersStore } from './stores/reminders.js';
 import { createReadingsStore } from './stores/readings.js';
+import { createSharedPlansStore } from './stores/sharedPlans.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
 
@@ -60,6 +61,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.prayer = createPrayerStore(account);
   account.groups = createGroupsStore(account);
   account.plans = createPlansStore(account);
+  account.sharedPlans = createSharedPlansStore(account);
   account.narration = createNarrationStore(account);
   account.recordings = createRecordingsStore(account);
   account.player = createPlayerStore(account);

@@ -57,6 +57,8 @@ export const ROUTES = {
   customPlan: 'CustomPlan',
   importPlan: 'ImportPlan',
   planDetail: 'PlanDetail',
+  planDays: 'PlanDays',
+  todaysPlan: 'TodaysPlan',
   planReading: 'PlanReading',
   joinPlan: 'JoinPlan',
   creeds: 'Creeds',

@@ -2,6 +2,7 @@ export { default as account } from './account.js';
 export { default as auth } from './auth.js';
 export { default as bible } from './bible.js';
 export { default as books } from './books.js';
+export { default as camera } from './camera.js';
 export { default as canon } from './canon.js';
 export { default as common } from './common.js';
 export { default as creeds } from './creeds.js';

@@ -28,4 +28,9 @@ export default {
     'Your space for photos and recordings is full. Delete some and try again.',
   unreadable:
     'The copy on the server needs an earlier recovery code or a newer version of the app.',
+  planLinkClosed:
+    'This link has been revoked or is mistyped. Ask the sender for a new one.',
+  planNotShared:
+    'This plan is no longer shared with you. Your own progress is kept.',
+  planFull: 'This plan already has 200 readers.',
 };

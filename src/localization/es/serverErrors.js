@@ -29,4 +29,8 @@ export default {
     'Tu espacio para fotos y grabaciones está lleno. Borra algunas y vuelve a intentarlo.',
   unreadable:
     'La copia del servidor necesita un código de recuperación anterior o una versión más reciente de la aplicación.',
+  planLinkClosed: 'Este enlace se anuló o está mal escrito. Pide uno nuevo.',
+  planNotShared:
+    'Este plan ya no se comparte contigo. Tu progreso se conserva.',
+  planFull: 'Este plan ya tiene 200 lectores.',
 };

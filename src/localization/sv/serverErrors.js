@@ -28,4 +28,8 @@ export default {
     'Ditt utrymme för foton och inspelningar är fullt. Ta bort några och försök igen.',
   unreadable:
     'Kopian på servern kräver en tidigare återställningskod eller en nyare version av appen.',
+  planLinkClosed:
+    'Länken är återkallad eller felskriven. Be avsändaren om en ny.',
+  planNotShared: 'Planen delas inte längre med dig. Dina framsteg finns kvar.',
+  planFull: 'Planen har redan 200 läsare.',
 };
