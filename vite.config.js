@@ -6,6 +6,7 @@ import tailwind from 'tailwindcss';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
+import { copyRecognizer } from './scripts/copyRecognizer.js';
 import { PALETTES } from './src/constants/tokens.js';
 
 // What Metro's transformers do for phones: an SVG becomes a component, and
@@ -60,6 +61,7 @@ export default {
     likeMetro,
     rnw({ jsxImportSource: 'nativewind' }),
     offlineApp,
+    copyRecognizer,
     compression({ algorithms: ['gzip'], include: /\.(js|css|ttf)$/ }),
   ],
   css: { postcss: { plugins: [tailwind] } },

@@ -2,4 +2,5 @@
 export { bible } from './bible.js';
 export { habits } from './habits.js';
 export { memory } from './memory.js';
+export { plans } from './plans.js';
 export { prayer } from './prayer.js';

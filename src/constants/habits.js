@@ -24,6 +24,8 @@ export const HABIT_SCREENS = {
   evening: [ROUTES.devotional, { part: 'evening' }],
   vocab: [ROUTES.vocabulary],
   attribute: [ROUTES.attribute],
+  plan: [ROUTES.todaysPlan, { habit: 'plan' }],
+  creed: [ROUTES.todaysPlan, { habit: 'creed' }],
   memory: [ROUTES.review],
   prayer: [ROUTES.guidedPrayer],
 };

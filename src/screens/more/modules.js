@@ -1,7 +1,13 @@
-import { faLock } from '@fortawesome/free-solid-svg-icons';
+import {
+  faBookOpen,
+  faScroll,
+  faLock,
+} from '@fortawesome/free-solid-svg-icons';
 import { ROUTES } from '../../constants/routes.js';
 
 // The tiles of More, in order: {route, icon, titleKey}.
 export const MODULES = [
+  { route: ROUTES.plans, icon: faBookOpen, titleKey: 'plans.title' },
+  { route: ROUTES.creeds, icon: faScroll, titleKey: 'creeds.title' },
   { route: ROUTES.focus, icon: faLock, titleKey: 'focus.title' },
 ];

@@ -7,3 +7,7 @@ export {
   useVerseStatus as verse,
   useWordStatus as vocab,
 } from './readingStatuses.js';
+export {
+  useCreedStatus as creed,
+  usePlanStatus as plan,
+} from './usePlanStatus.js';
