@@ -1,5 +1,5 @@
 // A place in a queue is {index, positionMs}; null is past its end. The Swift and
-// Kotlin twins of this file pass the same cases, test/cases/skip.json.
+// Kotlin twins of this file pass the same cases, in test/native/logic/skip.
 
 // Later than this into a verse or chapter, going back returns to its start.
 const RESTART_AFTER_MS = 2000;
