@@ -1,15 +1,18 @@
+import { versesIn } from '../rules/bible/references.js';
 import { recordId } from '../rules/records/recordId.js';
 
 /** What a reader adds to the text: highlights, notes and their place in it. */
 export const createBibleStore = ({ records, clock }) => ({
-  /** Colours a verse, or clears it when `color` is null. */
-  highlight: (translation, ref, color) =>
-    color
-      ? records.save('highlights', { translation, ref, color })
-      : records.remove(
+  /** Colours each verse of a passage, or clears them when `color` is null. */
+  highlight: (translation, passage, color) => {
+    const verses = versesIn(passage).map(ref => ({ translation, ref, color }));
+    return color
+      ? records.saveMany('highlights', verses)
+      : records.removeMany(
           'highlights',
-          recordId('highlights', { translation, ref }),
-        ),
+          verses.map(verse => recordId('highlights', verse)),
+        );
+  },
 
   saveNote: ({ ref, body }, opened) =>
     records.save('notes', { ref, body, updatedAt: clock.stamp() }, opened),
@@ -21,6 +24,12 @@ export const createBibleStore = ({ records, clock }) => ({
     records.saveMany(
       'chapterReads',
       chapters.map(ref => ({ ref, date: clock.today() })),
+    ),
+
+  unmarkRead: ref =>
+    records.remove(
+      'chapterReads',
+      recordId('chapterReads', { ref, date: clock.today() }),
     ),
 
   remember: prefs => records.save('readerPrefs', prefs),

@@ -1,78 +1,47 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import ErrorState from '../common/ErrorState';
+import { parseRef } from '../../rules/bible/references.js';
+import Card from '../common/Card';
 import Screen from '../common/Screen';
-import Skeleton from '../common/Skeleton';
-import { useColumn } from '../common/useColumn.js';
-import VerseMenu from '../scripture/VerseMenu';
-import {
-  usePackQuery,
-  useReadingTranslation,
-} from '../../context/useLibrary.js';
-import { chapterOf } from '../../rules/bible/references.js';
-import ChapterText from './ChapterText';
-import ReaderHeader from './ReaderHeader';
+import ReadingPane from './ReadingPane';
+import StudyPane from './study/StudyPane';
+import { usePanes } from './usePanes.js';
+import { useReading } from './useReading.js';
+import { useVerseFocus } from './useVerseFocus.js';
 
-/** Reads on from `start`. `onMove` hears of each new chapter or verse in view. */
-const ReaderView = ({ start, leading, footer, onMove }) => {
-  const translation = useReadingTranslation();
-  const { content } = useColumn('reading');
-  const [place, setPlace] = useState(start);
-  const [selected, setSelected] = useState(null);
-  const chapter = chapterOf(place);
-  const {
-    data: blocks,
-    error,
-    refetch,
-  } = usePackQuery(translation, ['chapter', chapter], library =>
-    library.readChapter(translation, chapter),
-  );
-
-  const move = ref => {
-    setPlace(ref);
-    onMove?.(ref);
-  };
+/**
+ * Reads on from `start`, whose verses are marked unless the reader merely `resumes`
+ * there. `onMove` hears of each new chapter or verse in view. Both are in English
+ * numbering. `leading` starts the header, and `footer` is pinned under the text.
+ */
+const ReaderView = ({ start, resumes, leading, footer, onMove }) => {
+  // The verse being read aloud, and the audio bar.
+  const spoken = null;
+  const bar = null;
+  const reading = useReading({ start, spoken, onMove });
+  const panes = usePanes();
+  const focus = useVerseFocus(reading, panes);
 
   return (
-    <Screen
-      column="list"
-      scrolls={false}
-      footer={footer}
-      header={
-        <ReaderHeader
+    <Screen scrolls={false}>
+      <View className="flex-1 flex-row">
+        <ReadingPane
+          reading={reading}
+          panes={panes}
+          focus={focus}
+          opened={!resumes && parseRef(start).start.verse ? start : null}
+          spoken={spoken}
+          bar={bar}
           leading={leading}
-          chapter={chapter}
-          translation={translation}
-          onGo={move}
+          footer={footer}
         />
-      }
-    >
-      {blocks ? (
-        <ChapterText
-          key={translation + chapter}
-          translation={translation}
-          blocks={blocks}
-          place={place}
-          selected={selected}
-          onSelect={setSelected}
-          onMove={move}
-        />
-      ) : (
-        <View style={content}>
-          {error ? (
-            <ErrorState error={error} onRetry={refetch} />
-          ) : (
-            <Skeleton rows={10} height={24} />
-          )}
-        </View>
-      )}
-      {selected && (
-        <VerseMenu
-          translation={translation}
-          passage={selected}
-          onClose={() => setSelected(null)}
-        />
-      )}
+        {panes.isBeside && (
+          <View className="pt-1" style={panes.paneFrame}>
+            <Card large flush className="flex-1 overflow-hidden pt-2">
+              <StudyPane reading={reading} focus={focus} />
+            </Card>
+          </View>
+        )}
+      </View>
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TYPE_SIZES } from '../../constants/tokens.js';
 import { useFormat } from '../../context/useFormat.js';
 import {
   useInstalledPacks,
@@ -8,19 +9,28 @@ import {
   useReadingTranslation,
 } from '../../context/useLibrary.js';
 import { describeError } from '../../rules/Refusal.js';
+import {
+  citePassage,
+  joinVerses,
+  omittedVerses,
+} from '../../rules/bible/quotation.js';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import VerseMenu from './VerseMenu';
+import { scriptProps } from './scripts.js';
 
 /**
- * A passage's text and reference, in the reader's translation unless one is
- * given. A press opens the verse menu. `onGrove` is for a feature card.
+ * A passage's text and reference, in the reader's translation unless one is given.
+ * A long press opens the verse menu, and so does a tap unless `onPress` takes it.
+ * `onGrove` is for a feature card.
  */
 const Scripture = ({
   passage,
   translation: given,
   variant = 'reading',
+  numberOfLines,
   onGrove,
+  onPress,
 }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -34,7 +44,9 @@ const Scripture = ({
 
   const caption = (
     <Text variant="overline" tone={softTone}>
-      {[format.ref(passage), pack?.abbreviation].filter(Boolean).join(' · ')}
+      {[citePassage(passage, verses, t), pack?.abbreviation]
+        .filter(Boolean)
+        .join(' · ')}
     </Text>
   );
 
@@ -50,18 +62,33 @@ const Scripture = ({
       </View>
     );
   }
+
+  const omitted = omittedVerses(passage, verses);
   return (
     <>
       <Touchable
-        accessibilityHint={t('bible.opensMenu')}
-        onPress={openMenu}
+        accessibilityHint={onPress ? undefined : t('bible.opensMenu')}
+        onPress={onPress ?? openMenu}
         onLongPress={openMenu}
         className="gap-2"
       >
         {caption}
-        <Text variant={variant} tone={onGrove ? 'white' : 'ink'}>
-          {verses.map(verse => verse.text).join(' ')}
+        <Text
+          variant={variant}
+          tone={onGrove ? 'white' : 'ink'}
+          numberOfLines={numberOfLines}
+          {...scriptProps(
+            pack?.language,
+            TYPE_SIZES[variant] ?? TYPE_SIZES.body,
+          )}
+        >
+          {joinVerses(verses)}
         </Text>
+        {omitted.length > 0 && (
+          <Text variant="small" tone={softTone} numberOfLines={2}>
+            {t('bible.omits', { passage: omitted.map(format.ref).join(', ') })}
+          </Text>
+        )}
       </Touchable>
       {isMenuOpen && (
         <VerseMenu

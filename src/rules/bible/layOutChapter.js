@@ -1,22 +1,113 @@
-/**
- * Groups each block's spans into `runs`, one for each verse in it:
- * {verse, spans, isFirst}. The verse's number goes before its first run.
- */
-export const layOutChapter = blocks => {
-  const seen = new Set();
-  return blocks.map(({ spans, ...block }) => {
-    const runs = [];
-    for (const span of spans) {
-      if (runs.length === 0 || runs.at(-1).verse !== span.verse) {
-        runs.push({
-          verse: span.verse,
-          spans: [],
-          isFirst: !seen.has(span.verse),
-        });
-        seen.add(span.verse);
-      }
-      runs.at(-1).spans.push(span);
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+
+const groupByVerse = spans => {
+  const groups = [];
+  for (const span of spans) {
+    if (groups.length === 0 || groups.at(-1)[0].verse !== span.verse) {
+      groups.push([]);
     }
-    return { ...block, runs };
-  });
+    groups.at(-1).push(span);
+  }
+  return groups;
+};
+
+const breakAtVerses = block =>
+  block.spans.length > 1 && block.spans.every(span => span.verse)
+    ? groupByVerse(block.spans).map(spans => ({ ...block, spans }))
+    : block;
+
+// A highlight ends at the last word, so the space and footnotes after it stand apart.
+const splitEnding = spans => {
+  const last = spans.findLastIndex(span => span.text.trim());
+  return {
+    spans: spans
+      .slice(0, last + 1)
+      .map((span, at) =>
+        at === last ? { ...span, text: span.text.trimEnd() } : span,
+      ),
+    lastNotes: spans.slice(last + 1).filter(span => span.note),
+  };
+};
+
+/**
+ * A chapter's blocks as the Reader draws them. `start` and `end` count characters
+ * from the top, and are the same whether or not it is set `byVerse`.
+ *   rows    [{kind, level, start, end, runs: [{verse?, isFirst, spans, lastNotes}]}]
+ *   verses  [{number, ref, start, end, footnotes: [{letter, note}]}], where `ref`
+ *           is what `refOf(number)` gives
+ */
+export const layOutChapter = (blocks, refOf, byVerse) => {
+  const verses = new Map();
+  // The footnotes of a heading or a title go with the verse after it.
+  const waiting = [];
+  let offset = 0;
+  let noteCount = 0;
+
+  const withLetter = span =>
+    span.note
+      ? { ...span, letter: LETTERS[noteCount++ % LETTERS.length] }
+      : span;
+
+  const toRun = group => {
+    const spans = group.map(withLetter);
+    const number = spans[0].verse;
+    const isFirst = Boolean(number) && !verses.has(number);
+    if (isFirst) {
+      verses.set(number, {
+        number,
+        ref: refOf(number),
+        start: offset,
+        footnotes: [],
+      });
+    }
+    offset += spans.reduce((sum, span) => sum + span.text.length, 0);
+    waiting.push(...spans.filter(span => span.note));
+    const verse = verses.get(number);
+    if (verse) {
+      verse.end = offset;
+      verse.footnotes.push(...waiting.splice(0));
+    }
+    return { verse, isFirst, ...splitEnding(spans) };
+  };
+
+  const rows = (byVerse ? blocks.flatMap(breakAtVerses) : blocks).map(
+    ({ spans, ...block }) => {
+      const start = offset;
+      const runs = groupByVerse(spans).map(toRun);
+      return { ...block, runs, start, end: offset };
+    },
+  );
+  return { rows, verses: [...verses.values()] };
+};
+
+export const rowIndexAt = (rows, offset) => {
+  const index = rows.findIndex(row => row.end > offset);
+  return index < 0 ? rows.length - 1 : index;
+};
+
+/** Where to open for a verse: at the headings just above it, or a line early within a paragraph. */
+export const openingOffset = (rows, verse, lineLength) => {
+  let index = rowIndexAt(rows, verse.start);
+  if (rows[index].start < verse.start) {
+    return Math.max(rows[index].start, verse.start - lineLength);
+  }
+  while (index > 0 && !rows[index - 1].runs.some(run => run.verse)) {
+    index--;
+  }
+  return rows[index].start;
+};
+
+/** The rows, `[first, end]`, that fill a screen of so many `lines` from `offset`. */
+export const screenful = (rows, offset, { lines, lineLength }) => {
+  const linesOf = row => Math.ceil((row.end - row.start) / lineLength);
+  let first = rowIndexAt(rows, offset);
+  let end = first + 1;
+  let left = lines - (rows[first].end - offset) / lineLength;
+  while (left > 0 && end < rows.length) {
+    left -= linesOf(rows[end++]);
+  }
+  while (left > 0 && first > 0) {
+    left -= linesOf(rows[--first]);
+  }
+  return [first, end];
 };

@@ -42,6 +42,7 @@ export const readerPrefs = {
     spacing: z.enum(Object.keys(LINE_SPACINGS)),
     redLetters: z.boolean(),
     footnotes: z.boolean(),
+    byVerse: z.boolean(),
   }),
   keyedBy: [],
   defaults: {
@@ -52,5 +53,6 @@ export const readerPrefs = {
     spacing: 'normal',
     redLetters: false,
     footnotes: true,
+    byVerse: false,
   },
 };

@@ -7,7 +7,7 @@ import {
   lowerBound,
 } from './numberSets.js';
 
-const CACHE_BYTES = 2 * 1024 * 1024;
+const CACHE_BYTES = 3 * 1024 * 1024;
 // Roughly what an entry weighs besides its bytes, and what JSON grows by when parsed.
 const ENTRY_BYTES = 512;
 const JSON_GROWTH = 3;

@@ -74,19 +74,22 @@ const keepMapped = (list, bitmap) => {
   return kept.subarray(0, count);
 };
 
-const listCommonBits = bitmaps => {
-  const { length } = bitmaps[0];
+const commonBits = (bitmap, other) => {
+  const common = bitmap.slice();
+  for (let at = common.length - 1; at >= 0; at--) {
+    common[at] &= other[at];
+  }
+  return common;
+};
+
+const listBits = bitmap => {
+  const { length } = bitmap;
+  const { clz32 } = Math;
   const list = new Uint32Array(length * 32);
   let count = 0;
-  for (let at = 0; at < length; at++) {
-    let bits = -1;
-    for (let each = bitmaps.length - 1; each >= 0; each--) {
-      bits &= bitmaps[each][at];
-    }
-    for (let number = at << 5; bits; bits >>>= 1, number++) {
-      if (bits & 1) {
-        list[count++] = number;
-      }
+  for (let at = 0, top = 31; at < length; at++, top += 32) {
+    for (let bits = bitmap[at]; bits; bits &= bits - 1) {
+      list[count++] = top - clz32(bits & -bits);
     }
   }
   return list.subarray(0, count);
@@ -97,7 +100,7 @@ export const intersect = sets => {
   const bitmaps = sets.map(set => set.bitmap).filter(Boolean);
   const lists = sets.map(set => set.list).filter(Boolean);
   if (lists.length === 0) {
-    return listCommonBits(bitmaps);
+    return listBits(bitmaps.reduce(commonBits));
   }
   return bitmaps.reduce(
     keepMapped,

@@ -1,19 +1,15 @@
-import { useApp } from '../../context/AppContext';
-import { useToast } from '../../context/ToastContext';
-import { usePrefs } from '../../context/useRecords.js';
 import ReaderView from '../../components/reader/ReaderView';
+import { useReaderPrefs } from '../../components/reader/useReaderPrefs.js';
 
 /** The Bible tab, which opens where the reader left off. */
 const Reader = () => {
-  const { bible } = useApp();
-  const toast = useToast();
-  const prefs = usePrefs('readerPrefs');
-
+  const [prefs, remember] = useReaderPrefs();
   return (
     prefs && (
       <ReaderView
+        resumes
         start={prefs.place}
-        onMove={place => bible.remember({ place }).catch(toast.error)}
+        onMove={place => remember({ place })}
       />
     )
   );

@@ -17,4 +17,20 @@ export const root = {
     'note/:passage',
     () => import('../../screens/bible/NoteEditor'),
   ),
+  [ROUTES.search]: lazyScreen(
+    'search',
+    () => import('../../screens/bible/Search'),
+  ),
+  [ROUTES.compare]: lazyScreen(
+    'compare/:passage',
+    () => import('../../screens/bible/Compare'),
+  ),
+  [ROUTES.annotations]: lazyScreen(
+    'highlights-and-notes',
+    () => import('../../screens/bible/Annotations'),
+  ),
+  [ROUTES.article]: lazyScreen(
+    'article/:id/:term',
+    () => import('../../screens/bible/Article'),
+  ),
 };

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LAYOUT } from '../../constants/tokens.js';
+import { useLayout } from '../../context/useLayout.js';
+import Tuck from '../common/Tuck';
+import ReaderDock from './ReaderDock';
+import ReaderHeader from './header/ReaderHeader';
+import ChapterSwipe from './text/ChapterSwipe';
+import ChapterText from './text/ChapterText';
+import NoText from './text/NoText';
+import { useTuckedTabBar } from './useTuckedTabBar.js';
+
+const MARGIN = 24;
+const HEADER = { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 };
+
+const useHeight = initial => {
+  const [height, setHeight] = useState(initial);
+  // A screen underneath another measures as nothing in a browser.
+  return [
+    height,
+    ({ nativeEvent: { layout } }) =>
+      layout.width > 0 && setHeight(layout.height),
+  ];
+};
+
+/** The text, with the bars that float over it. */
+const ReadingPane = ({
+  reading,
+  panes,
+  focus,
+  opened,
+  spoken,
+  bar,
+  leading,
+  footer,
+}) => {
+  const { clearance, isWide } = useLayout();
+  const [headerHeight, measureHeader] = useHeight(56);
+  const [barHeight, measureBar] = useHeight(0);
+  const [dockHeight, measureDock] = useHeight(0);
+  const [tuckedVisit, setTuckedVisit] = useState(null);
+
+  const hasDock = Boolean(focus.selection) || panes.isDrawer;
+  const isTucked = tuckedVisit === reading.visit && !isWide && !spoken;
+  useTuckedTabBar(isTucked || hasDock);
+
+  const margin = Math.max(
+    MARGIN,
+    (panes.textFrame.width - LAYOUT.readingWidth) / 2,
+  );
+  const floor = footer ? 0 : clearance.bottom;
+  const frame = {
+    paddingHorizontal: margin,
+    paddingTop: headerHeight + 8,
+    paddingBottom: Math.max(floor + barHeight, hasDock ? dockHeight : 0) + 16,
+  };
+
+  return (
+    <View className="overflow-hidden" style={panes.textFrame}>
+      <Tuck isTucked={isTucked} distance={-headerHeight} style={HEADER}>
+        <View
+          className="bg-page px-4"
+          onLayout={measureHeader}
+          onFocus={() => setTuckedVisit(null)}
+        >
+          <ReaderHeader leading={leading} reading={reading} panes={panes} />
+        </View>
+      </Tuck>
+      <View className="flex-1 overflow-hidden">
+        <ChapterSwipe reading={reading}>
+          {reading.text?.verses.length > 0 ? (
+            <ChapterText
+              key={`${reading.translation} ${reading.visit}`}
+              reading={reading}
+              focus={focus}
+              underlined={
+                focus.selection ?? (panes.isDrawer ? focus.studied : null)
+              }
+              opened={opened}
+              spoken={spoken}
+              frame={frame}
+              width={panes.textFrame.width - 2 * margin}
+              onTuck={tucks => setTuckedVisit(tucks ? reading.visit : null)}
+            />
+          ) : (
+            <NoText reading={reading} frame={frame} />
+          )}
+        </ChapterSwipe>
+        {bar && (
+          <View
+            pointerEvents="box-none"
+            className="absolute inset-x-4"
+            style={{ bottom: floor }}
+          >
+            <Tuck isTucked={isTucked} distance={floor + barHeight}>
+              <View
+                pointerEvents="box-none"
+                className="w-full max-w-[480px] self-center pb-2"
+                onLayout={measureBar}
+              >
+                {bar}
+              </View>
+            </Tuck>
+          </View>
+        )}
+      </View>
+      {footer && (
+        <View
+          className="gap-1 pt-2"
+          style={{
+            paddingHorizontal: margin,
+            paddingBottom: clearance.bottom + 16,
+          }}
+        >
+          {footer}
+        </View>
+      )}
+      {hasDock && (
+        <ReaderDock
+          reading={reading}
+          panes={panes}
+          focus={focus}
+          onLayout={measureDock}
+        />
+      )}
+    </View>
+  );
+};
+
+export default ReadingPane;

@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import {
+  useInstalledPacks,
+  usePackQuery,
+} from '../../../context/useLibrary.js';
+import PackNeeded from '../../PackNeeded';
+import ErrorState from '../../common/ErrorState';
+import Skeleton from '../../common/Skeleton';
+import Text from '../../common/Text';
+
+const CONTENT = { paddingHorizontal: 20, paddingBottom: 20 };
+
+/** Lists what `read(library)` finds in a study pack, or offers that pack's download. */
+const StudyList = ({
+  packId,
+  queryKey,
+  read,
+  header,
+  emptyText,
+  renderItem,
+  padding = CONTENT,
+}) => {
+  const isInstalled = Boolean(useInstalledPacks()[packId]);
+  const { data, error, refetch } = usePackQuery(packId, queryKey, read, {
+    enabled: isInstalled,
+  });
+
+  return (
+    <FlashList
+      data={data}
+      tabIndex={0}
+      renderItem={({ item }) => renderItem(item)}
+      contentContainerStyle={padding}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View className="py-3">
+          <PackNeeded id={packId}>
+            {error && <ErrorState error={error} onRetry={refetch} />}
+            {data && <Text tone="inkSoft">{emptyText}</Text>}
+            {!data && !error && <Skeleton />}
+          </PackNeeded>
+        </View>
+      }
+    />
+  );
+};
+
+export default StudyList;

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { lexiconFor } from '../../../rules/packs/studyPacks.js';
+import Segments from '../../common/Segments';
+import Commentary from './Commentary';
+import CrossRefs from './CrossRefs';
+import OriginalWords from './OriginalWords';
+import VerseNotes from './VerseNotes';
+import VerseStepper from './VerseStepper';
+
+const TABS = {
+  notes: VerseNotes,
+  crossRefs: CrossRefs,
+  commentary: Commentary,
+  words: OriginalWords,
+};
+
+/** All that the library and the user have on one verse. `trailing` ends its header. */
+const StudyPane = ({
+  reading,
+  focus: { studied, study, tab, setTab },
+  trailing,
+}) => {
+  const { t } = useTranslation();
+  const Tab = TABS[tab];
+
+  return (
+    <View
+      role="complementary"
+      aria-label={t('bible.study.pane')}
+      className="flex-1"
+    >
+      <View className="flex-row items-center pb-1 pl-5 pr-3">
+        <VerseStepper verse={studied} reading={reading} onStep={study} />
+        {trailing}
+      </View>
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="grow"
+        >
+          <View className="grow px-3 pb-2 pt-1">
+            <Segments
+              label={t('bible.study.title')}
+              options={Object.keys(TABS).map(value => ({
+                value,
+                label: t(
+                  `bible.study.${value === 'words' ? lexiconFor(studied) : value}`,
+                ),
+              }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+        </ScrollView>
+      </View>
+      <Tab key={studied} verse={studied} verses={reading.text?.verses} />
+    </View>
+  );
+};
+
+export default StudyPane;

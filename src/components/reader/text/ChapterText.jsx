@@ -1,0 +1,134 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useToast } from '../../../context/ToastContext';
+import { useFormat } from '../../../context/useFormat.js';
+import { refsOverlap } from '../../../rules/bible/selection.js';
+import Text from '../../common/Text';
+import ChapterEnd from './ChapterEnd';
+import TextRow from './TextRow';
+import { useChapterScroll } from './useChapterScroll.js';
+import { useLook } from './useLook.js';
+import { useMarks } from './useMarks.js';
+
+// Rows are drawn again only when their marks change, so they get handlers that never do.
+const useTaps = focus => {
+  const latest = useRef(focus);
+  useEffect(() => {
+    latest.current = focus;
+  });
+  return useMemo(
+    () => ({
+      verse: ({ ref }) => latest.current.tap(ref),
+      footnote: ({ ref }) => latest.current.study(ref, 'notes'),
+    }),
+    [],
+  );
+};
+
+const ChapterText = ({
+  reading,
+  focus,
+  underlined,
+  opened,
+  spoken,
+  frame,
+  width,
+  onTuck,
+}) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const { rows, verses } = reading.text;
+  const look = useLook(reading.pack);
+  const taps = useTaps(focus);
+  const verseOf = ref =>
+    ref && verses.find(verse => refsOverlap(ref, verse.ref));
+
+  // An opened passage stands out from its chapter until the reader scrolls on.
+  const [dims, setDims] = useState(() => Boolean(verseOf(opened)));
+  const markOf = useMarks(reading.translation, {
+    underlined,
+    opened,
+    spoken,
+    dims,
+  });
+  const scroll = useChapterScroll({
+    reading,
+    look,
+    frame,
+    width,
+    onHandScroll: isDownwards => {
+      setDims(false);
+      focus.followScroll();
+      onTuck(isDownwards);
+    },
+  });
+  const {
+    isWhole,
+    rowRef,
+    range: [first, end],
+  } = scroll;
+
+  const show = useEffectEvent(
+    (ref, how) => verseOf(ref) && scroll[how](verseOf(ref)),
+  );
+  useEffect(() => {
+    show(focus.chosen, 'reveal');
+  }, [focus.chosen, frame.paddingBottom]);
+  useEffect(() => {
+    show(isWhole && spoken, 'follow');
+  }, [isWhole, spoken]);
+
+  const sayIfOmitted = useEffectEvent(() => {
+    if (opened && reading.visit === 0 && !verseOf(opened)) {
+      toast.show({
+        kind: 'info',
+        text: t('bible.omits', { passage: format.ref(opened) }),
+        stays: true,
+      });
+      return toast.hide;
+    }
+  });
+  useEffect(() => sayIfOmitted(), []);
+
+  const lines = useMemo(
+    () =>
+      rows
+        .slice(first, end)
+        .map((row, step) => (
+          <TextRow
+            key={first + step}
+            row={row}
+            marks={row.runs.map(run => markOf(run.verse))}
+            look={look}
+            taps={taps}
+            rowRef={rowRef}
+          />
+        )),
+    [rows, first, end, markOf, look, taps, rowRef],
+  );
+
+  return (
+    <ScrollView
+      testID="chapter"
+      className="web:touch-pan-y web:[overflow-anchor:none]"
+      contentContainerStyle={frame}
+      {...scroll.props}
+    >
+      <View collapsable={false}>
+        <Text
+          variant="title"
+          level={1}
+          className={`pb-1 pt-2 ${look.isRtl ? 'text-right' : ''}`}
+        >
+          {format.ref(reading.chapter)}
+        </Text>
+        {lines}
+        {end === rows.length && <ChapterEnd reading={reading} />}
+      </View>
+    </ScrollView>
+  );
+};
+
+export default ChapterText;

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+
+const FootnoteMark = ({ letter, look, isHighlighted, onPress }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Text
+      role={onPress && 'link'}
+      aria-label={onPress && t('bible.footnote', { letter })}
+      onPress={onPress}
+      className={`font-uiBold web:relative web:-top-1.5 web:py-2 web:leading-none ${isHighlighted ? 'text-inkSoft' : 'text-leaf'}`}
+      style={look.smallType}
+    >
+      {`\u202f${letter}\u202f`}
+    </Text>
+  );
+};
+
+export default FootnoteMark;

@@ -1,0 +1,111 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import Text from '../../common/Text';
+import VerseNumber from './VerseNumber';
+import VerseWords from './VerseWords';
+
+// Phones cannot indent the wrapped lines of one Text, so only browsers hang them.
+const POETRY_INDENTS = [
+  { own: 0, hanging: 'web:ps-8 web:-indent-8' },
+  { own: 16, hanging: 'web:ps-4 web:-indent-4' },
+  { own: 32, hanging: 'web:ps-4 web:-indent-4' },
+];
+const ALIGNS = { center: 'text-center', end: 'text-right' };
+
+/** One paragraph, line of poetry, heading or psalm title. `marks` has one for each run. */
+const TextBlock = ({
+  row: { kind, level = 1, align, runs },
+  marks,
+  look,
+  taps,
+}) => {
+  if (runs.length === 0) {
+    return <View className="h-4" />;
+  }
+
+  // Poetry hangs the number of a verse that starts the line in the margin.
+  const hangs = kind === 'poetry' && runs[0].isFirst;
+  const numberOf = at => (
+    <VerseNumber
+      verse={runs[at].verse}
+      mark={marks[at]}
+      look={look}
+      taps={taps}
+    />
+  );
+  const words = runs.map((run, at) => (
+    <Fragment key={at}>
+      {at > 0 && ' '}
+      {run.isFirst && !(hangs && at === 0) && (
+        <>
+          {numberOf(at)}
+          {'\u202f'}
+        </>
+      )}
+      <VerseWords run={run} mark={marks[at]} look={look} taps={taps} />
+    </Fragment>
+  ));
+
+  switch (kind) {
+    case 'heading':
+      return (
+        <Text
+          variant={level > 1 ? 'item' : 'section'}
+          level={2}
+          className="pb-1 pt-4"
+        >
+          {words}
+        </Text>
+      );
+    case 'parallel':
+      return (
+        <Text variant="small" tone="inkSoft" className="pb-1">
+          {words}
+        </Text>
+      );
+    case 'title':
+      return (
+        <Text
+          variant="quotation"
+          tone="inkSoft"
+          className="pb-2 pt-1"
+          {...look.titleType}
+        >
+          {words}
+        </Text>
+      );
+    case 'poetry': {
+      const { own, hanging } =
+        POETRY_INDENTS[level - 1] ?? POETRY_INDENTS.at(-1);
+      const margin = { minWidth: own + look.smallType.fontSize * 2.5 };
+      return (
+        <View
+          className={`${look.isRtl ? 'flex-row-reverse' : 'flex-row'} ${hangs ? 'pt-1' : ''}`}
+        >
+          <Text variant="reading" style={[look.type.style, margin]}>
+            {hangs && numberOf(0)}
+          </Text>
+          <Text
+            variant="reading"
+            className={`flex-1 ${ALIGNS[align] ?? hanging}`}
+            {...look.type}
+          >
+            {words}
+          </Text>
+        </View>
+      );
+    }
+    default:
+      return (
+        <Text
+          variant="reading"
+          className={`py-1.5 ${ALIGNS[align] ?? ''}`}
+          {...look.type}
+        >
+          {words}
+        </Text>
+      );
+  }
+};
+
+export default TextBlock;

@@ -1,0 +1,109 @@
+import { rowIndexAt } from '../../../rules/bible/layOutChapter.js';
+
+// The verse in view is the one this far under the header.
+const READING_LINE = 36;
+const SLACK = 2;
+
+/**
+ * Scrolls a chapter by its text rather than by pixels. It pins the character at
+ * the top, so the place holds when rows arrive, fonts load or the text reflows.
+ */
+export const createScroller = firstOffset => {
+  const elements = new Map();
+  const state = {
+    rows: [],
+    view: null,
+    pinned: firstOffset,
+    y: 0,
+    contentHeight: 0,
+  };
+
+  const yOf = offset => {
+    const row = state.rows[rowIndexAt(state.rows, offset)];
+    const element = elements.get(row);
+    return offset > 0 && element
+      ? element.offsetTop +
+          (element.offsetHeight * (offset - row.start)) /
+            (row.end - row.start || 1)
+      : 0;
+  };
+
+  const offsetAt = y => {
+    const row = state.rows.findLast(each => elements.get(each)?.offsetTop <= y);
+    if (!row) {
+      return 0;
+    }
+    const { offsetTop, offsetHeight } = elements.get(row);
+    return (
+      row.start +
+      (row.end - row.start) * Math.min((y - offsetTop) / offsetHeight, 1)
+    );
+  };
+
+  const holdPlace = () => {
+    const y = yOf(state.pinned);
+    if (y > 0 && Math.abs(y - state.y) > SLACK) {
+      state.view.scrollTo({ y, animated: false });
+    }
+  };
+
+  return {
+    viewRef: view => {
+      state.view = view;
+    },
+
+    rowRef: row => element => {
+      elements.set(row, element);
+      return () => elements.delete(row);
+    },
+
+    onRows: rows => {
+      state.rows = rows;
+      holdPlace();
+    },
+
+    onContentSizeChange: (width, height) => {
+      state.contentHeight = height;
+      holdPlace();
+    },
+
+    /** Gives how far the reader moved; 0 when the scroll only held the place. */
+    onScroll: ({ contentOffset: { y }, contentSize, layoutMeasurement }) => {
+      const distance = y - state.y;
+      const held = Math.min(
+        yOf(state.pinned),
+        contentSize.height - layoutMeasurement.height,
+      );
+      const isReflowing =
+        !contentSize.height ||
+        Math.abs(contentSize.height - state.contentHeight) > SLACK;
+      state.y = y;
+      if (isReflowing || (state.pinned > 0 && Math.abs(y - held) <= SLACK)) {
+        return 0;
+      }
+      state.pinned = offsetAt(y);
+      return distance;
+    },
+
+    /** The verse being read; none at the chapter's top. */
+    verseInView: verses => {
+      const offset = offsetAt(yOf(state.pinned) + READING_LINE);
+      return state.pinned > 0
+        ? verses.find(verse => verse.end > offset)
+        : undefined;
+    },
+
+    /**
+     * Brings a verse into the `room` that the bars leave. It moves as little as it
+     * can, or so as to leave most of the room `ahead` of the verse.
+     */
+    reveal: ({ start, end }, room, ahead) => {
+      const top = yOf(start) - READING_LINE;
+      const bottom = yOf(end - 1) + READING_LINE / 2;
+      if (top + READING_LINE < state.y || bottom > state.y + room) {
+        const y = ahead || top < state.y ? top : Math.min(top, bottom - room);
+        state.view.scrollTo({ y: Math.max(y, 0) });
+      }
+    },
+  };
+};

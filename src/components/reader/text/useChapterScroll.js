@@ -1,0 +1,116 @@
+import {
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useWindowDimensions } from 'react-native';
+import {
+  openingOffset,
+  screenful,
+} from '../../../rules/bible/layOutChapter.js';
+import { createScroller } from './chapterScroller.js';
+
+// A letter's width, as a share of the text size.
+const LETTER_WIDTH = 0.5;
+const REST_AFTER_MS = 120;
+const SETTLE_MS = 200;
+// For this long after a touch, scrolling is the reader's own and nothing overrides it.
+const HAND_MS = 3000;
+const TUCK_BELOW = 120;
+const TUCK_STEP = 6;
+
+/**
+ * Draws the screenful at the reader's verse first and the other rows after it, and
+ * reports scrolling. Gives the `[first, end]` of the rows to draw, and the ScrollView's props.
+ */
+export const useChapterScroll = ({
+  reading,
+  look,
+  frame,
+  width,
+  onHandScroll,
+}) => {
+  const { rows, verses } = reading.text;
+  const { height, fontScale } = useWindowDimensions();
+  const [{ scroller, firstRows }] = useState(() => {
+    const { fontSize, lineHeight } = look.type.style;
+    const lineLength = width / (fontSize * fontScale * LETTER_WIDTH);
+    const verse = verses.findLast(
+      ({ number }) => number <= reading.verseNumber,
+    );
+    const offset =
+      verse && verse !== verses[0] ? openingOffset(rows, verse, lineLength) : 0;
+    return {
+      scroller: createScroller(offset),
+      firstRows: screenful(rows, offset, {
+        lineLength,
+        lines: height / (lineHeight * fontScale),
+      }),
+    };
+  });
+
+  const [isWhole, setIsWhole] = useState(false);
+  const latest = useRef({ touchedAt: -Infinity, viewHeight: height }).current;
+  useEffect(() => {
+    const timer = setTimeout(
+      () => startTransition(() => setIsWhole(true)),
+      REST_AFTER_MS,
+    );
+    return () => [timer, latest.settling].forEach(id => clearTimeout(id));
+  }, [latest]);
+  useLayoutEffect(
+    () => scroller.onRows(rows),
+    [scroller, rows, isWhole, look, width],
+  );
+
+  const isInHand = () => Date.now() - latest.touchedAt < HAND_MS;
+  const touch = () => {
+    latest.touchedAt = Date.now();
+  };
+
+  const onScroll = ({ nativeEvent }) => {
+    const distance = scroller.onScroll(nativeEvent);
+    if (distance === 0) {
+      return;
+    }
+    const verse = scroller.verseInView(verses);
+    clearTimeout(latest.settling);
+    latest.settling = setTimeout(() => reading.see(verse), SETTLE_MS);
+
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const left =
+      contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const isNearEnd = Math.min(contentOffset.y, left) < TUCK_BELOW;
+    if (isInHand() && (isNearEnd || Math.abs(distance) > TUCK_STEP)) {
+      touch();
+      onHandScroll(distance > 0 && !isNearEnd);
+    }
+  };
+
+  const room = () => latest.viewHeight - frame.paddingTop - frame.paddingBottom;
+
+  return {
+    isWhole,
+    range: isWhole ? [0, rows.length] : firstRows,
+    rowRef: scroller.rowRef,
+    reveal: verse => {
+      latest.touchedAt = -Infinity;
+      scroller.reveal(verse, room());
+    },
+    follow: verse => isInHand() || scroller.reveal(verse, room(), true),
+    props: {
+      ref: scroller.viewRef,
+      scrollEventThrottle: 48,
+      onScroll,
+      onContentSizeChange: scroller.onContentSizeChange,
+      onScrollBeginDrag: touch,
+      onTouchMove: touch,
+      onWheel: touch,
+      onLayout: ({ nativeEvent }) => {
+        latest.viewHeight = nativeEvent.layout.height;
+      },
+    },
+  };
+};

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { LINE_SPACINGS } from '../../../constants/reading.js';
+import { usePrefs } from '../../../context/useRecords.js';
+import { scriptProps } from '../../scripture/scripts.js';
+
+/** How the reader likes this translation set. `type` is the props of a line of it. */
+export const useLook = ({ language, direction } = {}) => {
+  const { textSize, spacing, redLetters, footnotes } = usePrefs('readerPrefs');
+
+  return useMemo(
+    () => ({
+      type: scriptProps(language, [
+        textSize,
+        textSize * LINE_SPACINGS[spacing],
+      ]),
+      titleType: scriptProps(language, [textSize * 0.85, textSize * 1.3]),
+      smallType: { fontSize: Math.max(12, Math.round(textSize * 0.62)) },
+      isRtl: direction === 'rtl',
+      redLetters,
+      footnotes,
+    }),
+    [language, direction, textSize, spacing, redLetters, footnotes],
+  );
+};

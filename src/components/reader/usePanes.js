@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { LAYOUT } from '../../constants/tokens.js';
+import { useLayout } from '../../context/useLayout.js';
+import { getFold, onFold } from '../../device/fold';
+
+const DRAWER_SHARE = 0.58;
+
+const useFold = () => {
+  const [fold, setFold] = useState(null);
+  useEffect(() => {
+    getFold().then(setFold);
+    return onFold(setFold);
+  }, []);
+  return fold;
+};
+
+/**
+ * How the text and the study pane share the window: side by side where there is
+ * room or a hinge, and otherwise with the pane as a drawer.
+ */
+export const usePanes = () => {
+  const { width, height, isWide, clearance } = useLayout();
+  const fold = useFold();
+  const [wish, setIsStudying] = useState(null);
+
+  const hinge = fold?.separating && fold.orientation;
+  const isSplit = hinge === 'vertical';
+  const hasSide = hinge ? isSplit : width >= 2 * LAYOUT.sidePaneWidth;
+  const isStudying = wish ?? (hasSide && (isSplit || isWide));
+  const isBeside = hasSide && isStudying;
+
+  const gap = isSplit ? fold.width : 0;
+  const paneWidth = isSplit
+    ? width - fold.x - gap
+    : LAYOUT.sidePaneWidth + clearance.right;
+  // The text keeps off a hinge even while the pane is shut.
+  const right = isBeside || isSplit ? paneWidth + gap : clearance.right;
+
+  return {
+    isStudying,
+    setIsStudying,
+    isBeside,
+    isDrawer: isStudying && !hasSide,
+    textFrame: {
+      marginLeft: clearance.left,
+      width: width - clearance.left - right,
+    },
+    paneFrame: {
+      marginLeft: gap,
+      width: paneWidth,
+      paddingLeft: isSplit ? 16 : 0,
+      paddingRight: clearance.right + 16,
+      paddingBottom: clearance.bottom + 16,
+    },
+    drawerHeight: hinge ? height - fold.y - fold.height : height * DRAWER_SHARE,
+  };
+};

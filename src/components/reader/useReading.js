@@ -1,0 +1,103 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  useInstalledPacks,
+  usePackQuery,
+  useReadingTranslation,
+} from '../../context/useLibrary.js';
+import { usePrefs } from '../../context/useRecords.js';
+import { layOutChapter } from '../../rules/bible/layOutChapter.js';
+import { CHAPTERS, chapterOf, parseRef } from '../../rules/bible/references.js';
+import { useNumbering } from './useNumbering.js';
+
+const useBlocks = (translation, chapter) =>
+  usePackQuery(chapter && translation, ['chapter', chapter], library =>
+    library.readChapter(translation, chapter),
+  );
+
+/**
+ * Where the reader is, and the text there. The place is kept in English numbering,
+ * so it holds when the translation changes; `chapter` is in the translation's own.
+ */
+export const useReading = ({ start, spoken, onMove }) => {
+  const translation = useReadingTranslation();
+  const pack = useInstalledPacks()[translation];
+  // The band behind a spoken verse needs the verse on lines of its own.
+  const byVerse = usePrefs('readerPrefs')?.byVerse || Boolean(spoken);
+  const numberingQuery = useNumbering(translation);
+  const numbering = numberingQuery.data;
+  const [place, setPlace] = useState({ ref: start, visit: 0 });
+
+  const ownRef =
+    place.translation === translation
+      ? place.ownRef
+      : numbering?.toOwn(place.ref);
+  const chapter = chapterOf(ownRef ?? place.ref);
+  const chapters = numbering?.chapters ?? CHAPTERS;
+  const index = chapters.indexOf(chapter);
+  const [previous, next] =
+    index < 0 ? [] : [chapters[index - 1], chapters[index + 1]];
+
+  const blocksQuery = useBlocks(translation, numbering && chapter);
+  const blocks = blocksQuery.data;
+  // The neighbours are read ahead, so that a swipe finds them ready.
+  useBlocks(translation, blocks && previous);
+  useBlocks(translation, blocks && next);
+
+  const text = useMemo(
+    () =>
+      blocks &&
+      layOutChapter(
+        blocks,
+        number => numbering.toEnglish(`${chapter}.${number}`),
+        byVerse,
+      ),
+    [blocks, numbering, chapter, byVerse],
+  );
+
+  const move = (target, visits) => {
+    const ref = numbering?.toEnglish(target) ?? target;
+    setPlace(({ visit }) => ({
+      ref,
+      ownRef: target,
+      translation,
+      visit: visit + visits,
+    }));
+    onMove?.(ref);
+  };
+
+  // The page turns with the narration, unless the reader has gone elsewhere.
+  const spokenChapter =
+    spoken && numbering && chapterOf(numbering.toOwn(spoken));
+  const lastSpoken = useRef(spokenChapter);
+  const followNarration = useEffectEvent(() => {
+    if (
+      spokenChapter &&
+      spokenChapter !== chapter &&
+      lastSpoken.current === chapter
+    ) {
+      move(spokenChapter, 1);
+    }
+    lastSpoken.current = spokenChapter;
+  });
+  useEffect(() => followNarration(), [spokenChapter]);
+
+  return {
+    translation,
+    pack,
+    chapters,
+    chapter,
+    englishChapter: chapterOf(numbering?.toEnglish(chapter) ?? chapter),
+    previous,
+    next,
+    text,
+    place: place.ref,
+    verseNumber: ownRef && parseRef(ownRef).start.verse,
+    visit: place.visit,
+    failed: [numberingQuery, blocksQuery].find(query => query.error),
+    toOwn: ref => numbering?.toOwn(ref) ?? ref,
+    /** Jumps to a chapter. */
+    go: target => move(target, 1),
+    /** Notes the verse that was scrolled to; without one, the chapter's top. */
+    see: verse => move(verse ? `${chapter}.${verse.number}` : chapter, 0),
+  };
+};

@@ -1,0 +1,110 @@
+import {
+  faBookOpen,
+  faBrain,
+  faCommentDots,
+  faCopy,
+  faPen,
+  faShareNodes,
+  faTableColumns,
+} from '@fortawesome/free-solid-svg-icons';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../constants/routes.js';
+import { useApp } from '../../context/AppContext';
+import { useToast } from '../../context/ToastContext';
+import { useFormat } from '../../context/useFormat.js';
+import { useInstalledPacks, usePassage } from '../../context/useLibrary.js';
+import { useRecords } from '../../context/useRecords.js';
+import { copyText } from '../../device/clipboard';
+import { citePassage, joinVerses } from '../../rules/bible/quotation.js';
+import { versesIn } from '../../rules/bible/references.js';
+import Grid from '../common/Grid';
+import { useShareText } from '../useShareText.js';
+import ActionTile from './ActionTile';
+import NoteRows from './NoteRows';
+import Swatches from './Swatches';
+import { usePush } from './usePush.js';
+
+/** The colour that every verse of the passage has, if they agree. */
+const useSharedColor = (translation, passage) => {
+  const refs = new Set(versesIn(passage));
+  const colors = (useRecords('highlights') ?? [])
+    .filter(each => each.translation === translation && refs.has(each.ref))
+    .map(each => each.color);
+  return colors.length === refs.size && new Set(colors).size === 1
+    ? colors[0]
+    : null;
+};
+
+/** The verse menu's content. In the Reader, `onStudy` takes the place of opening the chapter. */
+const VerseActions = ({ translation, passage, onStudy, onDone }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const push = usePush();
+  const toast = useToast();
+  const shareText = useShareText();
+  const { bible, memory } = useApp();
+  const pack = useInstalledPacks()[translation];
+  const { data: verses } = usePassage(translation, passage);
+  const color = useSharedColor(translation, passage);
+  const lacksText = !verses?.length;
+
+  const quote = () =>
+    `${joinVerses(verses)}\n${citePassage(passage, verses, t)} ${pack.abbreviation}`;
+  const report = (work, text) =>
+    work.then(() => toast.success(text), toast.error);
+  const closing = act => value => {
+    onDone();
+    act(value);
+  };
+  const tile = (name, icon, act, disabled) => (
+    <ActionTile
+      icon={icon}
+      label={t(name)}
+      disabled={disabled}
+      onPress={closing(act)}
+    />
+  );
+
+  return (
+    <>
+      <Swatches
+        value={color}
+        onChange={closing(chosen =>
+          bible.highlight(translation, passage, chosen).catch(toast.error),
+        )}
+      />
+      <Grid columns={3}>
+        {tile('bible.note', faPen, () => push(ROUTES.noteEditor, { passage }))}
+        {tile('bible.memorize', faBrain, () =>
+          report(
+            memory.add(translation, passage),
+            t('memory.added', { passage: format.ref(passage) }),
+          ),
+        )}
+        {tile('bible.compare', faTableColumns, () =>
+          push(ROUTES.compare, { passage }),
+        )}
+        {onStudy
+          ? tile('bible.study.title', faCommentDots, onStudy)
+          : tile('bible.readChapter', faBookOpen, () =>
+              push(ROUTES.passage, { passage }),
+            )}
+        {tile(
+          'common.copy',
+          faCopy,
+          () => report(copyText(quote()), t('common.copied')),
+          lacksText,
+        )}
+        {tile(
+          'common.share',
+          faShareNodes,
+          () => shareText(quote()),
+          lacksText,
+        )}
+      </Grid>
+      <NoteRows passage={passage} lines={2} onOpen={onDone} />
+    </>
+  );
+};
+
+export default VerseActions;

@@ -1,0 +1,10 @@
+import { BackHandler } from 'react-native';
+
+/** Takes over Android's back button until the function that it gives is called. */
+export const onDismissKey = dismiss => {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    dismiss();
+    return true;
+  });
+  return () => subscription.remove();
+};

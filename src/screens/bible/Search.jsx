@@ -1,0 +1,59 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Header from '../../components/common/Header';
+import Screen from '../../components/common/Screen';
+import SearchField from '../../components/common/SearchField';
+import TranslationPill from '../../components/reader/header/TranslationPill';
+import { usePush } from '../../components/scripture/usePush.js';
+import { ROUTES } from '../../constants/routes.js';
+import SearchResults from './components/SearchResults';
+import SearchScope from './components/SearchScope';
+import { useTypedRefs } from './components/useTypedRefs.js';
+import { useVerseSearch } from './components/useVerseSearch.js';
+
+const Search = () => {
+  const { t } = useTranslation();
+  const push = usePush();
+  const [text, setText] = useState('');
+  const [scope, setScope] = useState('wholeBible');
+  const search = useVerseSearch(text, scope);
+  const typedRefs = useTypedRefs(useDeferredValue(text));
+
+  // A word such as "mark" or "job" is a search, even though it names a book.
+  const submit = () => {
+    if (typedRefs.length > 0 && (/\d/.test(text) || !search.found?.count)) {
+      push(ROUTES.passage, { passage: typedRefs[0].passage });
+    }
+  };
+
+  return (
+    <Screen
+      column="list"
+      scrolls={false}
+      header={
+        <View className="gap-1">
+          <Header title={t('common.search')}>
+            <TranslationPill />
+          </Header>
+          <SearchField
+            label={t('bible.search.field')}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={submit}
+            autoFocus
+          />
+          <SearchScope
+            value={scope}
+            counts={search.found?.counts}
+            onChange={setScope}
+          />
+        </View>
+      }
+    >
+      <SearchResults {...search} typedRefs={typedRefs} />
+    </Screen>
+  );
+};
+
+export default Search;

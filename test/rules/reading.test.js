@@ -1,0 +1,99 @@
+import {
+  layOutChapter,
+  openingOffset,
+  screenful,
+} from '../../src/rules/bible/layOutChapter.js';
+import { citePassage, omittedVerses } from '../../src/rules/bible/quotation.js';
+import { afterTap, joinHighlights } from '../../src/rules/bible/selection.js';
+
+const BLOCKS = [
+  {
+    kind: 'title',
+    spans: [{ text: 'A song' }, { text: '', note: 'Or a poem' }],
+  },
+  {
+    kind: 'paragraph',
+    spans: [
+      { verse: 1, text: 'One. ' },
+      { verse: 1, text: '', note: 'Or first' },
+      { verse: 2, text: 'Two.' },
+    ],
+  },
+  { kind: 'heading', spans: [{ text: 'Next' }] },
+  { kind: 'poetry', spans: [{ verse: 3, text: 'Three,' }] },
+  { kind: 'poetry', spans: [{ verse: 3, text: 'and more.' }] },
+];
+const layOut = byVerse =>
+  layOutChapter(BLOCKS, number => `PSA.1.${number}`, byVerse);
+
+test('a title’s footnote goes with the first verse', () => {
+  expect(layOut().verses[0].footnotes).toMatchObject([
+    { letter: 'a', note: 'Or a poem' },
+    { letter: 'b', note: 'Or first' },
+  ]);
+});
+
+test('the words to highlight end before the space and the footnote', () => {
+  expect(layOut().rows[1].runs[0]).toMatchObject({
+    spans: [{ text: 'One.' }],
+    lastNotes: [{ letter: 'b' }],
+  });
+});
+
+test('setting each verse on its own line moves no verse', () => {
+  expect(layOut(true).rows).toHaveLength(BLOCKS.length + 1);
+  expect(layOut(true).verses).toEqual(layOut().verses);
+});
+
+test('a verse opens at its heading, with earlier rows to fill the screen', () => {
+  const { rows, verses } = layOut();
+  const offset = openingOffset(rows, verses[2], 40);
+  expect(offset).toBe(rows[2].start);
+  expect(screenful(rows, offset, { lines: 1, lineLength: 40 })).toEqual([2, 4]);
+  expect(screenful(rows, offset, { lines: 3, lineLength: 40 })).toEqual([1, 5]);
+});
+
+test.each([
+  [null, 36, 'ACT.8.36'],
+  ['ACT.8.36', 36, null],
+  ['ACT.8.38', 35, 'ACT.8.35-ACT.8.38'],
+  ['ACT.8.35-ACT.8.38', 38, 'ACT.8.35-ACT.8.36'],
+  ['ACT.8.36-ACT.8.39', 36, 'ACT.8.38-ACT.8.39'],
+])('with %s selected, a tap on verse %i gives %s', (selection, verse, next) => {
+  const refs = [35, 36, 38, 39].map(number => `ACT.8.${number}`);
+  expect(afterTap(selection, `ACT.8.${verse}`, refs)).toBe(next);
+});
+
+test('neighbouring highlights join only in one colour and translation', () => {
+  const highlights = [
+    ['web', 10, 'gold'],
+    ['web', 9, 'gold'],
+    ['kjv', 10, 'gold'],
+    ['web', 11, 'blue'],
+  ].map(([translation, verse, color]) => ({
+    translation,
+    ref: `JHN.1.${verse}`,
+    color,
+  }));
+  expect(joinHighlights(highlights).map(({ ref }) => ref)).toEqual([
+    'JHN.1.9-JHN.1.10',
+    'JHN.1.10',
+    'JHN.1.11',
+  ]);
+});
+
+test('a quotation names the verses left out, and numbers that differ', () => {
+  expect(
+    omittedVerses('ACT.8.36-ACT.8.38', [
+      { ref: 'ACT.8.36' },
+      { ref: 'ACT.8.38' },
+    ]),
+  ).toEqual(['ACT.8.37']);
+  expect(
+    citePassage(
+      'MAL.4.1',
+      [{ ref: 'MAL.4.1', ownRef: 'MAL.3.19' }],
+      () => 'Malachi',
+    ),
+  ).toBe('Malachi 4:1 (3:19)');
+});
