@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Header from '../../components/common/Header';
@@ -18,7 +18,7 @@ const Search = () => {
   const [text, setText] = useState('');
   const [scope, setScope] = useState('wholeBible');
   const search = useVerseSearch(text, scope);
-  const typedRefs = useTypedRefs(useDeferredValue(text));
+  const typedRefs = useTypedRefs(text);
 
   // A word such as "mark" or "job" is a search, even though it names a book.
   const submit = () => {

@@ -1,0 +1,106 @@
+import { TABLET } from './support/chromium.js';
+import { button, checkScreen, expect, field, needPacks, openTab, press, shown, test } from './support/fixtures.js';
+import { openChapter, switchTranslation, tab } from './support/readerSteps.js';
+
+const pane = page => page.getByRole('complementary', { name: 'Study pane' });
+const paneTitle = page => pane(page).getByRole('heading', { level: 2 }).first();
+const download = page => pane(page).getByRole('button', { name: /^Download/ }).click();
+
+test('beside the text, the pane follows the verse in view and keeps off a hinge', async ({ openApp }) => {
+  const page = await openApp({ viewport: TABLET });
+  await openTab(page, 'Bible');
+  await expect(paneTitle(page)).toHaveText('John 1:1');
+  const { y } = await button(page, 'Verse 19').boundingBox();
+  await page.mouse.move(400, 400);
+  await button(page, 'Verse 51').waitFor();
+  await page.mouse.wheel(0, y - 85);
+  await expect(paneTitle(page)).toHaveText('John 1:19');
+  await press(page, 'Next verse');
+  await expect(paneTitle(page)).toHaveText('John 1:20');
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setDeviceMetricsOverride', {
+    width: 1114,
+    height: 720,
+    deviceScaleFactor: 1,
+    mobile: false,
+    displayFeature: { orientation: 'vertical', offset: 540, maskLength: 34 },
+  });
+  const textEnd = async () => {
+    const { x, width } = await page.getByTestId('chapter').boundingBox();
+    return x + width;
+  };
+  await expect.poll(textEnd).toBe(540);
+  expect((await pane(page).boundingBox()).x).toBeGreaterThanOrEqual(574);
+});
+
+test.describe('with the library', () => {
+  needPacks('bsb', 'wlc', 'crossrefs', 'greek', 'henry-concise');
+
+  test('a verse is studied in the drawer, and a reference followed and left', async ({ openApp }) => {
+    const page = await openApp();
+    await openTab(page, 'Bible');
+    await button(page, 'Translation: BSB').waitFor();
+    await openChapter(page, 'John', 3);
+    await press(page, 'Reading options');
+    await page.getByRole('switch', { name: 'Words of Jesus in red' }).click();
+    await expect(shown(page, /Truly, truly, I tell you/)).toHaveCSS('color', 'rgb(185, 28, 28)');
+    await checkScreen(page, 'reading-options');
+    await press(page, 'Close');
+
+    await page.getByRole('link', { name: 'Footnote a' }).click();
+    await expect(paneTitle(page)).toHaveText('John 3:3');
+    await expect(pane(page)).toContainText('born from above');
+    await tab(page, 'Commentary').click();
+    await download(page);
+    await expect(pane(page)).toContainText('Nicodemus');
+    await checkScreen(page, 'commentary');
+    await tab(page, 'Greek').click();
+    await download(page);
+    await press(page, /^ἀπεκρίθη/);
+    await expect(pane(page)).toContainText('ἀποκρίνομαι');
+    await checkScreen(page, 'greek-words');
+
+    await tab(page, 'Related').click();
+    await download(page);
+    const reference = pane(page).getByRole('button', { name: /· BSB/ }).first();
+    await reference.waitFor();
+    await checkScreen(page, 'cross-references');
+    await reference.click();
+    await expect(page.locator('[aria-current=true]').first()).toBeInViewport();
+    await checkScreen(page, 'passage');
+    await press(page, 'Back');
+    await expect(paneTitle(page)).toHaveText('John 3:3');
+  });
+
+  test('Hebrew reads right to left, at the same passage under its own numbers', async ({ openApp }) => {
+    const page = await openApp();
+    await openTab(page, 'Bible');
+    await press(page, 'Translation: BSB');
+    await press(page, 'Get more translations');
+    await press(page, /^Download.*(Hebrew Old|Leningrad)/);
+    await press(page, 'Back');
+    await openChapter(page, 'Psalms', 51);
+    await checkScreen(page, 'reader-poetry');
+    await press(page, 'Verse 1');
+    await press(page, 'Compare');
+    await expect(shown(page, 'Psalm 51:1 (51:3) · WLC')).toBeVisible();
+    await checkScreen(page, 'compare');
+    await press(page, 'Back');
+
+    await openChapter(page, 'Malachi', 4);
+    await switchTranslation(page, /WLC/);
+    await expect(button(page, 'Passage: Malachi 3')).toBeVisible();
+    await expect(button(page, 'Verse 19')).toBeInViewport();
+    await expect(button(page, 'Verse 19')).toHaveCSS('direction', 'rtl');
+    await checkScreen(page, 'reader-hebrew');
+
+    await press(page, 'Search the Bible');
+    await field(page, 'Words or a reference').fill('בראשית');
+    await expect(button(page, /^Genesis 1:1/)).toBeVisible();
+    await field(page, 'Words or a reference').fill('John 1');
+    await press(page, 'Go to John 1');
+    await expect(shown(page, /John 1 is not part of this text/)).toBeVisible();
+    await checkScreen(page, 'reader-lacking');
+  });
+});
