@@ -1,14 +1,28 @@
-import { button, checkScreen, expect, field, openTab, press, shown, test } from './support/fixtures.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  openTab,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
 import { openChapter, switchTranslation, tab } from './support/readerSteps.js';
 
 const GOLD = 'rgb(253, 235, 168)';
 const JOHN_1_1 = /^In the beginning was the Word/;
 const JOHN_1_2 = /^The same was in the beginning/;
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const heading = (page, name) =>
+  page.getByRole('heading', { name, exact: true });
 
-test('a range is copied, highlighted and noted, and a second browser lists the marks', async ({ openApp }) => {
-  const page = await openApp({ permissions: ['clipboard-read', 'clipboard-write'] });
+test('a range is copied, highlighted and noted, and a second browser lists the marks', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await openTab(page, 'Bible');
   await shown(page, JOHN_1_1).hover();
   await page.mouse.down();
@@ -17,7 +31,9 @@ test('a range is copied, highlighted and noted, and a second browser lists the m
   await shown(page, JOHN_1_2).click();
   await checkScreen(page, 'verse-menu');
   await press(page, 'Copy');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^In the beginning.*with God\.\nJohn 1:1–2 WEB$/);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^In the beginning.*with God\.\nJohn 1:1–2 WEB$/,
+  );
 
   await press(page, 'Verse 1');
   await press(page, 'Verse 2');
@@ -41,7 +57,9 @@ test('a range is copied, highlighted and noted, and a second browser lists the m
   await checkScreen(second, 'reader');
   await press(second, 'Reading options');
   await press(second, 'Highlights and notes');
-  await expect(button(second, /^John 1:1–2 · WEB In the beginning/i)).toBeVisible();
+  await expect(
+    button(second, /^John 1:1–2 · WEB In the beginning/i),
+  ).toBeVisible();
   await checkScreen(second, 'highlights');
   await tab(second, 'Notes').click();
   await field(second, 'Search your notes').fill('LIGHT');
@@ -51,7 +69,9 @@ test('a range is copied, highlighted and noted, and a second browser lists the m
   await expect(shown(second, 'No notes here')).toBeVisible();
 });
 
-test('the place holds through a new translation, a new size and a restart', async ({ openApp }) => {
+test('the place holds through a new translation, a new size and a restart', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await openTab(page, 'Bible');
   await press(page, /^Passage:/);
@@ -70,7 +90,8 @@ test('the place holds through a new translation, a new size and a restart', asyn
   await expect(heading(page, 'Psalm 119')).toBeVisible();
 
   const verse = button(page, 'Verse 105');
-  const distanceFromTop = async () => Math.abs((await verse.boundingBox())?.y - 100);
+  const distanceFromTop = async () =>
+    Math.abs((await verse.boundingBox())?.y - 100);
   await page.mouse.wheel(0, (await verse.boundingBox()).y - 75);
   await expect(tab(page, 'Today')).toBeHidden();
   await expect(button(page, /^Passage:/)).not.toBeInViewport();
@@ -82,7 +103,10 @@ test('the place holds through a new translation, a new size and a restart', asyn
   await press(page, 'Reading options');
   await press(page, 'Increase: Text size');
   await page.getByRole('radio', { name: 'Wide' }).click();
-  await expect(shown(page, /a lamp unto my feet/)).toHaveCSS('line-height', '38px');
+  await expect(shown(page, /a lamp unto my feet/)).toHaveCSS(
+    'line-height',
+    '38px',
+  );
   await expect.poll(distanceFromTop).toBeLessThan(60);
 
   await page.reload();
@@ -91,8 +115,10 @@ test('the place holds through a new translation, a new size and a restart', asyn
   await expect(shown(page, /^is$/)).toHaveCSS('font-family', 'Literata-Italic');
 });
 
-test('search works offline as you type, and Back returns to it', async ({ openApp }) => {
-  const page = await openApp();
+test('search works offline as you type, and Back returns to it', async ({
+  openApp,
+}) => {
+  const page = await openApp({ serviceWorkers: 'allow' });
   await openTab(page, 'Bible');
   await switchTranslation(page, /King James/);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -111,7 +137,10 @@ test('search works offline as you type, and Back returns to it', async ({ openAp
   await query.fill('"good shepherd"');
   await expect(shown(page, '2 verses')).toBeVisible();
   await press(page, /^John 10:14/);
-  await expect(button(page, 'Verse 14')).toHaveAttribute('aria-current', 'true');
+  await expect(button(page, 'Verse 14')).toHaveAttribute(
+    'aria-current',
+    'true',
+  );
   await expect(button(page, 'Verse 14')).toBeInViewport();
   await press(page, 'Back');
 
@@ -122,7 +151,9 @@ test('search works offline as you type, and Back returns to it', async ({ openAp
   await query.fill('Hechos 8:37');
   await query.press('Enter');
   await switchTranslation(page, /World English/);
-  await expect(shown(page, 'This translation leaves out Acts 8:37.')).toBeVisible();
+  await expect(
+    shown(page, 'This translation leaves out Acts 8:37.'),
+  ).toBeVisible();
   await switchTranslation(page, /King James/);
   await press(page, 'Verse 37');
   await press(page, 'Compare');

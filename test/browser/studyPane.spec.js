@@ -1,12 +1,27 @@
 import { TABLET } from './support/chromium.js';
-import { button, checkScreen, expect, field, needPacks, openTab, press, shown, test } from './support/fixtures.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  needPacks,
+  openTab,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
 import { openChapter, switchTranslation, tab } from './support/readerSteps.js';
 
 const pane = page => page.getByRole('complementary', { name: 'Study pane' });
 const paneTitle = page => pane(page).getByRole('heading', { level: 2 }).first();
-const download = page => pane(page).getByRole('button', { name: /^Download/ }).click();
+const download = page =>
+  pane(page)
+    .getByRole('button', { name: /^Download/ })
+    .click();
 
-test('beside the text, the pane follows the verse in view and keeps off a hinge', async ({ openApp }) => {
+test('beside the text, the pane follows the verse in view and keeps off a hinge', async ({
+  openApp,
+}) => {
   const page = await openApp({ viewport: TABLET });
   await openTab(page, 'Bible');
   await expect(paneTitle(page)).toHaveText('John 1:1');
@@ -37,14 +52,19 @@ test('beside the text, the pane follows the verse in view and keeps off a hinge'
 test.describe('with the library', () => {
   needPacks('bsb', 'wlc', 'crossrefs', 'greek', 'henry-concise');
 
-  test('a verse is studied in the drawer, and a reference followed and left', async ({ openApp }) => {
+  test('a verse is studied in the drawer, and a reference followed and left', async ({
+    openApp,
+  }) => {
     const page = await openApp();
     await openTab(page, 'Bible');
     await button(page, 'Translation: BSB').waitFor();
     await openChapter(page, 'John', 3);
     await press(page, 'Reading options');
     await page.getByRole('switch', { name: 'Words of Jesus in red' }).click();
-    await expect(shown(page, /Truly, truly, I tell you/)).toHaveCSS('color', 'rgb(185, 28, 28)');
+    await expect(shown(page, /Truly, truly, I tell you/)).toHaveCSS(
+      'color',
+      'rgb(185, 28, 28)',
+    );
     await checkScreen(page, 'reading-options');
     await press(page, 'Close');
 
@@ -73,7 +93,9 @@ test.describe('with the library', () => {
     await expect(paneTitle(page)).toHaveText('John 3:3');
   });
 
-  test('Hebrew reads right to left, at the same passage under its own numbers', async ({ openApp }) => {
+  test('Hebrew reads right to left, at the same passage under its own numbers', async ({
+    openApp,
+  }) => {
     const page = await openApp();
     await openTab(page, 'Bible');
     await press(page, 'Translation: BSB');
