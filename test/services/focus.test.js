@@ -106,11 +106,14 @@ test('never blocked with all habits done, and never two grants', async () => {
   let phone = await withBlocking();
   let granted = 0;
 
+  const moveClock = async minutes => {
+    phone = await reopenAt(phone, phone.device.now() + minutes * 60000);
+  };
   const acts = {
     tick: number =>
       phone.account.habits.tick(KINDS[number & 1], phone.clock.today(), number > 5),
-    moveClock: minutes => reopenAt(phone, phone.device.now() + minutes * 60000),
-    sleep: hours => reopenAt(phone, phone.device.now() + Math.abs(hours) * 3600000),
+    moveClock,
+    sleep: hours => moveClock(Math.abs(hours) * 60),
     askTwice: async () => {
       const { focus } = phone.account;
       const { grant } = focus.getState();
