@@ -35,7 +35,11 @@ export const createWidget = account => {
     }
     const [prefs] = await records.list('readerPrefs');
     const { installed } = library.getState();
-    const translation = pickTranslation(installed, prefs?.translation);
+    const translation = pickTranslation(
+      installed,
+      prefs?.translation,
+      i18n.language,
+    );
     const today = clock.today();
     const edition = [today, translation, i18n.language].join();
     if (edition === (await storage.get('widget'))) {

@@ -1,5 +1,14 @@
 import { attachBlocker } from '../../dev/blockerInBrowser.js';
-import { button, checkScreen, expect, openTab, press, shown, test } from './support/fixtures.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  openTab,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
 
 const openFocus = async page => {
   await openTab(page, 'More');
@@ -12,7 +21,9 @@ const goEarnABreak = async page => {
   await press(page, 'Earn a break');
 };
 
-test('blocking needs a phone and permission, and a new user can earn a break', async ({ openApp }) => {
+test('blocking needs a phone and permission, and a new user can earn a break', async ({
+  openApp,
+}) => {
   const page = await openApp({ time: '2027-01-07T09:00' });
   await openFocus(page);
   await expect(shown(page, 'Blocking is done by the phone app')).toBeVisible();
@@ -34,6 +45,21 @@ test('blocking needs a phone and permission, and a new user can earn a break', a
   await expect(shown(page, 'Our Father in heaven')).toBeVisible();
   await press(page, 'Amen');
   await press(page, 'Go on without one');
+
+  await openFocus(page);
+  await page.getByRole('radio', { name: 'Review one verse' }).click();
+  await press(page, 'Save changes');
+  await goEarnABreak(page);
+  await expect(shown(page, 'a lamp to my feet')).toBeVisible();
+  await checkScreen(page, 'earn-first-verse');
+  await press(page, 'Recall it');
+  await checkScreen(page, 'earn-verse');
+  await field(page, 'Type the first letter of each word').pressSequentially(
+    'ywialtmfaalfmp',
+  );
+  await press(page, 'Continue');
+  await press(page, 'Start 5-minute break');
+  await expect(shown(page, 'On a break')).toBeVisible();
 
   await openFocus(page);
   await press(page, 'Turn off blocking');
@@ -59,7 +85,9 @@ const standInForTray = () => {
   };
 };
 
-test('a reminder asks for permission, shows on time and opens its module', async ({ openApp }) => {
+test('a reminder asks for permission, shows on time and opens its module', async ({
+  openApp,
+}) => {
   const page = await openApp({
     time: '2027-01-07T06:30',
     fill: account => account.memory.add('kjv', 'PHP.4.13'),

@@ -67,7 +67,9 @@ describe('typed websites', () => {
 });
 
 const rule = { ...blockRules.defaults, targets: ['app:a'], domains: ['a.com'] };
-const between = (start, end, days = [1]) => ({ schedule: { days, start, end } });
+const between = (start, end, days = [1]) => ({
+  schedule: { days, start, end },
+});
 
 test.each([
   ['nothingChosen', { targets: [], domains: [] }],

@@ -36,7 +36,9 @@ test('a break ends with the app closed, and another can then be earned', async (
   expect(isLockedAt(phone, '2027-01-07T10:05')).toBe(true);
 
   phone = await reopenAt(phone, '2027-01-07T10:04:58');
-  await expect(phone.account.focus.startBreak()).rejects.toThrow('noBreak.break');
+  await expect(phone.account.focus.startBreak()).rejects.toThrow(
+    'noBreak.break',
+  );
   expect(isLockedAt(phone, '2027-01-07T10:05')).toBe(true);
 
   phone.device.setTime('2027-01-07T10:05');
@@ -81,7 +83,10 @@ test('a break that the phone could not end is not granted', async () => {
   const { account, device } = await withBlocking();
   device.blocker.isBroken = true;
   await expect(account.focus.startBreak()).rejects.toThrow('notArmed');
-  expect(account.focus.getState()).toMatchObject({ phase: 'blocked', grant: null });
+  expect(account.focus.getState()).toMatchObject({
+    phase: 'blocked',
+    grant: null,
+  });
 });
 
 test.each([
@@ -111,7 +116,11 @@ test('never blocked with all habits done, and never two grants', async () => {
   };
   const acts = {
     tick: number =>
-      phone.account.habits.tick(KINDS[number & 1], phone.clock.today(), number > 5),
+      phone.account.habits.tick(
+        KINDS[number & 1],
+        phone.clock.today(),
+        number > 5,
+      ),
     moveClock,
     sleep: hours => moveClock(Math.abs(hours) * 60),
     askTwice: async () => {
@@ -119,13 +128,19 @@ test('never blocked with all habits done, and never two grants', async () => {
       const { grant } = focus.getState();
       const now = phone.clock.stamp();
       const isRunning = grant?.grantedAt <= now && now < grant?.expiresAt;
-      const results = await Promise.allSettled([focus.startBreak(), focus.startBreak()]);
+      const results = await Promise.allSettled([
+        focus.startBreak(),
+        focus.startBreak(),
+      ]);
       const given = results.filter(({ status }) => status === 'fulfilled');
       expect(given.length).toBeLessThanOrEqual(isRunning ? 0 : 1);
       granted += given.length;
     },
   };
-  const step = fc.tuple(fc.constantFrom(...Object.keys(acts)), fc.integer({ min: -5, max: 20 }));
+  const step = fc.tuple(
+    fc.constantFrom(...Object.keys(acts)),
+    fc.integer({ min: -5, max: 20 }),
+  );
   const seen = new Set();
 
   await fc.assert(

@@ -5,10 +5,11 @@ import { setUpWorld } from '../support/world.js';
 
 const world = setUpWorld();
 
-
 const remindedAt = async (reminderTime, { kinds = ['memory'], time } = {}) => {
   const phone = await world.addPhone({ time: time ?? '2027-01-07T10:00' });
-  await phone.account.habits.choose(kinds.map(kind => ({ kind, reminderTime })));
+  await phone.account.habits.choose(
+    kinds.map(kind => ({ kind, reminderTime })),
+  );
   await phone.account.reminders.ask();
   return phone;
 };
@@ -20,7 +21,9 @@ const waitingOn = async ({ device }) => {
 
 const expectNext = async (phone, ...times) =>
   expect(
-    (await waitingOn(phone)).slice(0, times.length).map(({ at }) => new Date(at)),
+    (await waitingOn(phone))
+      .slice(0, times.length)
+      .map(({ at }) => new Date(at)),
   ).toEqual(times.map(time => new Date(time)));
 
 test('a habit that is done has no reminder today, and one tomorrow', async () => {
@@ -48,11 +51,14 @@ test.each([
   ['07:00', '03-13', ['03-13T07:00-05:00', '03-14T07:00-04:00']],
   ['02:30', '03-14', ['03-14T03:30-04:00', '03-15T02:30-04:00']],
   ['01:30', '11-07', ['11-07T01:30-04:00', '11-08T01:30-05:00']],
-])('%s comes once a day across the clock change of %s', async (time, day, next) => {
-  setTimeZone('America/New_York');
-  const phone = await remindedAt(time, { time: `2027-${day}T00:10` });
-  await expectNext(phone, ...next.map(moment => `2027-${moment}`));
-});
+])(
+  '%s comes once a day across the clock change of %s',
+  async (time, day, next) => {
+    setTimeZone('America/New_York');
+    const phone = await remindedAt(time, { time: `2027-${day}T00:10` });
+    await expectNext(phone, ...next.map(moment => `2027-${moment}`));
+  },
+);
 
 test('eleven habits fit the system’s limit and are topped up later', async () => {
   let phone = await remindedAt('18:00', { kinds: HABIT_KINDS });
@@ -107,7 +113,10 @@ test('reminders begin once a denial is reversed in the system’s settings', asy
 });
 
 test.each([
-  ['clearing the time', ({ account }) => account.habits.setReminder('memory', null)],
+  [
+    'clearing the time',
+    ({ account }) => account.habits.setReminder('memory', null),
+  ],
   ['turning the habit off', ({ account }) => account.habits.choose([])],
   ['signing out', ({ session }) => session.signOut()],
 ])('%s withdraws its reminders', async (_, act) => {

@@ -20,6 +20,7 @@ export const blockRules = {
     earnMethod: z.enum(['prayer', 'verse']),
   }),
   keyedBy: [],
+  unexported: true,
   defaults: {
     enabled: false,
     targets: [],
@@ -35,4 +36,5 @@ export const breakGrants = {
   kind: 'local',
   schema: z.looseObject({ grantedAt: momentField, expiresAt: momentField }),
   keyedBy: [],
+  unexported: true,
 };

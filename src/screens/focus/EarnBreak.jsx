@@ -11,6 +11,7 @@ import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import { useApp } from '../../context/AppContext';
 import EarnByPrayer from './components/EarnByPrayer';
+import EarnByVerse from './components/EarnByVerse';
 
 const EarnBreak = () => {
   const { t } = useTranslation();
@@ -26,7 +27,8 @@ const EarnBreak = () => {
   const header = <Header closes title={t('focus.shield.earn')} />;
 
   if (phase === 'blocked' && !isEarned) {
-    return <EarnByPrayer header={header} onDone={() => setIsEarned(true)} />;
+    const Earn = rule.earnMethod === 'prayer' ? EarnByPrayer : EarnByVerse;
+    return <Earn header={header} onDone={() => setIsEarned(true)} />;
   }
   return (
     <Screen column="form" header={header}>

@@ -1,8 +1,19 @@
 import { attachBlocker } from '../../../dev/blockerInBrowser.js';
 import { setUpVault } from '../../../dev/setUpVault.js';
-import { button, checkScreen, expect, field, openTab, press, shown, test } from '../support/fixtures.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  openTab,
+  press,
+  shown,
+  test,
+} from '../support/fixtures.js';
 
-test('5. praying one card unlocks apps for the break, and then they relock', async ({ openApp }) => {
+test('5. praying one card unlocks apps for the break, and then they relock', async ({
+  openApp,
+}) => {
   const page = await openApp({
     time: '2027-01-07T09:00',
     fill: async account => {
@@ -14,7 +25,9 @@ test('5. praying one card unlocks apps for the break, and then they relock', asy
   const blocker = await attachBlocker(page);
   const locked = async () => {
     const now = await page.evaluate(() => Date.now());
-    return ['Chatter', 'Clips', 'Tiles', 'example.com'].filter(name => blocker.blocks(name, now));
+    return ['Chatter', 'Clips', 'Tiles', 'example.com'].filter(name =>
+      blocker.blocks(name, now),
+    );
   };
   const chosen = ['Chatter', 'Clips', 'example.com'];
 
