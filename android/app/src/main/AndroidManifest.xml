@@ -100,5 +100,12 @@
         </intent-filter>
       </service>
       <meta-data android:name="com.google.android.gms.car.application" android:resource="@xml/automotive_app" />
+      <receiver
+        android:name=".TimeZoneRestart"
+        android:exported="false">
+        <intent-filter>
+            <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+        </intent-filter>
+      </receiver>
     </application>
 </manifest>
