@@ -18,10 +18,10 @@ const useFold = () => {
  * How the text and the study pane share the window: side by side where there is
  * room or a hinge, and otherwise with the pane as a drawer.
  */
-export const usePanes = () => {
+export const usePanes = startsOpen => {
   const { width, height, isWide, clearance } = useLayout();
   const fold = useFold();
-  const [wish, setIsStudying] = useState(null);
+  const [wish, setIsStudying] = useState(startsOpen || null);
 
   const hinge = fold?.separating && fold.orientation;
   const isSplit = hinge === 'vertical';

@@ -1,10 +1,15 @@
 import { useState } from 'react';
+import { useInstalledPacks } from '../../context/useLibrary.js';
 import { afterTap, firstVerseOf } from '../../rules/bible/selection.js';
+import { CROSS_REFS } from '../../rules/packs/studyPacks.js';
 
 /** The verses that the reader has selected, and the one that the study pane is about. */
-export const useVerseFocus = ({ text, place, visit }, panes) => {
+export const useVerseFocus = ({ text, place, visit }, panes, firstTab) => {
   const [focus, setFocus] = useState({});
-  const [tab, setTab] = useState('crossRefs');
+  const hasCrossRefs = Boolean(useInstalledPacks()[CROSS_REFS]);
+  const [tab, setTab] = useState(
+    firstTab ?? (hasCrossRefs ? 'crossRefs' : 'notes'),
+  );
   // Turning to another chapter lets go of both.
   const { selection, studied } = focus.visit === visit ? focus : {};
   const set = values => setFocus({ ...values, visit });

@@ -22,7 +22,7 @@ const StudyPane = ({
   trailing,
 }) => {
   const { t } = useTranslation();
-  const Tab = TABS[tab];
+  const Tab = TABS[tab] ?? VerseNotes;
 
   return (
     <View

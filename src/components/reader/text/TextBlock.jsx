@@ -36,12 +36,7 @@ const TextBlock = ({
   const words = runs.map((run, at) => (
     <Fragment key={at}>
       {at > 0 && ' '}
-      {run.isFirst && !(hangs && at === 0) && (
-        <>
-          {numberOf(at)}
-          {'\u202f'}
-        </>
-      )}
+      {run.isFirst && !(hangs && at === 0) && numberOf(at)}
       <VerseWords run={run} mark={marks[at]} look={look} taps={taps} />
     </Fragment>
   ));

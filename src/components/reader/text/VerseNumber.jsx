@@ -16,16 +16,21 @@ const VerseNumber = ({
   ];
   const tone = hasNote ? 'text-leaf' : 'text-inkSoft';
 
+  // A browser would break the line after a button, and leave the number behind.
   return (
-    <Text
-      role="button"
-      aria-label={label.filter(Boolean).join(', ')}
-      aria-current={isOpened || undefined}
-      onPress={() => taps.verse(verse)}
-      className={`rounded font-uiBold web:leading-snug ${isOpened ? 'bg-leaf text-onFill' : tone}`}
-      style={look.smallType}
-    >
-      {`\u202f${verse.number}${hasNote ? '•' : ''}\u202f`}
+    <Text className="web:whitespace-nowrap">
+      {' '}
+      <Text
+        role="button"
+        aria-label={label.filter(Boolean).join(', ')}
+        aria-current={isOpened || undefined}
+        onPress={() => taps.verse(verse)}
+        className={`rounded font-uiBold web:leading-snug ${isOpened ? 'bg-leaf text-onFill' : tone}`}
+        style={look.smallType}
+      >
+        {`\u202f${verse.number}${hasNote ? '•' : ''}\u202f`}
+      </Text>
+      {'\u202f'}
     </Text>
   );
 };
