@@ -7,7 +7,7 @@ import pLimit from 'p-limit';
  */
 export const createHandOver = (
   { device, i18n, session, inBackground, onClose },
-  { update, clear },
+  { update, clear = () => {} },
 ) => {
   const inTurn = pLimit(1);
   let waiting = null;
@@ -33,8 +33,8 @@ export const createHandOver = (
     stopWaking();
     i18n.off('languageChanged', refreshQuietly);
     const stopWatching = session.subscribe(({ account }) => {
-      stopWatching();
-      if (clear && !account) {
+      if (!account) {
+        stopWatching();
         inTurn(clear).catch(() => {});
       }
     });

@@ -72,6 +72,39 @@ test('blocking needs a phone and permission, and a new user can earn a break', a
   expect(blocker.timetable.enabled).toBe(false);
 });
 
+test('a break is earned with the user’s own verse, by the shield’s link', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({
+    fill: async account => {
+      await account.habits.choose([{ kind: 'memory' }, { kind: 'prayer' }]);
+      await account.memory.add('kjv', 'JHN.11.35');
+    },
+    time: '2027-01-07T09:00',
+  });
+  const blocker = await attachBlocker(page);
+  blocker.permission = 'granted';
+  await page.goto(`${server.url}/focus`);
+  await field(page, 'Websites').fill('example.com');
+  await page.getByRole('radio', { name: 'Review one verse' }).click();
+  await press(page, 'Turn on blocking');
+  await expect(button(page, 'Turn off blocking')).toBeVisible();
+
+  await page.goto(`${server.url}/focus/break`);
+  await field(page, 'Type the first letter of each word').pressSequentially(
+    'jw',
+  );
+  await press(page, 'Continue');
+  blocker.isBroken = true;
+  await press(page, 'Start 5-minute break');
+  await expect(shown(page, 'The phone did not accept this')).toBeVisible();
+  blocker.isBroken = false;
+  await press(page, 'Start 5-minute break');
+  await expect(shown(page, 'On a break')).toBeVisible();
+  await expect(shown(page, '1 left today')).toBeVisible();
+});
+
 // Headless Chromium has no permission prompt and no notification tray.
 const standInForTray = () => {
   window.tray = [];

@@ -40,8 +40,7 @@ export default {
     nextDay: 'The next day',
   },
   breaks: 'Breaks',
-  breakLength: 'Length',
-  minutes: '{{minutes}} min',
+  breakLength: 'Minutes',
   earnBy: 'To earn one',
   methods: {
     prayer: 'Pray one card',

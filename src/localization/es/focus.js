@@ -40,8 +40,7 @@ export default {
     nextDay: 'El día siguiente',
   },
   breaks: 'Pausas',
-  breakLength: 'Duración',
-  minutes: '{{minutes}} min',
+  breakLength: 'Minutos',
   earnBy: 'Para ganar una',
   methods: {
     prayer: 'Orar por una tarjeta',

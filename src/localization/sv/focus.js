@@ -40,8 +40,7 @@ export default {
     nextDay: 'Nästa dag',
   },
   breaks: 'Pauser',
-  breakLength: 'Längd',
-  minutes: '{{minutes}} min',
+  breakLength: 'Minuter',
   earnBy: 'För att få en',
   methods: {
     prayer: 'Be för ett kort',

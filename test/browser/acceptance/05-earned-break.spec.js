@@ -43,7 +43,7 @@ test('5. praying one card unlocks apps for the break, and then they relock', asy
   await expect(shown(page, 'needs its ending')).toBeVisible();
   await field(page, 'Websites').fill(' HTTPS://WWW.Example.com/watch?v=1 ');
   await page.getByRole('switch', { name: /^Only at set times/ }).click();
-  await press(page, 'Decrease: Length');
+  await press(page, 'Decrease: Minutes');
   await press(page, 'Turn on blocking');
   await checkScreen(page, 'focus-disclosure');
   await press(page, 'Agree and open settings');

@@ -1,4 +1,3 @@
-import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ChipGroup from '../../../components/common/ChipGroup';
@@ -12,10 +11,8 @@ const BreakRows = ({ values, onChange }) => {
   return (
     <RowGroup title={t('focus.breaks')}>
       <StepperRow
-        icon={faHourglassHalf}
         label={t('focus.breakLength')}
         value={values.breakMinutes}
-        text={t('focus.minutes', { minutes: values.breakMinutes })}
         {...BREAK_MINUTES}
         onChange={breakMinutes => onChange({ breakMinutes })}
       />

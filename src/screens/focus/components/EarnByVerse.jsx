@@ -2,12 +2,12 @@ import { useState } from 'react';
 import Screen from '../../../components/common/Screen';
 import VerseReview from '../../../components/memory/VerseReview';
 import { useRecords } from '../../../context/useRecords.js';
-import { bySoonestDue } from '../../../rules/memory/scheduler.js';
+import { soonestFirst } from '../../../rules/memory/scheduler.js';
 import FirstVerse from './FirstVerse';
 
 const OneVerse = ({ verses, onDone }) => {
   // Fixed at the start, since its grade changes which verse is due soonest.
-  const [verse, setVerse] = useState(() => [...verses].sort(bySoonestDue)[0]);
+  const [verse, setVerse] = useState(() => soonestFirst(verses)[0]);
   return verse ? (
     <VerseReview verse={verse} onDone={onDone} />
   ) : (
