@@ -6,6 +6,7 @@ import { openLedger } from './services/records/ledger.js';
 import { createRecords } from './services/records/records.js';
 import { openSyncEngine } from './services/sync/syncEngine.js';
 import { createSealer } from './services/vault/sealer.js';
+import { createWidget } from './services/widget.js';
 import { createArchiveStore } from './stores/archive.js';
 import { createBibleStore } from './stores/bible.js';
 import { createDraftsStore } from './stores/drafts.js';
@@ -56,6 +57,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.focus = await openFocusStore(account);
   account.reminders = createRemindersStore(account);
   account.readings = createReadingsStore(account);
+  account.widget = createWidget(account);
   account.bible = createBibleStore(account);
   account.memory = createMemoryStore(account);
   account.prayer = createPrayerStore(account);

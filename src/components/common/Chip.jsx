@@ -32,7 +32,7 @@ const Chip = ({
       <Text
         variant={large ? 'label' : 'caption'}
         tone={tone}
-        className="shrink"
+        className="min-w-0 shrink"
       >
         {label}
       </Text>
