@@ -28,7 +28,7 @@ export const createInvite = async (trx, group, { userId, body }) => {
     .execute();
 };
 
-export const deleteExpiredInvites = db =>
+export const dropOldInvites = db =>
   db
     .deleteFrom('groupInvites')
     .where('expiresAt', '<=', new Date().toISOString())

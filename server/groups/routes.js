@@ -2,12 +2,7 @@ import { emptyReply } from '../../src/rules/api/auth.js';
 import * as api from '../../src/rules/api/groups.js';
 import { demandMember, lockGroup } from './access.js';
 import { changeKey, createGroup, listGroups, removeMember } from './groups.js';
-import {
-  createInvite,
-  deleteExpiredInvites,
-  findInvite,
-  joinGroup,
-} from './invites.js';
+import { createInvite, findInvite, joinGroup } from './invites.js';
 import {
   addRequest,
   listRequests,
@@ -15,8 +10,6 @@ import {
   reviseRequest,
   withdrawRequest,
 } from './requests.js';
-
-const SWEEP_MS = 3600000;
 
 const routeOf = ({ reply = emptyReply, ...schema }) => ({
   schema: { ...schema, response: { 200: reply } },
@@ -117,10 +110,4 @@ export const groupRoutes = async server => {
   );
   memberRoute('delete', '/requests/:requestId', one, withdrawRequest);
   memberRoute('post', '/requests/:requestId/prayers', one, notePrayer);
-
-  const sweep = setInterval(
-    () => deleteExpiredInvites(db).catch(error => server.log.error(error)),
-    SWEEP_MS,
-  ).unref();
-  server.addHook('onClose', async () => clearInterval(sweep));
 };

@@ -2,11 +2,10 @@ import fc from 'fast-check';
 import { setUpVault } from '../../dev/setUpVault.js';
 import { createTranslator } from '../../src/localization/translator.js';
 import { BOOKS } from '../../src/constants/canon.js';
-import { describeRef } from '../../src/rules/bible/describeRef.js';
 import { refExists } from '../../src/rules/bible/references.js';
 import { prayerCards } from '../../src/rules/collections/prayer.js';
 import { shiftDay } from '../../src/rules/days.js';
-import { cardForm } from '../../src/rules/prayer/cardForm.js';
+import { cardForm, writeVerses } from '../../src/rules/prayer/cardForm.js';
 import { toAnswerRows, toCardRows } from '../../src/rules/prayer/cardRows.js';
 import {
   cardsLeftOn,
@@ -141,9 +140,9 @@ describe('linked verses', () => {
         `${book}.1.1`,
         `${book}.1.2-${book}.1.4`,
       ]);
-      expect(refs.flatMap(ref => read(describeRef(ref, t), language))).toEqual(
-        refs,
-      );
+      expect(
+        refs.flatMap(ref => read(writeVerses([ref], t), language)),
+      ).toEqual(refs);
     },
   );
 });

@@ -10,7 +10,7 @@ import { useRecords } from '../../context/useRecords.js';
 import { toDay } from '../../rules/days.js';
 import Button from '../common/Button';
 
-const MemberActions = ({ request }) => {
+const MemberActions = ({ request, isOnCard }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -41,17 +41,19 @@ const MemberActions = ({ request }) => {
         busy={pray.isPending}
         onPress={pray.mutate}
       />
-      <Button
-        compact
-        kind="quiet"
-        label={t(card ? 'groups.openCard' : 'groups.saveCard')}
-        busy={save.isPending}
-        onPress={() =>
-          card
-            ? navigation.navigate(ROUTES.prayerCard, { id: card.id })
-            : save.mutate()
-        }
-      />
+      {!isOnCard && (
+        <Button
+          compact
+          kind="quiet"
+          label={t(card ? 'groups.openCard' : 'groups.saveCard')}
+          busy={save.isPending}
+          onPress={() =>
+            card
+              ? navigation.navigate(ROUTES.prayerCard, { id: card.id })
+              : save.mutate()
+          }
+        />
+      )}
     </>
   );
 };

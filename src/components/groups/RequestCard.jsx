@@ -1,4 +1,3 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +13,8 @@ import { useIsNew } from './useGroups.js';
 
 const MOST_NAMES = 3;
 
-const RequestCard = ({ request }) => {
+/** `isOnCard` is for a request shown beside the card that was saved from it. */
+const RequestCard = ({ request, isOnCard }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -33,9 +33,6 @@ const RequestCard = ({ request }) => {
         <Text variant="small" tone="inkSoft" className="shrink grow">
           {[...new Set(origin)].filter(Boolean).join(' · ')}
         </Text>
-        {content?.updates.some(update => update.isAnswer) && (
-          <Chip tone="leaf" icon={faCheck} label={t('groups.answered')} />
-        )}
         {isNew && <Chip tone="onFill" label={t('groups.new')} />}
       </View>
       {request.isUnreadable && <Banner text={t('vault.errors.unreadable')} />}
@@ -85,7 +82,7 @@ const RequestCard = ({ request }) => {
       )}
       {(content || isMine) && (
         <View className="flex-row flex-wrap">
-          <Actions key={request.id} request={request} />
+          <Actions key={request.id} request={request} isOnCard={isOnCard} />
         </View>
       )}
     </Card>

@@ -1,4 +1,3 @@
-import { faKey } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useApp } from '../../context/AppContext';
@@ -10,6 +9,7 @@ import Field from '../common/Field';
 import Text from '../common/Text';
 import BrowserNotice from './BrowserNotice';
 
+const THREE_LINES = { minHeight: 96 };
 const schema = z.object({ code: z.string().trim().min(1, 'errors.required') });
 
 const CodeForm = ({ title, text }) => {
@@ -30,7 +30,10 @@ const CodeForm = ({ title, text }) => {
       <BrowserNotice />
       <Field
         label={t('vault.recoveryCode')}
-        icon={faKey}
+        multiline
+        blurOnSubmit
+        enterKeyHint="done"
+        style={THREE_LINES}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

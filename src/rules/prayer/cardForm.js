@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../../constants/limits.js';
+import { describeRef } from '../bible/describeRef.js';
 import { findRefs } from '../bible/findRefs.js';
 import { chaptersIn } from '../bible/references.js';
 import { typedText, typedTitle } from '../fields.js';
@@ -22,6 +23,14 @@ const readVerses = (text, language) => {
   }
   return [...new Set(refs)];
 };
+
+/** References as the editor shows them. "Jude 1" alone would read back as the whole book. */
+export const writeVerses = (refs, t) =>
+  refs
+    .map(ref =>
+      describeRef(ref, t).replace(/ 1$/, ref.endsWith('.1.1') ? ' 1:1' : ' 1'),
+    )
+    .join('; ');
 
 const fitOnCard = refs =>
   refs.length <= LIMITS.versesPerCard &&

@@ -1,5 +1,6 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import VaultGate from '../../components/VaultGate';
 import Header from '../../components/common/Header';
@@ -20,13 +21,15 @@ const Pray = ({ route }) => {
   const { content } = useColumn('list');
   const cards = useCards();
   const view = VIEWS.find(name => name === route.params?.view) ?? 'cards';
+  const [filter, onFilter] = useState({ shelf: 'all', query: '' });
+  const shown = { cards, view, filter, onFilter };
+  const isSplit = isWide && cards?.length !== 0;
 
-  const lists = isWide ? (
-    <SideBySide cards={cards} view={view} />
+  const lists = isSplit ? (
+    <SideBySide {...shown} />
   ) : (
     <PrayList
-      cards={cards}
-      view={view}
+      {...shown}
       padding={content}
       onOpen={id => navigation.navigate(ROUTES.prayerCard, { id })}
     />
@@ -35,7 +38,7 @@ const Pray = ({ route }) => {
   return (
     <VaultGate root title={t('prayer.title')}>
       <Screen
-        column={isWide ? 'page' : 'list'}
+        column={isSplit ? 'page' : 'list'}
         scrolls={false}
         header={
           <Header root title={t('prayer.title')}>

@@ -11,17 +11,15 @@ import Screen from '../../components/common/Screen';
 import { useApp } from '../../context/AppContext';
 import { useDraft } from '../../context/useDraft.js';
 import { useForm } from '../../context/useForm.js';
-import { useFormat } from '../../context/useFormat.js';
 import { useRecord } from '../../context/useRecords.js';
 import { prayerCards } from '../../rules/collections/prayer.js';
-import { cardForm } from '../../rules/prayer/cardForm.js';
+import { cardForm, writeVerses } from '../../rules/prayer/cardForm.js';
 import { CARD_KINDS } from '../../rules/prayer/cardRows.js';
 import ListPicker from './components/ListPicker';
 import RhythmPicker from './components/RhythmPicker';
 
 const CardForm = ({ heading, card }) => {
   const { t, i18n } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const { prayer } = useApp();
   const {
@@ -40,7 +38,7 @@ const CardForm = ({ heading, card }) => {
       kind,
       listId,
       weekdays,
-      verseRefs: verseRefs.map(format.ref).join('; '),
+      verseRefs: writeVerses(verseRefs, t),
     },
     onSubmit: async fields => {
       await prayer.saveCard(fields, draft.opened());

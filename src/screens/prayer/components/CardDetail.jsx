@@ -6,8 +6,10 @@ import {
 } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
+import RequestCard from '../../../components/groups/RequestCard';
 import PrayerStep from '../../../components/prayer/PrayerStep';
 import { ROUTES } from '../../../constants/routes.js';
 import { useApp } from '../../../context/AppContext';
@@ -21,7 +23,10 @@ const CardDetail = ({ card, onDeleting }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const toast = useToast();
-  const { prayer } = useApp();
+  const { prayer, groups } = useApp();
+  const origin = useStore(groups, state =>
+    state.inbox.find(({ id }) => id === card.requestId),
+  );
 
   return (
     <>
@@ -55,6 +60,7 @@ const CardDetail = ({ card, onDeleting }) => {
           onPress={() => prayer.reopen(card.id).catch(toast.error)}
         />
       )}
+      {origin && <RequestCard request={origin} isOnCard />}
       <CardActions card={card} onDeleting={onDeleting} />
       <CardFacts card={card} />
     </>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../../../context/AppContext';
@@ -15,9 +15,16 @@ import ViewSwitch from './ViewSwitch';
 const STAY_PUT = { disabled: true };
 
 /** One list serves all three views, so that switching keeps the focus and the place. */
-const PrayList = ({ cards, view, chosenId, padding, onOpen }) => {
+const PrayList = ({
+  cards,
+  view,
+  filter,
+  chosenId,
+  padding,
+  onFilter,
+  onOpen,
+}) => {
   const inbox = useStore(useApp().groups, state => state.inbox);
-  const [filter, setFilter] = useState({ shelf: 'all', query: '' });
   const rows = useMemo(() => {
     if (view === 'shared') {
       return inbox.map(request => ({
@@ -53,7 +60,7 @@ const PrayList = ({ cards, view, chosenId, padding, onOpen }) => {
           <CallToPrayer cards={cards} />
           <ViewSwitch view={view} />
           {view === 'cards' && cards.length > 0 && (
-            <CardFilter cards={cards} filter={filter} onChange={setFilter} />
+            <CardFilter cards={cards} filter={filter} onChange={onFilter} />
           )}
           {view === 'shared' && <InboxHeading />}
         </View>

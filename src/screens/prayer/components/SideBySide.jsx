@@ -7,10 +7,11 @@ import GroupList from '../../../components/groups/GroupList';
 import CardDetail from './CardDetail';
 import PrayList from './PrayList';
 
+const LIST_WIDTH = 360;
 const HALF_GAP = 12;
 
 /** On a wide window the list has its detail beside it. */
-const SideBySide = ({ cards, view }) => {
+const SideBySide = ({ cards, view, ...props }) => {
   const { t } = useTranslation();
   const { content } = useColumn('page');
   const [chosen, setChosen] = useState({});
@@ -25,8 +26,9 @@ const SideBySide = ({ cards, view }) => {
 
   return (
     <View className="flex-1 flex-row">
-      <View style={{ width: content.paddingLeft + 360 + HALF_GAP }}>
+      <View style={{ width: content.paddingLeft + LIST_WIDTH + HALF_GAP }}>
         <PrayList
+          {...props}
           cards={cards}
           view={view}
           chosenId={card?.id}
