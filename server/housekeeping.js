@@ -1,5 +1,6 @@
 import { dropOldCodes } from './auth/codes.js';
 import { dropOldTries } from './auth/throttle.js';
+import { dropOldInvites } from './groups/invites.js';
 import { dropDeletedFiles } from './media/mediaFiles.js';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -8,7 +9,7 @@ const HOUR_MS = 60 * 60 * 1000;
 export const keepHouse = server => {
   const sweep = () =>
     Promise.all(
-      [dropOldCodes, dropOldTries, dropDeletedFiles].map(drop =>
+      [dropOldCodes, dropOldTries, dropOldInvites, dropDeletedFiles].map(drop =>
         drop(server.db),
       ),
     ).catch(error => server.log.error(error));
