@@ -1,11 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+// The headless shell comes first: it takes half the processor time.
 const onPath = process.env.PATH.split(path.delimiter)
   .flatMap(folder =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-      path.join(folder, name),
-    ),
+    [
+      'chromium-headless-shell',
+      'chromium',
+      'chromium-browser',
+      'google-chrome',
+    ].map(name => path.join(folder, name)),
   )
   .find(file => fs.existsSync(file));
 
