@@ -1,5 +1,7 @@
 import jwt from '@fastify/jwt';
+import { sql } from 'kysely';
 import { EPOCH_HEADER } from '../../src/constants/api.js';
+import { prepared } from '../database/prepared.js';
 import { keptRandomValue } from '../database/serverValues.js';
 import { signInEnded } from '../errors.js';
 
@@ -15,6 +17,13 @@ export const guardRoutes = async server => {
   server.decorateRequest('userId', null);
   server.decorateRequest('signInId', null);
   let epoch = await keptRandomValue(server.db, 'epoch');
+  const findSignIn = prepared(server.db, (db, given) =>
+    db
+      .selectFrom(['signIns', 'serverValues'])
+      .select(['userId', 'value as epoch'])
+      .where('name', '=', sql.lit('epoch'))
+      .where('id', '=', given),
+  );
 
   server.addHook('onRequest', async (request, reply) => {
     reply.header(EPOCH_HEADER, epoch);
@@ -23,14 +32,7 @@ export const guardRoutes = async server => {
     }
     const claims = await request.jwtVerify().catch(() => null);
     // Looked up each time, so that a sign-out or a restore reaches every instance at once.
-    const signIn =
-      claims &&
-      (await server.db
-        .selectFrom(['signIns', 'serverValues'])
-        .select(['userId', 'value as epoch'])
-        .where('name', '=', 'epoch')
-        .where('id', '=', claims.sid)
-        .executeTakeFirst());
+    const [signIn] = claims ? await findSignIn(claims.sid) : [];
     if (!signIn) {
       throw signInEnded();
     }

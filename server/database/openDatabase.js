@@ -6,6 +6,7 @@ import pg from 'pg';
 import * as migrations from './migrations/index.js';
 
 const CONNECT_TIMEOUT_MS = 10000;
+const LONGEST_KEPT_SQL = 400;
 
 // On PostgreSQL the migrator takes a lock, so instances may start together.
 const openMigrated = async dialect => {
@@ -21,6 +22,19 @@ const openMigrated = async dialect => {
   return db;
 };
 
+// Kysely prepares each statement anew, which costs more than running it. Long
+// ones are batches, whose every size would be kept.
+const reusingStatements = database => {
+  const kept = {};
+  return {
+    close: () => database.close(),
+    prepare: text =>
+      text.length > LONGEST_KEPT_SQL
+        ? database.prepare(text)
+        : (kept[text] ??= database.prepare(text)),
+  };
+};
+
 export const sqliteFileIn = folder => path.join(folder, 'streamside.sqlite');
 
 export const openSqlite = file => {
@@ -31,7 +45,9 @@ export const openSqlite = file => {
   database.pragma('foreign_keys = ON');
   // A deleted account's text does not linger in free pages.
   database.pragma('secure_delete = ON');
-  return openMigrated(new SqliteDialect({ database }));
+  return openMigrated(
+    new SqliteDialect({ database: reusingStatements(database) }),
+  );
 };
 
 const openPostgres = connectionString => {

@@ -10,7 +10,7 @@ import {
 import { SYNCED_COLLECTIONS } from '../../src/rules/collections/index.js';
 import { HttpError } from '../errors.js';
 import { applyChanges } from './applyChanges.js';
-import { readHeads, readPage } from './readRecords.js';
+import { createRecordReader } from './readRecords.js';
 
 const params = z.object({ collection: z.enum(SYNCED_COLLECTIONS) });
 
@@ -21,6 +21,7 @@ const scopeOf = request => ({
 
 export const syncRoutes = async server => {
   const { db } = server;
+  const { readHeads, readPage } = createRecordReader(db);
 
   server.addHook('onRequest', async (request, reply) => {
     const known = request.headers[EPOCH_HEADER];
@@ -37,7 +38,7 @@ export const syncRoutes = async server => {
     '/sync',
     { schema: { response: { 200: headsReply } } },
     async request => ({
-      collections: await readHeads(db, request.userId),
+      collections: await readHeads(request.userId),
     }),
   );
 
@@ -53,7 +54,7 @@ export const syncRoutes = async server => {
     async (request, reply) =>
       reply
         .type('application/json')
-        .send(await readPage(db, scopeOf(request), request.query.since)),
+        .send(await readPage(scopeOf(request), request.query.since)),
   );
 
   server.put(

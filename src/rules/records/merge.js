@@ -1,6 +1,17 @@
 import { dequal } from 'dequal/lite';
 
+const holdsInOrder = (lines, wanted) =>
+  lines.reduce(
+    (found, line) => (line === wanted[found] ? found + 1 : found),
+    0,
+  ) === wanted.length;
+
 const mergeProse = (ours, theirs) => {
+  // Theirs is often just an earlier draft of ours, as after a restore. Ours then
+  // keeps its order, its blank lines and the lines that it repeats.
+  if (holdsInOrder(ours.split('\n'), theirs.split('\n'))) {
+    return ours;
+  }
   const known = new Set(theirs.split('\n'));
   const added = ours
     .split('\n')
