@@ -35,6 +35,7 @@ module.exports = {
           {
             configFile: false,
             plugins: [
+              '@babel/plugin-transform-dynamic-import',
               '@babel/plugin-transform-export-namespace-from',
               '@babel/plugin-transform-modules-commonjs',
               'babel-plugin-transform-import-meta',

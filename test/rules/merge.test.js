@@ -47,3 +47,8 @@ test('an edit beats a delete, and an untouched copy does not', () => {
   expect(merge({ a: 1 }, { a: 2 }, null)).toEqual({ a: 2 });
   expect(merge({ a: 1 }, null, { a: 1 })).toBeNull();
 });
+
+test('a text stays as written when the other side is an earlier draft of it', () => {
+  const body = 'Thanks\nAmen\n\nHelp\nAmen';
+  expect(merge(null, { body }, { body: 'Help\nAmen' })).toEqual({ body });
+});

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import WeekStrip from '../../components/WeekStrip';
+import SyncStatus from '../../components/account/SyncStatus';
 import Screen from '../../components/common/Screen';
 import LockBanner from '../../components/focus/LockBanner';
 import { useApp } from '../../context/AppContext';
@@ -33,6 +34,7 @@ const Today = () => {
           />
           <DaySummary day={day} isToday={day.date === today} />
           <LockBanner />
+          <SyncStatus onlyRefusals />
         </View>
         <View className={`gap-3 ${isWide ? 'flex-1' : ''}`}>
           <HabitList day={day} isToday={day.date === today} />
