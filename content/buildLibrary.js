@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { BIBLE_OF_LANGUAGE } from '../src/rules/bible/translations.js';
 import { CORE_RECIPES } from './core/index.js';
 import { stampRecipes } from './fingerprint.js';
 import { isAskedFor, openLibraryShelf } from './openShelves.js';
@@ -8,7 +9,10 @@ import { createSourceReader } from './sources/sourceReader.js';
 
 const RECIPE_FOLDER = path.join(ROOT, 'content/recipes');
 
-/** The recipes of every file in content/recipes, those that the app bundles first. */
+const urgency = ({ id, bundled }) =>
+  bundled ? 2 : Number(Object.values(BIBLE_OF_LANGUAGE).includes(id));
+
+/** The recipes of every file in content/recipes, first those that the app fetches by itself. */
 export const loadRecipes = async () => {
   const all = [];
   for (const name of fs.readdirSync(RECIPE_FOLDER)) {
@@ -17,7 +21,7 @@ export const loadRecipes = async () => {
       all.push(...stampRecipes(path.join(RECIPE_FOLDER, name), recipes));
     }
   }
-  return all.sort((a, b) => Boolean(b.bundled) - Boolean(a.bundled));
+  return all.sort((a, b) => urgency(b) - urgency(a));
 };
 
 const refuseUnknown = ({ PACKS = 'all' }, recipes) => {

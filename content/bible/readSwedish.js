@@ -5,9 +5,10 @@ import { createChapterWriter } from './chapterWriter.js';
 import { OSIS_BOOKS, fromOsis } from './osis.js';
 
 const CHAPTER = /<chapter [^>]*osisID="((\w+)\.\d+)"/;
-const NOTES_PARAGRAPH = /(?<=type="x-p"\/>)\s*(\[\d+\]\s*[^<\s][^<]*)/g;
-// Bits of a heading, a reference and a note that strayed into three verses.
-const STRAYS = /1--9\): Varning för de|>2 Krön 24,1 f\.|V\. 34 se Nya .*/;
+const NOTES = /(?<=type="x-p"\/>|\. )\s*(\[\d+\]\s*[^<\s][^<]*)/g;
+// Bits of headings and references that strayed into the text.
+const STRAYS =
+  /1--9\): Varning för de|tillika sin svaghet, vilken.*|>2 Krön 24,1 f\./;
 
 // Where the module runs two verses together: the words that open the second.
 const RUN_TOGETHER = {
@@ -79,7 +80,7 @@ const takeNotes = xml => {
   const lastVerse = xml.search(
     /<milestone [^>]*vnum(?![^]*vnum[^]*>\s*[^<\s])/,
   );
-  const ending = xml.slice(lastVerse).replace(NOTES_PARAGRAPH, (_, all) => {
+  const ending = xml.slice(lastVerse).replace(NOTES, (_, all) => {
     for (const [, number, note] of all.matchAll(/\[(\d+)\]([^[]*)/g)) {
       notes[number] = note;
     }
@@ -98,7 +99,7 @@ const writeChapter = (writer, { notes, xml }) => {
       .join(' ')
       .replace(/^\d+ Psalmen\.?/, '')
       .trim();
-    if (/^\P{Ll}/u.test(title)) {
+    if (/^»?\p{Lu}/u.test(title)) {
       writer.startBlock({ kind: 'heading', level: 1 });
       writer.write(title.replace(/\[\d+\]|\.$/g, ''));
     }

@@ -1,14 +1,11 @@
 // Where each text departs from English numbering, as "English=own" runs. No
 // published table covers these, so they were worked out against the King James.
 
-const shifts = table =>
-  table
-    .trim()
-    .split(/\s+/)
-    .map(shift => {
-      const [english, own] = shift.split('=');
-      return [english, english.slice(0, 4) + own];
-    });
+export const parseShifts = table =>
+  (table.match(/\S+/g) ?? []).map(shift => {
+    const [english, own] = shift.split('=');
+    return [english, english.slice(0, 4) + own];
+  });
 
 const END_OF_ACTS_19 = 'ACT.19.40-41=19.40';
 const END_OF_2_CORINTHIANS = '2CO.13.12-13=13.12 2CO.13.14=13.13';
@@ -23,9 +20,11 @@ const LATIN_CHAPTERS = `
   DAN.4.1-3=3.31-33 DAN.4.4-37=4.1-34 HOS.13.16=14.1 HOS.14.1-9=14.2-10
   HAG.1.15=2.1 HAG.2.1-23=2.2-24`;
 
-export const GREEK_SHIFTS = shifts(`${END_OF_ACTS_19} ${END_OF_2_CORINTHIANS}`);
+export const GREEK_SHIFTS = parseShifts(
+  `${END_OF_ACTS_19} ${END_OF_2_CORINTHIANS}`,
+);
 
-export const GENEVA_SHIFTS = shifts(`
+export const GENEVA_SHIFTS = parseShifts(`
   ${LATIN_CHAPTERS} ${END_OF_2_CORINTHIANS}
   2SA.1.26-27=1.26 EST.2.22-23=2.22 JOB.6.29-30=6.29
   PSA.13.5-6=13.5 PSA.72.19-20=72.19 PRO.8.33-34=8.33 PRO.8.35-36=8.34-35
@@ -35,7 +34,7 @@ export const GENEVA_SHIFTS = shifts(`
   GAL.1.21-22=1.21 GAL.1.23-24=1.22-23
   HEB.13.5=13.5-6 HEB.13.6=13.7 HEB.13.7-8=13.8 2JN.1.11-12=1.11 2JN.1.13=1.12`);
 
-export const SPANISH_SHIFTS = shifts(`
+export const SPANISH_SHIFTS = parseShifts(`
   ${END_OF_ACTS_19} ${END_OF_2_CORINTHIANS}
   NUM.12.16=13.1 NUM.13.1-31=13.2-32 NUM.13.32-33=13.33
   NUM.29.40=30.1 NUM.30.1-14=30.2-15 NUM.30.15-16=30.16
@@ -51,7 +50,7 @@ export const SPANISH_SHIFTS = shifts(`
   JON.1.17=2.1 JON.2.1-8=2.2-9 JON.2.9-10=2.10`);
 
 // Beside these, its psalms are numbered as in Hebrew.
-export const SWEDISH_SHIFTS = shifts(`
+export const SWEDISH_SHIFTS = parseShifts(`
   ${LATIN_CHAPTERS} ${END_OF_ACTS_19} ${END_OF_2_CORINTHIANS}
   1SA.4.1=3.22 1SA.4.1=4.1 1KI.22.43=22.43-44 1KI.22.44-53=22.45-54
   EZR.7.28=7.28-29 PSA.49.0-17=49.1-18 PSA.49.18-19=49.19

@@ -6,10 +6,13 @@ import { readPackageJson } from './readPackageJson.js';
 const BLOCK_KINDS = { 'paragraph text': 'paragraph', 'line text': 'poetry' };
 
 // Psalm 119's stanza names come in capitals; every other header is a psalm title.
-const headerBlock = text => ({
-  kind: text === text.toUpperCase() ? 'heading' : 'title',
-  spans: [{ text }],
-});
+const headerBlock = header => {
+  const [text, note] = header.split(/ ?\* /);
+  return {
+    kind: text === text.toUpperCase() ? 'heading' : 'title',
+    spans: note ? [{ text }, { text: '', note }] : [{ text }],
+  };
+};
 
 const readBook = (book, tokens) => {
   const chapters = new Map();

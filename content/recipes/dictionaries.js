@@ -23,7 +23,11 @@ const readEaston = ([json]) =>
     term,
     paragraphs: blocks.map(text => ({
       kind: 'text',
-      text: text.replace(/\[\d+\]/g, ''),
+      // A bar begins each line of a table.
+      text: text
+        .replace(/\[\d+\]/g, '')
+        .replace(/ ?\| ?/g, '\n')
+        .trim(),
     })),
   }));
 

@@ -5,7 +5,7 @@ import { readGreekWords } from '../study/greekWords.js';
 import { readHebrewWords } from '../study/hebrewWords.js';
 import { verseParts } from '../study/verseParts.js';
 
-const lexiconParts = ({ words, entries, shifts, renderings }) => {
+const lexiconParts = ({ words, entries, shifts, renderingOf }) => {
   const { toEnglish, isTitle } = createNumbering({ verseCounts: {}, shifts });
   const byNumber = new Map(entries.map(entry => [entry.strongs, entry]));
   const pages = {};
@@ -18,7 +18,7 @@ const lexiconParts = ({ words, entries, shifts, renderings }) => {
     .map(word => {
       const ref = toEnglish(word.ref);
       const entry = byNumber.get(word.strongs);
-      const gloss = renderings?.get(`${ref} ${word.strongs}`) ?? word.gloss;
+      const gloss = renderingOf?.(ref, word) ?? word.gloss;
       return [
         ref,
         [

@@ -1,6 +1,7 @@
 import { readHebrewShifts } from '../bible/hebrewShifts.js';
 import { readHebrew } from '../bible/readHebrew.js';
 import { textsOf } from '../sources/textsOf.js';
+import { readRenderings } from './renderings.js';
 import { child, entriesIn, textOf } from './xml.js';
 
 // A number that covers several words has a gloss for each: "1254 a", "1254 b".
@@ -27,26 +28,6 @@ const readEntries = (xml, glosses) =>
     };
   });
 
-// The lexicon's gloss is a first sense ("completeness" for shalom), so the Berean
-// wording is better wherever it is clear which word it renders.
-const readRenderings = texts => {
-  const renderings = new Map();
-  for (const line of texts.flatMap(text => text.trim().split('\n'))) {
-    const { b, c, v, w: phrases } = JSON.parse(line);
-    for (const [phrase, strongs] of phrases) {
-      if (strongs?.startsWith('H')) {
-        const key = `${b}.${c}.${v} ${strongs}`;
-        const words = phrase
-          .match(/[\p{L}\d]+(?:[’,-][\p{L}\d]+)*/gu)
-          ?.join(' ');
-        const isClear = !renderings.has(key) && !phrase.includes('vvv');
-        renderings.set(key, isClear ? words : undefined);
-      }
-    }
-  }
-  return renderings;
-};
-
 export const readHebrewWords = async readSource => {
   const lexicon = await readSource('lexicon-strongs-hebrew');
   const glosses = readGlosses(lexicon.get('LexicalIndex.xml'));
@@ -59,6 +40,7 @@ export const readHebrewWords = async readSource => {
       ref,
       text,
       gloss: glosses[key],
+      sharesNumber: key.includes(' '),
       strongs: number ? `H${number}` : undefined,
     };
   };
@@ -66,7 +48,7 @@ export const readHebrewWords = async readSource => {
   return {
     shifts: await readHebrewShifts(readSource),
     entries: readEntries(lexicon.get('HebrewStrong.xml'), glosses),
-    renderings: readRenderings(textsOf(await readSource('wordtags-bsb'))),
+    renderingOf: readRenderings(textsOf(await readSource('wordtags-bsb'))),
     words: readHebrew(await readSource('bible-wlc')).flatMap(
       ({ ref, pieces }) =>
         pieces.filter(({ lemma }) => lemma).map(piece => toWord(ref, piece)),

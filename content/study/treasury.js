@@ -8,6 +8,16 @@ const PSALM_LABEL = /^(Whole Psalm|Title|Subject|Division)\b[^—]{0,20}—/;
 // Verses that the exposition of the verse before also treats.
 const TREATED_EARLIER = { 106: [22, 24, 27, 41], 141: [4] };
 
+const FAR_APART = 8;
+
+// A note on "Verses 72, 127" goes with the first, not with every verse between.
+const versesLabelled = numbers => {
+  const all = versesNamed(numbers);
+  return all.last - all.first > FAR_APART
+    ? versesNamed(numbers.split(',')[0])
+    : all;
+};
+
 const mend = (psalm, sections) => {
   const expositionOf = verse =>
     sections.find(({ title, last }) => title === EXPOSITION && last === verse);
@@ -17,6 +27,13 @@ const mend = (psalm, sections) => {
   if (psalm === '59') {
     // Its verse 15 is headed as verse 16.
     Object.assign(expositionOf(16), { first: 15, last: 15 });
+  }
+  if (psalm === '101') {
+    // Three notes by other writers are headed as expositions of verse 8.
+    sections
+      .filter(({ title, first }) => title === EXPOSITION && first === 8)
+      .slice(1)
+      .forEach(note => (note.title = 'Explanatory Notes & Quaint Sayings'));
   }
   return sections;
 };
@@ -33,7 +50,7 @@ const readSections = blocks => {
   for (const { kind, text } of blocks) {
     const { title, first, last, paragraphs } = section;
     const [label, numbers] = VERSE_LABEL.exec(text) ?? [];
-    if (kind === 'heading' && /Verses? \d/.test(text)) {
+    if (kind === 'heading' && /^(Exposition )?Verses? \d/.test(text)) {
       begin(EXPOSITION, versesNamed(text));
     } else if (kind === 'heading') {
       begin(text === EXPOSITION ? 'Introduction' : text.replace(/\.$/, ''));
@@ -45,7 +62,7 @@ const readSections = blocks => {
       }
     } else {
       // Notes and hints are keyed by a label on each paragraph.
-      const verses = label ? versesNamed(numbers) : {};
+      const verses = label ? versesLabelled(numbers) : {};
       const isElsewhere = verses.first !== first || verses.last !== last;
       if ((label || PSALM_LABEL.test(text)) && isElsewhere) {
         begin(title, verses);

@@ -1,11 +1,7 @@
 import { EXPOSITION } from '../../content/study/treasury.js';
 import { versesOf } from '../../src/rules/bible/chapters.js';
 import { createNumbering } from '../../src/rules/bible/numbering.js';
-import {
-  parseRef,
-  refExists,
-  versesIn,
-} from '../../src/rules/bible/references.js';
+import { parseRef, refExists } from '../../src/rules/bible/references.js';
 
 const itemsByVerse = chapters =>
   chapters.flatMap(([, verses]) => Object.values(verses).flat());
@@ -14,8 +10,7 @@ const countUnreal = refs => refs.filter(ref => !refExists(ref)).length;
 
 const COUNTERS = {
   bible: (parts, chapters) => {
-    const { ownVersesOf, isTitle } = createNumbering(parts.get('numbering'));
-    const reached = new Set(versesIn('GEN.1-REV.22').flatMap(ownVersesOf));
+    const { isReachable } = createNumbering(parts.get('numbering'));
     const verses = chapters.flatMap(([ref, blocks]) => versesOf(ref, blocks));
     return {
       books: new Set(chapters.map(([ref]) => ref.slice(0, 3))).size,
@@ -28,9 +23,7 @@ const COUNTERS = {
             .map(({ verse }) => verse),
         ),
       ]).length,
-      // Verses that no English reference leads to.
-      strays: verses.filter(({ ref }) => !reached.has(ref) && !isTitle(ref))
-        .length,
+      strays: verses.filter(({ ref }) => !isReachable(ref)).length,
     };
   },
 

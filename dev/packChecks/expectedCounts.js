@@ -17,8 +17,8 @@ export const EXPECTED_COUNTS = {
   bsb: { ...bible('bsb'), redVerses: entries('redletter-bsb') },
   // Six verses that the source runs into their neighbours are set apart again.
   swe1917: bible('swe1917', 6),
-  // The source list misses Psalm 129:8, whose heading has the wrong level.
-  treasury: { expositions: entries('commentary-treasury-of-david') + 1 },
+  // The source list misses Psalm 129:8, and counts three notes on Psalm 101:8.
+  treasury: { expositions: entries('commentary-treasury-of-david') + 1 - 3 },
   // Amos 1 has commentary but no heading.
   'henry-concise': { sections: entries('commentary-henry-concise') + 1 },
   henry: { sections: entries('commentary-henry-complete') },
@@ -30,7 +30,7 @@ export const EXPECTED_COUNTS = {
     entries: entries('lexicon-strongs-greek') - 101,
   },
   hebrew: { entries: entries('lexicon-strongs-hebrew') },
-  // Two headwords come twice, and their articles are joined.
+  // A term that comes twice has its articles joined.
   easton: { terms: entries('dictionary-easton') - 2 },
-  torrey: { terms: entries('topics-torrey') },
+  torrey: { terms: entries('topics-torrey') - 1 },
 };

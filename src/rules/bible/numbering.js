@@ -1,4 +1,4 @@
-import { countVerses, formatRef, parseRef } from './references.js';
+import { countVerses, formatRef, parseRef, refExists } from './references.js';
 
 // A shift pairs a run of verses in English numbering with the same words in a
 // translation's own: ['MAL.4.1-6', 'MAL.3.19-24']. Runs of unequal length are
@@ -72,6 +72,9 @@ export const createNumbering = ({ verseCounts, shifts }) => {
     chapters: Object.keys(verseCounts),
     verseCounts,
     isTitle,
+    /** Whether some English reference leads to this verse of the translation. */
+    isReachable: verse =>
+      verse in englishes || (!owns[verse] && refExists(verse)),
     toOwn: convert(english, own),
     toEnglish: convert(own, english),
     /** The translation's verses that hold an English one; none if its number means another. */

@@ -18,7 +18,10 @@ export const mergeCatalog = (installed, catalog) => {
   const all = {};
   missing.forEach(pack => (all[pack.id] = { ...pack, status: 'missing' }));
   building.forEach(pack => (all[pack.id] = { ...pack, status: 'building' }));
-  packs.forEach(pack => (all[pack.id] = { ...pack, status: 'available' }));
+  // Recordings stay on the server, which streams them.
+  packs
+    .filter(({ kind }) => kind !== 'recordings')
+    .forEach(pack => (all[pack.id] = { ...pack, status: 'available' }));
 
   for (const pack of Object.values(installed)) {
     const offered = all[pack.id];

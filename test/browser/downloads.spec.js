@@ -1,0 +1,101 @@
+import path from 'node:path';
+import { bibleParts } from '../../content/bible/bibleParts.js';
+import { readUsfm } from '../../content/bible/readUsfm.js';
+import { openShelf } from '../../content/packShelf.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  needPacks,
+  openTab,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
+
+const publish = (server, words) =>
+  openShelf(path.join(server.folder, 'packs')).build({
+    id: 'own',
+    kind: 'bible',
+    title: 'Our Own Bible',
+    abbreviation: 'OWN',
+    language: 'en',
+    licence: 'Used by permission',
+    attribution: '© Our press',
+    readParts: () =>
+      bibleParts({
+        language: 'en',
+        ...readUsfm([`\\id JUD \\c 1 \\p \\v 1 ${words}`]),
+      }),
+  });
+
+test('a download is cancelled, retried, updated, read offline and removed', async ({
+  server,
+  openApp,
+}) => {
+  await publish(server, 'The first edition.');
+  const page = await openApp({
+    serviceWorkers: 'block',
+    fill: ({ bible }) => bible.remember({ translation: 'own', place: 'JUD.1' }),
+  });
+  await openTab(page, 'Bible');
+  await expect(shown(page, /servant of Jesus Christ/)).toBeVisible();
+  await openTab(page, 'More');
+  await press(page, 'Downloads');
+
+  await page.route('**/own-*.pack', () => {}, { times: 1 });
+  await Promise.all([
+    page.waitForRequest(/own-/),
+    press(page, 'Download Our Own Bible'),
+  ]);
+  await expect(
+    page.getByRole('progressbar', { name: 'Our Own Bible' }),
+  ).toBeVisible();
+  await checkScreen(page, 'downloads-moving');
+  await press(page, 'Cancel downloading Our Own Bible');
+
+  await page.route('**/own-*.pack', route => route.fulfill({ body: 'noise' }), {
+    times: 1,
+  });
+  await press(page, 'Download Our Own Bible');
+  await expect(shown(page, /arrived damaged/)).toBeVisible();
+  await press(page, 'Download Our Own Bible');
+  await expect(button(page, 'Remove Our Own Bible')).toBeVisible();
+
+  await publish(server, 'The second edition.');
+  await press(page, 'Credits and licences');
+  for (const credit of ['© Our press', 'Literata', 'Font Awesome Free']) {
+    await expect(shown(page, credit)).toBeVisible();
+  }
+  await checkScreen(page, 'credits');
+  await press(page, 'Back');
+  await press(page, 'Update Our Own Bible');
+  await expect(shown(page, /Downloaded/)).toBeVisible();
+  await press(page, 'Back');
+
+  await page.context().setOffline(true);
+  await openTab(page, 'Bible');
+  await expect(shown(page, 'The second edition.')).toBeVisible();
+  await openTab(page, 'More');
+  await press(page, 'Downloads');
+  await expect(shown(page, /Connect to see/)).toBeVisible();
+  await press(page, 'Remove Our Own Bible');
+  await checkScreen(page, 'downloads-remove');
+  await press(page, 'Remove');
+  await expect(shown(page, 'Our Own Bible')).toBeHidden();
+});
+
+test.describe('with the library built', () => {
+  needPacks('bsb', 'swe1917', 'wlc', 'treasury', 'crossrefs');
+
+  test('a Swedish user starts with a Swedish Bible', async ({ openApp }) => {
+    const page = await openApp({ locale: 'sv-SE' });
+    await openTab(page, /^Bibel/);
+    await expect(shown(page, /I begynnelsen/)).toBeVisible({ timeout: 20000 });
+    await openTab(page, 'Mer');
+    await press(page, 'Nedladdningar');
+    await expect(button(page, 'Ta bort Bibeln 1917')).toBeVisible();
+    await expect(button(page, 'Ladda ned The Treasury of David')).toBeVisible();
+    await checkScreen(page, 'downloads-sv');
+  });
+});
