@@ -1,3 +1,4 @@
+export { addBibleCommand } from './addBible.js';
 export { backupCommand, restoreCommand } from './backup.js';
 export { narrationCommand } from './narration.js';
 export { packsCommand } from './packs.js';

@@ -1,4 +1,9 @@
-import { faGear, faListCheck } from '@fortawesome/free-solid-svg-icons';
+import {
+  faCircleArrowDown,
+  faGear,
+  faListCheck,
+  faScaleBalanced,
+} from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AccountCard from '../../components/AccountCard';
@@ -24,9 +29,19 @@ const More = () => {
           onPress={() => navigation.navigate(ROUTES.habitSettings)}
         />
         <Row
+          icon={faCircleArrowDown}
+          label={t('library.title')}
+          onPress={() => navigation.navigate(ROUTES.downloads)}
+        />
+        <Row
           icon={faGear}
           label={t('settings.title')}
           onPress={() => navigation.navigate(ROUTES.settings)}
+        />
+        <Row
+          icon={faScaleBalanced}
+          label={t('library.credits')}
+          onPress={() => navigation.navigate(ROUTES.credits)}
         />
       </RowGroup>
     </Screen>
