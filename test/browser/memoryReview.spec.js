@@ -38,7 +38,7 @@ test('a verse is reviewed in full, by missing word and aloud', async ({
   await press(page, 'Show word');
   await page.keyboard.type('not want');
   await expect(result(page)).toContainText('78%');
-  await expect(result(page)).toContainText('Missed: shepherd, shall');
+  await expect(result(page)).toContainText('Missed: “shepherd”, “shall”');
 
   await press(page, 'Try it again');
   await mode(page, 'Missing word').click();

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SCREEN_WORDS, splitParts } from '../../rules/memory/parts.js';
+import { Dimensions } from 'react-native';
+import { splitParts, wordsInView } from '../../rules/memory/parts.js';
 import RecallWord from './RecallWord';
-import { wordFlow } from './scriptStyle.js';
+import WordFlow from './WordFlow';
 
 // The end of the part before stays in view, to carry the thought on.
 const LEAD_IN = 3;
@@ -22,14 +22,17 @@ const RecallText = ({
   hasInitials,
 }) => {
   const { t } = useTranslation();
-  const parts = useMemo(() => splitParts(words, SCREEN_WORDS), [words]);
+  const parts = useMemo(
+    () => splitParts(words, wordsInView(Dimensions.get('window'))),
+    [words],
+  );
   const { start, end } =
     parts.find(part => position < part.end) ?? parts.at(-1);
   const first = Math.max(start - LEAD_IN, 0);
   const shown = words.slice(first, end);
 
   return (
-    <View className={`gap-x-2 ${wordFlow(shown)}`}>
+    <WordFlow words={shown} className="gap-x-2">
       {shown.map((word, slot) => {
         const at = first + slot;
         const initial = hasInitials ? word.word[0] : undefined;
@@ -45,7 +48,7 @@ const RecallText = ({
           />
         );
       })}
-    </View>
+    </WordFlow>
   );
 };
 

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import Card from '../common/Card';
 import Ring from '../common/Ring';
 import Text from '../common/Text';
+import { withoutPoints } from './scriptStyle.js';
 import { useDueLabel } from './useDueLabel.js';
 
-const NAMED_WORDS = 12;
+const NAMED_WORDS = 5;
 
 /** How a review went. `saved` is the verse afterwards, where it is one of the user's. */
 const ReviewResult = ({
@@ -16,7 +17,9 @@ const ReviewResult = ({
 }) => {
   const { t } = useTranslation();
   const dueLabel = useDueLabel();
-  const named = missed.slice(0, NAMED_WORDS).map(at => words[at].word);
+  const named = missed
+    .slice(0, NAMED_WORDS)
+    .map(at => t('memory.quoted', { word: withoutPoints(words[at].word) }));
   const praise = saved?.mastered ? 'memory.stages.mastered' : 'memory.goalMet';
 
   return (

@@ -67,7 +67,7 @@ const TypedRecall = ({
           hasInitials={hasInitials}
         />
         <KeyCatcher
-          ref={input}
+          input={input}
           label={prompt}
           onChangeText={read}
           onSubmitEditing={enter}

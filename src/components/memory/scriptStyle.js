@@ -9,8 +9,5 @@ const STYLES = {
 /** The typeface and direction for a Greek or Hebrew text. */
 export const scriptStyle = text => STYLES[scriptOf(text)];
 
-/** The classes of a box in which words wrap as lines do. */
-export const wordFlow = words =>
-  words.every(({ letters }) => scriptOf(letters) === 'hebrew')
-    ? 'flex-row-reverse flex-wrap'
-    : 'flex-row flex-wrap';
+/** A word for the interface's typeface, which cannot place Hebrew's points. */
+export const withoutPoints = word => word.replace(/[\u0591-\u05c7]/g, '');

@@ -72,6 +72,7 @@ export default {
   },
   goalMet: 'Goal met',
   notYet: 'It is on its way',
+  quoted: '“{{word}}”',
   missedWords: 'Missed: {{words}}',
   tryAgain: 'Try it again',
   nextVerse: 'Next verse',

@@ -72,6 +72,7 @@ export default {
   },
   goalMet: 'Meta alcanzada',
   notYet: 'Vas por buen camino',
+  quoted: '«{{word}}»',
   missedWords: 'Fallos: {{words}}',
   tryAgain: 'Intentarlo otra vez',
   nextVerse: 'Siguiente versículo',

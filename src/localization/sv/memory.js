@@ -72,6 +72,7 @@ export default {
   },
   goalMet: 'Målet är nått',
   notYet: 'Du är på väg',
+  quoted: '”{{word}}”',
   missedWords: 'Missade: {{words}}',
   tryAgain: 'Försök igen',
   nextVerse: 'Nästa vers',

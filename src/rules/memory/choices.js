@@ -14,29 +14,51 @@ export const shuffle = (items, random) => rankBy(items, () => random());
 
 const isCapital = ({ word }) => word[0] !== word[0].toLowerCase();
 
-/** The words of some texts, each with the words that it was seen to follow. */
+const opensSentence = (words, position) =>
+  position === 0 ||
+  /[.?!:“‘]/.test(words[position - 1].tail + words[position].lead);
+
+/** A capital that only opens a sentence does not make a name. */
+const roleAt = (words, position) => {
+  if (!isCapital(words[position])) {
+    return 'plain';
+  }
+  return opensSentence(words, position) ? 'opener' : 'name';
+};
+
+/** The different words of a text, each with its roles and the words seen on either side. */
 export const gatherVocabulary = words => {
   const entries = new Map();
-  words.forEach((word, index) => {
-    const known = entries.get(word.letters);
-    const follows = known?.follows ?? new Set();
-    follows.add(words[index - 1]?.letters);
-    // A capital that only opens a sentence is not the word's own.
-    if (!known || isCapital(known)) {
-      entries.set(word.letters, { ...word, follows });
-    }
+  words.forEach(({ word, letters }, position) => {
+    const entry = entries.get(letters) ?? {
+      word,
+      letters,
+      roles: new Set(),
+      follows: new Set(),
+      precedes: new Set(),
+    };
+    entry.word = isCapital(entry) ? word : entry.word;
+    entry.roles.add(roleAt(words, position));
+    entry.follows.add(words[position - 1]?.letters);
+    entry.precedes.add(words[position + 1]?.letters);
+    entries.set(letters, entry);
   });
   return [...entries.values()];
 };
 
-// A word that can follow the same word, or has the same ending, is usually the
-// same part of speech, and so cannot be ruled out by grammar alone.
-const likeness = (other, word, previous) =>
-  3 * other.follows.has(previous?.letters) +
-  4 * (isCapital(other) === isCapital(word)) +
-  [1, 2, 3].filter(size => other.letters.endsWith(word.letters.slice(-size)))
-    .length -
-  Math.abs(other.letters.length - word.letters.length) / 2;
+// A word with the same neighbours or the same ending is usually the same part of
+// speech, and so cannot be ruled out by grammar alone.
+const likeness = (other, words, position) => {
+  const { letters } = words[position];
+  return (
+    4 * other.roles.has(roleAt(words, position)) +
+    3 * other.follows.has(words[position - 1]?.letters) +
+    2 * other.precedes.has(words[position + 1]?.letters) +
+    [1, 2, 3].filter(size => other.letters.endsWith(letters.slice(-size)))
+      .length -
+    Math.abs(other.letters.length - letters.length) / 2
+  );
+};
 
 const inCaseOf = (word, text) => {
   if (!isCapital(word)) {
@@ -52,7 +74,7 @@ export const lookAlikes = (words, position, vocabulary, random) => {
   const word = words[position];
   return rankBy(
     vocabulary.filter(other => other.letters !== word.letters),
-    other => likeness(other, word, words[position - 1]) + random() * 2,
+    other => likeness(other, words, position) + random() * 2,
   )
     .slice(0, WRONG_CHOICES)
     .map(other => inCaseOf(word, other.word));

@@ -58,17 +58,17 @@ const listLines = (text, language) =>
     .filter(line => foldLetters(line) && !SETTING.test(line))
     .map(line => ({ line, read: () => readLine(line, language) }));
 
+// A level is taken to double the time between reviews.
+const intervalAt = level =>
+  level > 0 ? Math.min(2 ** (level - 1), LONGEST_INTERVAL) : 0;
+
 const readRow = ({ reference, passage, source, level, labels }, language) =>
   readRefs(tidy(reference), language, refs => refs.length === 1).map(ref => ({
     ref,
-    source: tidy(source) || undefined,
+    source: tidy(source).normalize('NFKC').replace(/\.$/, '') || undefined,
     text: foldLetters(tidy(passage)) ? tidy(passage) : undefined,
     collections: tidy(labels).split(/[,;]/).map(tidy).filter(Boolean),
-    // Each level there doubles the time to the next review.
-    interval:
-      parseInt(level, 10) > 0
-        ? Math.min(2 ** (parseInt(level, 10) - 1), LONGEST_INTERVAL)
-        : 0,
+    interval: intervalAt(parseInt(tidy(level).normalize('NFKC'), 10)),
   }));
 
 const listRows = (table, language) => {

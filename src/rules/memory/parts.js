@@ -1,7 +1,15 @@
-// As many words as stay in view above a phone's keyboard.
-export const SCREEN_WORDS = 36;
-// As many as can be learned, or played with, in one go.
-export const BITE_WORDS = 26;
+// As many words as can be learned, or played with, in one go.
+const BITE_WORDS = 26;
+// In points: what a review's frame and the keyboard take, and an average word.
+const FRAME = { width: 72, height: 560 };
+const WORD = { width: 56, height: 38 };
+
+/** How many words of a review stay in view above the keyboard. */
+export const wordsInView = ({ width, height, fontScale }) => {
+  const room = (width - FRAME.width) * (height - FRAME.height);
+  const count = Math.floor(room / (WORD.width * WORD.height * fontScale ** 2));
+  return Math.min(Math.max(count, 10), 36);
+};
 
 const pauseAfter = ({ tail }) =>
   [/[.?!׃]/, /[;:·]/, /[,—–]/, /^/].findIndex(marks => marks.test(tail));

@@ -17,8 +17,8 @@ const PLAIN_FORMS = {
 
 /** Only the letters and digits of a text, without case or accents. */
 export const foldLetters = text =>
-  /^[a-z]*$/i.test(text)
-    ? text.toLowerCase()
+  /^[ -~]*$/.test(text)
+    ? text.toLowerCase().replace(/[^a-z0-9]/g, '')
     : text
         .normalize('NFD')
         .toLowerCase()

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Chip from '../../../components/common/Chip';
 import Text from '../../../components/common/Text';
+import { withoutPoints } from '../../../components/memory/scriptStyle.js';
 import { mostMissed } from '../../../rules/memory/misses.js';
 
 const OftenMissed = ({ verse }) => {
@@ -21,7 +22,7 @@ const OftenMissed = ({ verse }) => {
               key={word}
               large
               tone="amber"
-              label={`${word} ×${count}`}
+              label={`${withoutPoints(word)} ×${count}`}
               name={t('memory.missedTimes', { word, count })}
             />
           ))}

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ChoiceTile from '../../../components/memory/ChoiceTile';
 import Instruction from '../../../components/memory/Instruction';
 import RecallCard from '../../../components/memory/RecallCard';
 import VerseHeading from '../../../components/memory/VerseHeading';
 import VerseText from '../../../components/memory/VerseText';
-import { wordFlow } from '../../../components/memory/scriptStyle.js';
+import WordFlow from '../../../components/memory/WordFlow';
 import { useVocabulary } from '../../../components/memory/useVocabulary.js';
 import { plantWrongWord } from '../../../rules/memory/games.js';
 import { joinWords, printWord } from '../../../rules/memory/words.js';
@@ -31,10 +30,11 @@ const WrongWord = ({ verse, words, onSolved }) => {
         {isSolved ? (
           <VerseText text={joinWords(words)} />
         ) : (
-          <View
+          <WordFlow
+            words={words}
             role="group"
             aria-label={t('memory.choices')}
-            className={`gap-1.5 ${wordFlow(words)}`}
+            className="gap-1.5"
           >
             {puzzle.words.map((word, position) => (
               <ChoiceTile
@@ -43,7 +43,7 @@ const WrongWord = ({ verse, words, onSolved }) => {
                 {...tileFor(position)}
               />
             ))}
-          </View>
+          </WordFlow>
         )}
       </RecallCard>
       <Instruction
