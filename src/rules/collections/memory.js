@@ -20,6 +20,7 @@ export const memoryVerses = {
     dueDate: dayField,
     mastered: z.boolean(),
     recordingKey: z.string().nullable(),
+    recordingMs: z.int().nullable(),
     collections: z.array(z.string()),
     // How often each word was missed, by its position in the text.
     misses: z.record(z.string(), z.int()),
@@ -31,11 +32,15 @@ export const memoryVerses = {
     ease: 2.5,
     mastered: false,
     recordingKey: null,
+    recordingMs: null,
     collections: [],
     misses: {},
   },
   media: ['recordingKey'],
-  together: [['interval', 'ease', 'dueDate', 'mastered']],
+  together: [
+    ['interval', 'ease', 'dueDate', 'mastered'],
+    ['recordingKey', 'recordingMs'],
+  ],
 };
 
 export const reviewLogs = {

@@ -13,6 +13,7 @@ import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../context/useFormat.js';
 import { usePackQuery } from '../../context/useLibrary.js';
 import { usePlayer } from '../../context/usePlayer.js';
+import { DEVOTIONAL_PACK } from '../../stores/readings.js';
 import FullText from './components/FullText';
 import SkyHeading from './components/SkyHeading';
 import SkyNote from './components/SkyNote';
@@ -44,7 +45,7 @@ const DevotionalListen = ({ route }) => {
     data: reading,
     error,
     refetch,
-  } = usePackQuery('morning-evening', ['listen', date, part], () =>
+  } = usePackQuery(DEVOTIONAL_PACK, ['listen', date, part], () =>
     player.open({ kind: 'devotional', date, part }),
   );
 

@@ -1,4 +1,4 @@
-import { faPuzzlePiece } from '@fortawesome/free-solid-svg-icons';
+import { faPuzzlePiece, faRadio } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,12 @@ import Tile from '../../../components/common/Tile';
 import { ROUTES } from '../../../constants/routes.js';
 
 const TILES = [
+  {
+    route: ROUTES.verseRadio,
+    icon: faRadio,
+    title: 'listening.radio.title',
+    detail: 'listening.radio.tile',
+  },
   {
     route: ROUTES.games,
     icon: faPuzzlePiece,

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Row from '../../../components/common/Row';
 import RowGroup from '../../../components/common/RowGroup';
+import RecordVoiceRow from '../../../components/listening/RecordVoiceRow';
 import { ROUTES } from '../../../constants/routes.js';
 import CollectionsSheet from './CollectionsSheet';
 
@@ -24,6 +25,7 @@ const VerseActions = ({ verse }) => {
           label={t('memory.games.play')}
           onPress={() => navigation.navigate(ROUTES.games, { id: verse.id })}
         />
+        <RecordVoiceRow verse={verse} />
         <Row
           icon={faBookBible}
           label={t('memory.readInContext')}
