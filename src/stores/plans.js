@@ -1,5 +1,6 @@
 import { v4 } from 'uuid';
 import { chaptersFinishedBy } from '../rules/plans/passages.js';
+import { toDay } from '../rules/days.js';
 import {
   daysOf,
   habitOf,
@@ -26,14 +27,14 @@ export const createPlansStore = ({ records, habits, bible, clock }) => {
 
   const change = (id, fields) => records.update('plans', id, () => fields);
 
-  const markDay = async (planId, dayIndex, isDone) => {
+  const markDay = async (planId, dayIndex, isDone, at = clock.now()) => {
     const plan = await records.get('plans', planId);
-    const today = clock.today();
+    const today = toDay(at);
     const [day] = await saveDays(plan, [
       {
         dayIndex,
         stepsRead: 0,
-        doneAt: isDone ? clock.stamp() : null,
+        doneAt: isDone ? at.toISOString() : null,
         doneOn: isDone ? today : null,
       },
     ]);
@@ -45,7 +46,7 @@ export const createPlansStore = ({ records, habits, bible, clock }) => {
       await bible.markRead(chaptersFinishedBy(day.refs));
     }
     if (isDone) {
-      await habits.complete(habitOf(plan));
+      await habits.complete(habitOf(plan), today);
     }
   };
 
@@ -55,8 +56,8 @@ export const createPlansStore = ({ records, habits, bible, clock }) => {
     markDay,
     change,
 
-    /** Marks a day read, and logs the plan's habit. */
-    finishDay: (planId, dayIndex) => markDay(planId, dayIndex, true),
+    /** Marks a day read, now or `at` an earlier moment, and logs the plan's habit. */
+    finishDay: (planId, dayIndex, at) => markDay(planId, dayIndex, true, at),
 
     /** The running plans, each with today's portion. */
     listPortions: async () => {
