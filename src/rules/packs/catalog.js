@@ -5,6 +5,9 @@ const SECTIONS = {
   readings: [],
 };
 
+// Narration is downloaded book by book, on a screen of its own.
+const UNLISTED = ['narration', 'recordings'];
+
 const sectionOf = ({ kind }) =>
   Object.keys(SECTIONS).find(name => SECTIONS[name].includes(kind)) ??
   'readings';
@@ -44,7 +47,9 @@ export const intoSections = (packs, language) =>
     .map(name => ({
       name,
       packs: packs
-        .filter(pack => sectionOf(pack) === name)
+        .filter(
+          pack => sectionOf(pack) === name && !UNLISTED.includes(pack.kind),
+        )
         .sort(
           (a, b) =>
             (b.language === language) - (a.language === language) ||
