@@ -8,8 +8,14 @@ const SUPPORT = {
   downloading: 'needsDownload',
 };
 
+// Chromium without its browser round it, as in an embedded shell, has the call
+// but no recogniser, and crashes the page that asks.
+const isBareChromium = () => 'userAgentData' in navigator && !window.chrome;
+
 export const getSupport = async locale => {
-  const status = await window.SpeechRecognition?.available?.(onDevice(locale));
+  const status =
+    !isBareChromium() &&
+    (await window.SpeechRecognition?.available?.(onDevice(locale)));
   if (!SUPPORT[status]) {
     return 'unavailable';
   }

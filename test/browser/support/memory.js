@@ -31,6 +31,7 @@ export const fillBlanks = async (page, count, first = 0) => {
 export const installRecogniser = async page => {
   await page.context().grantPermissions(['microphone']);
   await page.evaluate(() => {
+    window.chrome ??= {};
     window.SpeechRecognition = class {
       static async available({ processLocally }) {
         return processLocally ? 'available' : 'unavailable';
