@@ -50,7 +50,7 @@ test('beside the text, the pane follows the verse in view and keeps off a hinge'
 });
 
 test.describe('with the library', () => {
-  needPacks('bsb', 'wlc', 'crossrefs', 'greek', 'henry-concise');
+  needPacks('bsb', 'wlc', 'crossrefs', 'greek', 'henry-concise', 'easton');
 
   test('a verse is studied in the drawer, and a reference followed and left', async ({
     openApp,
@@ -78,7 +78,7 @@ test.describe('with the library', () => {
     await tab(page, 'Greek').click();
     await download(page);
     await press(page, /^ἀπεκρίθη/);
-    await expect(pane(page)).toContainText('ἀποκρίνομαι');
+    await expect(pane(page)).toContainText('take up the conversation');
     await checkScreen(page, 'greek-words');
 
     await tab(page, 'Related').click();
@@ -91,6 +91,13 @@ test.describe('with the library', () => {
     await checkScreen(page, 'passage');
     await press(page, 'Back');
     await expect(paneTitle(page)).toHaveText('John 3:3');
+
+    await page.keyboard.press('Escape');
+    const link = page.getByRole('link', { name: 'Romans 5:6–11' });
+    await link.click();
+    await expect(shown(page, /at just the right time/)).toBeInViewport();
+    await press(page, 'Back');
+    await expect(link).toBeInViewport();
   });
 
   test('Hebrew reads right to left, at the same passage under its own numbers', async ({
@@ -100,7 +107,8 @@ test.describe('with the library', () => {
     await openTab(page, 'Bible');
     await press(page, 'Translation: BSB');
     await press(page, 'Get more translations');
-    await press(page, /^Download.*(Hebrew Old|Leningrad)/);
+    await press(page, /^Download.*Leningrad/);
+    await press(page, /^Download Easton/);
     await press(page, 'Back');
     await openChapter(page, 'Psalms', 51);
     await checkScreen(page, 'reader-poetry');
@@ -120,6 +128,11 @@ test.describe('with the library', () => {
     await press(page, 'Search the Bible');
     await field(page, 'Words or a reference').fill('בראשית');
     await expect(button(page, /^Genesis 1:1/)).toBeVisible();
+    await field(page, 'Words or a reference').fill('melch');
+    await press(page, 'Melchizedek');
+    await expect(shown(page, /king of righteousness/i)).toBeVisible();
+    await checkScreen(page, 'article');
+    await press(page, 'Back');
     await field(page, 'Words or a reference').fill('John 1');
     await press(page, 'Go to John 1');
     await expect(shown(page, /John 1 is not part of this text/)).toBeVisible();

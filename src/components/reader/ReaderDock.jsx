@@ -1,12 +1,12 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../context/useFormat.js';
-import { onDismissKey } from '../../device/dismissKey';
+import { onDismissKey, takeFocus } from '../../device/panels';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 import VerseActions from '../scripture/VerseActions';
@@ -31,6 +31,9 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
   );
   useFocusEffect(useCallback(() => onDismissKey(close), [close]));
 
+  const panel = useRef(null);
+  useEffect(() => takeFocus(panel.current), []);
+
   const title = isMenu
     ? format.ref(reading.toOwn(selection))
     : t('bible.study.title');
@@ -50,11 +53,13 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
       className="absolute inset-0 z-10 items-center justify-end"
     >
       <View
+        ref={panel}
+        tabIndex={-1}
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={close}
         onLayout={isTall ? undefined : onLayout}
-        className="w-full rounded-t-[28px] border border-b-0 border-line bg-paper"
+        className="w-full rounded-t-[28px] border border-b-0 border-line bg-paper web:outline-none"
         style={[
           shadows.floating,
           isMenu ? MENU : drawer,

@@ -95,7 +95,7 @@ const ReadingPane = ({
             <Tuck isTucked={isTucked} distance={floor + barHeight}>
               <View
                 pointerEvents="box-none"
-                className="w-full max-w-[480px] self-center pb-2"
+                className="w-full max-w-[696px] self-center pb-2"
                 onLayout={measureBar}
               >
                 {bar}

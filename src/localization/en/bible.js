@@ -64,6 +64,7 @@ export default {
     noCrossRefs: 'This verse has no cross-references.',
     noComment: 'This commentary passes over this verse. Try another.',
     noWords: 'The original text has no words under this verse.',
+    formOf: 'from {{lemma}}',
     strongs: 'Strong’s {{number}}',
     definition: 'Meaning',
     origin: 'Origin',

@@ -64,6 +64,7 @@ export default {
     noCrossRefs: 'Este versículo no tiene referencias cruzadas.',
     noComment: 'Este comentario no trata este versículo. Prueba con otro.',
     noWords: 'El texto original no tiene palabras en este versículo.',
+    formOf: 'de {{lemma}}',
     strongs: 'Strong {{number}}',
     definition: 'Significado',
     origin: 'Origen',

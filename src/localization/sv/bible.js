@@ -64,6 +64,7 @@ export default {
     noCrossRefs: 'Versen har inga hänvisningar.',
     noComment: 'Kommentaren tar inte upp den här versen. Prova en annan.',
     noWords: 'Grundtexten har inga ord i den här versen.',
+    formOf: 'av {{lemma}}',
     strongs: 'Strongs {{number}}',
     definition: 'Betydelse',
     origin: 'Ursprung',

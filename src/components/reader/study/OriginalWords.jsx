@@ -29,11 +29,15 @@ const OriginalWords = ({ verse }) => {
         <Body className="flex-row items-center gap-4 py-2" {...opener}>
           <View className="min-w-[40%] items-start">
             <Text {...script}>{word.text}</Text>
-            <Text variant="scripture" tone="inkSoft">
-              {word.translit}
-            </Text>
           </View>
-          <Text className="flex-1">{word.gloss}</Text>
+          <View className="flex-1">
+            <Text>{word.gloss}</Text>
+            {Boolean(word.translit) && (
+              <Text variant="small" tone="inkSoft">
+                {t('bible.study.formOf', { lemma: word.translit })}
+              </Text>
+            )}
+          </View>
         </Body>
         {word === opened && (
           <LexiconEntry
@@ -48,6 +52,7 @@ const OriginalWords = ({ verse }) => {
 
   return (
     <StudyList
+      key={packId}
       packId={packId}
       queryKey={['words', verse]}
       read={library => library.readWords(verse)}

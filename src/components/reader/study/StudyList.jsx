@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { keepPreviousData } from '@tanstack/react-query';
 import { View } from 'react-native';
 import {
   useInstalledPacks,
@@ -24,10 +25,13 @@ const StudyList = ({
   const isInstalled = Boolean(useInstalledPacks()[packId]);
   const { data, error, refetch } = usePackQuery(packId, queryKey, read, {
     enabled: isInstalled,
+    placeholderData: keepPreviousData,
   });
 
+  // A comment on many verses keeps its scroll position from one of them to the next.
   return (
     <FlashList
+      key={JSON.stringify([data?.length, data?.[0]])}
       data={data}
       tabIndex={0}
       renderItem={({ item }) => renderItem(item)}

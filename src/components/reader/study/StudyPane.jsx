@@ -55,7 +55,7 @@ const StudyPane = ({
           </View>
         </ScrollView>
       </View>
-      <Tab key={studied} verse={studied} verses={reading.text?.verses} />
+      <Tab verse={studied} verses={reading.text?.verses} />
     </View>
   );
 };

@@ -7,6 +7,7 @@ import Button from '../../common/Button';
 import Text from '../../common/Text';
 import NoteRows from '../../scripture/NoteRows';
 import { usePush } from '../../scripture/usePush.js';
+import CitingText from '../text/CitingText';
 
 /** The translators' footnotes and the user's own notes. `verses` are those of the open chapter. */
 const VerseNotes = ({ verse, verses = [] }) => {
@@ -26,9 +27,7 @@ const VerseNotes = ({ verse, verses = [] }) => {
           <Text variant="item" tone="leaf">
             {letter}
           </Text>
-          <Text variant="scripture" className="flex-1">
-            {note}
-          </Text>
+          <CitingText text={note} variant="scripture" className="flex-1" />
         </View>
       ))}
       {footnotes.length === 0 && (

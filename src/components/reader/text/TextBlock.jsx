@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import Text from '../../common/Text';
+import CitingText from './CitingText';
 import VerseNumber from './VerseNumber';
 import VerseWords from './VerseWords';
 
@@ -54,9 +55,12 @@ const TextBlock = ({
       );
     case 'parallel':
       return (
-        <Text variant="small" tone="inkSoft" className="pb-1">
-          {words}
-        </Text>
+        <CitingText
+          text={runs[0].spans.map(span => span.text).join('')}
+          variant="small"
+          tone="inkSoft"
+          className="pb-1"
+        />
       );
     case 'title':
       return (

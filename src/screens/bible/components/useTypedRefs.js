@@ -1,25 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BOOKS } from '../../../constants/canon.js';
-import { LANGUAGES } from '../../../constants/languages.js';
 import { LIMITS } from '../../../constants/limits.js';
 import { useNumbering } from '../../../components/reader/useNumbering.js';
 import { useReadingTranslation } from '../../../context/useLibrary.js';
-import { findRefs } from '../../../rules/bible/findRefs.js';
+import { findTypedRefs } from '../../../rules/search/typedRefs.js';
 import { foldWord } from '../../../rules/search/words.js';
 
 const NONE = [];
 const FEWEST_LETTERS = 3;
-
-const parseInAnyLanguage = (text, first) => {
-  for (const language of new Set([first, ...Object.keys(LANGUAGES)])) {
-    const refs = findRefs(text, language);
-    if (refs.length > 0) {
-      return refs;
-    }
-  }
-  return [];
-};
 
 /**
  * The references in what was typed, or the books whose names start so. Each `ref` is
@@ -45,12 +34,12 @@ export const useTypedRefs = text => {
     }
     const start = foldWord(text.trim(), language);
     const refs = /\D\d/.test(start)
-      ? parseInAnyLanguage(text, language)
+      ? findTypedRefs(text, language)
       : BOOKS.filter((_, at) => names[at].startsWith(start)).map(
           book => `${book}.1`,
         );
     return refs.length > 0
-      ? [...new Set(refs)].map(ref => ({
+      ? refs.map(ref => ({
           ref,
           passage: numbering?.toEnglish(ref) ?? ref,
         }))

@@ -5,3 +5,12 @@ export const onDismissKey = dismiss => {
   document.addEventListener('keydown', listener);
   return () => document.removeEventListener('keydown', listener);
 };
+
+/** Gives the function that hands the keyboard back. */
+export const takeFocus = panel => {
+  const opener = document.activeElement;
+  panel.focus({ preventScroll: true });
+  return () =>
+    document.activeElement === document.body &&
+    opener.focus({ preventScroll: true });
+};

@@ -1,4 +1,4 @@
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 /** Takes over Android's back button until the function that it gives is called. */
 export const onDismissKey = dismiss => {
@@ -7,4 +7,9 @@ export const onDismissKey = dismiss => {
     return true;
   });
   return () => subscription.remove();
+};
+
+/** Moves a screen reader to a panel that has just opened. */
+export const takeFocus = panel => {
+  AccessibilityInfo.sendAccessibilityEvent(panel, 'focus');
 };
