@@ -1,4 +1,4 @@
-import { renewRandomValue } from '../database/serverValues.js';
+import { startEpoch } from '../sync/epochs.js';
 import { copyTable, listTables } from './tables.js';
 
 // Brought back from a backup, these would let in a device that has been signed
@@ -56,6 +56,6 @@ export const restore = async (db, backup) => {
     for (const table of tables) {
       await copyTable(backup, trx, table);
     }
-    await renewRandomValue(trx, 'epoch');
+    await startEpoch(trx);
   });
 };

@@ -14,8 +14,3 @@ export const keptRandomValue = async (db, name) => {
     .executeTakeFirstOrThrow();
   return value;
 };
-
-export const renewRandomValue = async (db, name) => {
-  await db.deleteFrom('serverValues').where('name', '=', name).execute();
-  await keptRandomValue(db, name);
-};

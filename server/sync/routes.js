@@ -6,10 +6,13 @@ import {
   pullRequest,
   pushReply,
   pushRequest,
+  restoredReply,
+  restoredRequest,
 } from '../../src/rules/api/sync.js';
 import { SYNCED_COLLECTIONS } from '../../src/rules/collections/index.js';
 import { HttpError } from '../errors.js';
 import { applyChanges } from './applyChanges.js';
+import { readRestoredRev } from './epochs.js';
 import { createRecordReader } from './readRecords.js';
 
 const params = z.object({ collection: z.enum(SYNCED_COLLECTIONS) });
@@ -39,6 +42,19 @@ export const syncRoutes = async server => {
     { schema: { response: { 200: headsReply } } },
     async request => ({
       collections: await readHeads(request.userId),
+    }),
+  );
+
+  server.get(
+    '/sync/restored',
+    {
+      schema: {
+        querystring: restoredRequest,
+        response: { 200: restoredReply },
+      },
+    },
+    async ({ userId, query }) => ({
+      rev: await readRestoredRev(db, userId, query.epoch),
     }),
   );
 

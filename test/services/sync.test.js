@@ -120,3 +120,35 @@ test('someone else on the same device neither sees nor uploads our data', async 
   expect(await bodies(phone)).toEqual([]);
   expect(JSON.stringify(world.backend.requests)).not.toContain('private');
 });
+
+test('after a restore, a device that was left in a drawer undoes nothing', async () => {
+  const [phone, tablet] = [await world.addPhone(), await world.addPhone()];
+  const { bible, records } = phone.account;
+  const [edited, deleted] = [
+    await write(phone, 'draft'),
+    await write(phone, 'gone'),
+  ];
+  await syncAll(phone, tablet);
+  await bible.saveNote({ ref: 'JHN.3.17', body: 'final' }, edited);
+  await bible.removeNote(deleted.id);
+  await syncAll(phone);
+
+  const restore = await world.backend.backUp();
+  await restore();
+  await syncAll(phone, tablet);
+  expect(await records.list('notes')).toMatchObject([
+    { ref: 'JHN.3.17', body: 'final' },
+  ]);
+  expect(await bodies(tablet)).toEqual(['final']);
+});
+
+test('Undo keeps what another device wrote meanwhile', async () => {
+  const [first, second] = [await world.addPhone(), await world.addPhone()];
+  const note = await write(first, 'start');
+  await syncAll(first, second);
+  const undo = await first.account.bible.removeNote(note.id);
+  await write(second, 'start\nsecond', note);
+  await syncAll(first, second);
+  await undo();
+  expect(await bodies(first)).toEqual(['start\nsecond']);
+});

@@ -15,6 +15,7 @@ export const up = async ({ schema }) => {
     .addColumn('displayName', 'text', required)
     .addColumn('keyPublic', 'text')
     .addColumn('createdAt', 'text', required)
+    .addColumn('restoredRev', 'bigint')
     .addColumn('confirmedAt', 'text')
     .addColumn('rev', 'bigint', column => column.notNull().defaultTo(0))
     .execute();

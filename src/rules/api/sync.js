@@ -58,3 +58,6 @@ export const pullReply = z.object({
 });
 
 export const headsReply = z.object({ collections: z.record(z.string(), rev) });
+
+export const restoredRequest = z.object({ epoch: identifier });
+export const restoredReply = z.object({ rev });

@@ -100,13 +100,15 @@ export const createCopies = (storage, name, { datedBy, redated }) => {
   const list = (months = [...shards.keys()]) =>
     months.flatMap(shard => [...(shards.get(shard)?.values() ?? [])]);
 
-  const clear = async () => {
-    await load();
-    await storage.setMany(
-      [...shards.keys()].map(shard => [prefix + shard, null]),
-    );
-    shards.clear();
+  /** Forgets every row after `rev`. Call `load` first. */
+  const dropAfter = async rev => {
+    const kept = [...shards.keys()].map(shard => [
+      shard,
+      list([shard]).filter(row => row.rev <= rev),
+    ]);
+    await storage.setMany(kept.map(([shard, rows]) => [prefix + shard, rows]));
+    kept.forEach(([shard, rows]) => keep(shard, rows));
   };
 
-  return { isLoaded, load, loadFor, get, list, put, clear };
+  return { isLoaded, load, loadFor, get, list, put, dropAfter };
 };

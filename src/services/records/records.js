@@ -85,13 +85,29 @@ export const createRecords = ledger => {
       )
     ).map(({ after }) => after);
 
+  const mergeIn = (name, list) =>
+    write(
+      name,
+      list.map(({ id, ...data }) => ({
+        id,
+        data,
+        change: (ours, { defaults, ...definition }) =>
+          mergeRecord(definition, {
+            base: null,
+            ours,
+            theirs: { ...defaults, ...data },
+          }),
+      })),
+    );
+
   const removeMany = async (name, ids) => {
     const results = await write(
       name,
       ids.map(id => ({ id, change: () => null })),
     );
+    // Another device's edit may have brought a record back before the Undo does.
     return () =>
-      saveMany(name, results.map(({ before }) => before).filter(Boolean));
+      mergeIn(name, results.map(({ before }) => before).filter(Boolean));
   };
 
   return {
@@ -126,21 +142,8 @@ export const createRecords = ledger => {
 
     saveMany,
 
-    /** Adds records from an export. One that is already here only gains lines and list items. */
-    mergeIn: (name, list) =>
-      write(
-        name,
-        list.map(({ id, ...data }) => ({
-          id,
-          data,
-          change: (ours, { defaults, ...definition }) =>
-            mergeRecord(definition, {
-              base: null,
-              ours,
-              theirs: { ...defaults, ...data },
-            }),
-        })),
-      ),
+    /** Brings records back. One that is already here only gains lines and list items. */
+    mergeIn,
 
     /** Sets the fields that `change(record)` gives. A deleted record stays deleted. */
     update: async (name, id, change) =>

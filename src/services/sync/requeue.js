@@ -5,21 +5,29 @@ import {
 } from '../../rules/records/queueEntry.js';
 
 /**
- * After the server was restored from a backup, its revs mean nothing to us: every
- * record goes back into the queue with no base, and only then are the copies dropped.
+ * A restored server has our history up to `keptRev`, and its later revs mean
+ * nothing to us. What came after goes back into the queue with no base, and only
+ * then are those copies dropped. Older copies stay out of it: sent again, they
+ * would undo what other devices did before the backup.
  */
-export const requeueEverything = async (ledger, collection) => {
+export const requeueLost = async (ledger, collection, keptRev) => {
   const { copies, queue } = collection;
   await copies.load();
-  const newest = new Map(copies.list().map(({ id, data }) => [id, data]));
-  queue.forEach((entry, id) => newest.set(id, newestData(entry)));
+  const lost = copies
+    .list()
+    .filter(({ id, rev }) => rev > keptRev && !queue.has(id));
+  for (const [id, entry] of queue) {
+    if ((entry.sent ?? entry.waiting).baseRev > keptRev) {
+      lost.push({ id, data: newestData(entry) });
+    }
+  }
   await collection.setEntries(
-    Array.from(newest, ([id, data]) => [
+    lost.map(({ id, data }) => [
       id,
       afterEdit(null, { data, order: ledger.nextOrder() }),
     ]),
   );
-  await copies.clear();
+  await copies.dropAfter(keptRev);
 };
 
 export const requeueRefused = ({ queue, setEntries }) =>

@@ -1,10 +1,10 @@
 import { EPOCH_HEADER } from '../../constants/api.js';
-import { headsReply } from '../../rules/api/sync.js';
+import { headsReply, restoredReply } from '../../rules/api/sync.js';
 import { SYNCED_COLLECTIONS } from '../../rules/collections/index.js';
 import { openProgress } from './progress.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
-import { requeueEverything, requeueRefused } from './requeue.js';
+import { requeueLost, requeueRefused } from './requeue.js';
 import { createWire } from './wire.js';
 
 /** One round of sync: send the queue, then pull what is new. Run one at a time. */
@@ -17,8 +17,8 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
 
   const call = (method, url, options) =>
     backend.call(method, url, {
-      ...options,
       headers: { [EPOCH_HEADER]: progress.epoch() },
+      ...options,
       onHeaders: headers => {
         serverEpoch = headers[EPOCH_HEADER];
       },
@@ -66,14 +66,19 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
   };
 
   // The new epoch is taken last, so a kill on the way starts this again.
-  const followRestore = async epoch => {
+  const followRestore = async () => {
+    const { rev } = await call('get', '/sync/restored', {
+      headers: {},
+      params: { epoch: progress.epoch() },
+      reply: restoredReply,
+    });
     for (const { collection } of lanes) {
-      await ledger.inTurn(requeueEverything, ledger, collection);
+      await ledger.inTurn(requeueLost, ledger, collection, rev);
     }
     for (const step of restoreSteps) {
       await step();
     }
-    await progress.startEpoch(epoch);
+    await progress.startEpoch(serverEpoch);
   };
 
   return {
@@ -84,7 +89,7 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
         if (error.code !== 'epochChanged') {
           throw error;
         }
-        await followRestore(serverEpoch);
+        await followRestore();
         await exchange();
       }
     },
