@@ -23,7 +23,11 @@ const readFile = async () => {
  */
 const ImportSteps = ({ draftName, words, read, Preview }) => {
   const [pasted, setPasted] = useState('');
-  const draft = useDraft(draftName, { values: pasted, dirty: Boolean(pasted), setValues: setPasted });
+  const draft = useDraft(draftName, {
+    values: pasted,
+    dirty: Boolean(pasted),
+    setValues: setPasted,
+  });
   const reading = useMutation({
     mutationFn: async source => {
       const text = await source;
@@ -33,20 +37,44 @@ const ImportSteps = ({ draftName, words, read, Preview }) => {
   });
 
   if (reading.data) {
-    return <Preview list={reading.data} onBack={reading.reset} onAdded={draft.discard} />;
+    return (
+      <Preview
+        list={reading.data}
+        onBack={reading.reset}
+        onAdded={draft.discard}
+      />
+    );
   }
   return (
     <StepScreen
       step={1}
       steps={2}
       footer={
-        <Button label={words.preview} disabled={!pasted.trim()} busy={reading.isPending} onPress={() => reading.mutate(pasted)} />
+        <Button
+          label={words.preview}
+          disabled={!pasted.trim()}
+          busy={reading.isPending}
+          onPress={() => reading.mutate(pasted)}
+        />
       }
     >
       <StepTitle titleKey={words.titleKey} text={words.text} />
       <ErrorBanner error={reading.error} />
-      <Field label={words.label} placeholder={words.example} multiline numberOfLines={8} autoCorrect={false} value={pasted} onChangeText={setPasted} />
-      <Button kind="secondary" icon={faFileArrowUp} label={words.chooseFile} onPress={() => reading.mutate(readFile())} />
+      <Field
+        label={words.label}
+        placeholder={words.example}
+        multiline
+        numberOfLines={8}
+        autoCorrect={false}
+        value={pasted}
+        onChangeText={setPasted}
+      />
+      <Button
+        kind="secondary"
+        icon={faFileArrowUp}
+        label={words.chooseFile}
+        onPress={() => reading.mutate(readFile())}
+      />
     </StepScreen>
   );
 };

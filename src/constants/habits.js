@@ -28,4 +28,5 @@ export const HABIT_SCREENS = {
   creed: [ROUTES.todaysPlan, { habit: 'creed' }],
   memory: [ROUTES.review],
   prayer: [ROUTES.guidedPrayer],
+  gratitude: [ROUTES.journal],
 };

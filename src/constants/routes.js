@@ -52,6 +52,8 @@ export const ROUTES = {
   recoveryCode: 'RecoveryCode',
   journal: 'Journal',
   journalEntry: 'JournalEntry',
+  journalEditor: 'JournalEditor',
+  journalSearch: 'JournalSearch',
   plans: 'Plans',
   newPlan: 'NewPlan',
   customPlan: 'CustomPlan',

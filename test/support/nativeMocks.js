@@ -7,6 +7,7 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 );
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-nitro-image', () => ({}));
 jest.mock('react-native-nitro-sound', () => ({
   AudioEncoderAndroidType: {},
   OutputFormatAndroidType: {},

@@ -20,6 +20,7 @@ export { default as more } from './more.js';
 export { default as onboarding } from './onboarding.js';
 export { default as plans } from './plans.js';
 export { default as prayer } from './prayer.js';
+export { default as prayerImport } from './prayerImport.js';
 export { default as readings } from './readings.js';
 export { default as reminders } from './reminders.js';
 export { default as serverErrors } from './serverErrors.js';

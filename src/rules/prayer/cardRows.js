@@ -1,27 +1,11 @@
 import { monthOf } from '../days.js';
-import { foldText } from './foldText.js';
+import { searchBy } from './searchBy.js';
 
 export const CARD_KINDS = ['person', 'topic'];
 
-// A record keeps its identity until it changes, so each is folded once.
-const foldedCards = new WeakMap();
-
-const wordsOf = card => {
-  if (!foldedCards.has(card)) {
-    foldedCards.set(
-      card,
-      foldText(`${card.title} ${card.body} ${card.answerNote}`),
-    );
-  }
-  return foldedCards.get(card);
-};
-
-export const searchCards = (cards, query) => {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  return cards.filter(card =>
-    words.every(word => wordsOf(card).includes(word)),
-  );
-};
+export const searchCards = searchBy(
+  card => `${card.title} ${card.body} ${card.answerNote}`,
+);
 
 export const sortBy = (records, field, language) => {
   const { compare } = new Intl.Collator(language);

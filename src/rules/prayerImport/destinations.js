@@ -1,15 +1,20 @@
 import { foldText } from '../prayer/foldText.js';
 import { looksLikeName } from './splitLine.js';
 
-const RELATIVE = /^((my|our|mi|min) )?(mum|mom|mother|dad|father|wife|husband|son|daughter|sister|brother|grand(ma|pa|mother|father)|friend|boss|mama|papa|madre|padre|espos[oa]|hij[oa]|herman[oa]|abuel[oa]|mamma|pappa|fru|dotter|syster|bror)$/;
-const TOPIC = /\b(the|church|elders|missions?|world|government|work|job|school|health|healing|wisdom|patience|peace|revival|youth|finances|guidance|unity|forgiveness|ministry|group|team|iglesia|misiones|trabajo|salud|sabiduria|paciencia|gobierno|kyrkan|forsamlingen|jobbet|halsa|vishet|talamod|fred i|vackelse)\b/;
+const RELATIVE =
+  /^((my|our|mi|min) )?(mum|mom|mother|dad|father|wife|husband|son|daughter|sister|brother|grand(ma|pa|mother|father)|friend|boss|mama|papa|madre|padre|espos[oa]|hij[oa]|herman[oa]|abuel[oa]|mamma|pappa|fru|dotter|syster|bror)$/;
+const TOPIC =
+  /\b(the|church|elders|missions?|world|government|work|job|school|health|healing|wisdom|patience|peace|revival|youth|finances|guidance|unity|forgiveness|ministry|group|team|iglesia|misiones|trabajo|salud|sabiduria|paciencia|gobierno|kyrkan|forsamlingen|jobbet|halsa|vishet|talamod|fred i|vackelse)\b/;
 
 /** Titles, and lists' names, are the same when equal apart from case and spacing. */
-export const titleKey = title => title.normalize().toLowerCase().replace(/\s+/g, ' ').trim();
+export const titleKey = title =>
+  title.normalize().toLowerCase().replace(/\s+/g, ' ').trim();
 
 export const guessKind = title => {
   const words = foldText(title);
-  return RELATIVE.test(words) || (looksLikeName(title) && !TOPIC.test(words)) ? 'person' : 'topic';
+  return RELATIVE.test(words) || (looksLikeName(title) && !TOPIC.test(words))
+    ? 'person'
+    : 'topic';
 };
 
 /**
@@ -24,6 +29,11 @@ export const suggestDestinations = (items, cards) => {
     const key = titleKey(item.title);
     const repeats = seen.get(key);
     seen.set(key, repeats ?? 'item');
-    return { ...item, repeats, isKept: !repeats, to: repeats ? 'twin' : guessKind(item.title) };
+    return {
+      ...item,
+      repeats,
+      isKept: !repeats,
+      to: repeats ? 'twin' : guessKind(item.title),
+    };
   });
 };

@@ -4,10 +4,13 @@ import { readLine } from './readLine.js';
 import { splitNames, splitNotes } from './splitLine.js';
 
 const LONGEST_HEADING = 60;
-const PAGE_TITLE = /\b(prayer (list|requests|points|chain)|(lista|motivos|peticiones) de oracion|bonelista|boneamnen)\b|^(my )?prayers$/;
-const USUAL_HEADING = /^(my |our )?(family|friends|church|work|school|missions|missionaries|world|neighbou?rs|health|healing|personal|praises?|thanksgiving|(small|home) group|in hospital|homebound|bereaved|familia|amigos|iglesia|trabajo|misiones|salud|enfermos|familj(en)?|vanner|forsamling(en)?|kyrkan|jobbet|varlden|sjuka)$/;
+const PAGE_TITLE =
+  /\b(prayer (list|requests|points|chain)|(lista|motivos|peticiones) de oracion|bonelista|boneamnen)\b|^(my )?prayers$/;
+const USUAL_HEADING =
+  /^(my |our )?(family|friends|church|work|school|missions|missionaries|world|neighbou?rs|health|healing|personal|praises?|thanksgiving|(small|home) group|in hospital|homebound|bereaved|familia|amigos|iglesia|trabajo|misiones|salud|enfermos|familj(en)?|vanner|forsamling(en)?|kyrkan|jobbet|varlden|sjuka)$/;
 
-const isCapitals = text => text === text.toUpperCase() && /\p{Lu}{3}/u.test(text);
+const isCapitals = text =>
+  text === text.toUpperCase() && /\p{Lu}{3}/u.test(text);
 const hasNotes = line => splitNotes(line.text).notes !== '';
 const isUsualHeading = line => USUAL_HEADING.test(foldText(line.text));
 
@@ -29,7 +32,12 @@ const listLines = text => {
 
 // Whether a line with no mark of a heading stands over the lines below it.
 const headsList = (line, next, hasBlocks) => {
-  if (!next || line.marker || line.text.length > LONGEST_HEADING || hasNotes(line)) {
+  if (
+    !next ||
+    line.marker ||
+    line.text.length > LONGEST_HEADING ||
+    hasNotes(line)
+  ) {
     return false;
   }
   if (next.marker || line.isUnderlined) {
@@ -37,12 +45,22 @@ const headsList = (line, next, hasBlocks) => {
   }
   if (isCapitals(line.text) && !isCapitals(next.text)) {
     // A few capitals are as likely an abbreviation, such as USA.
-    return line.text.length > 4 || isUsualHeading(line) || (hasBlocks && line.opensBlock && !next.opensBlock);
+    return (
+      line.text.length > 4 ||
+      isUsualHeading(line) ||
+      (hasBlocks && line.opensBlock && !next.opensBlock)
+    );
   }
   if (next.indent > line.indent) {
     return isUsualHeading(line) || hasNotes(next);
   }
-  return line.opensBlock && !next.opensBlock && isUsualHeading(line) && !isUsualHeading(next) && (hasBlocks || hasNotes(next));
+  return (
+    line.opensBlock &&
+    !next.opensBlock &&
+    isUsualHeading(line) &&
+    !isUsualHeading(next) &&
+    (hasBlocks || hasNotes(next))
+  );
 };
 
 // Pasting often loses the indents, and leaves only another kind of bullet.
@@ -50,13 +68,22 @@ const isUnder = (line, parent) => {
   if (line.indent > parent.indent + 1) {
     return true;
   }
-  if (!parent.marker || line.marker === parent.marker || line.indent < parent.indent) {
+  if (
+    !parent.marker ||
+    line.marker === parent.marker ||
+    line.indent < parent.indent
+  ) {
     return false;
   }
   if (line.marker) {
-    return line.marker === 'inner' || (parent.marker === 'number' && !line.opensBlock);
+    return (
+      line.marker === 'inner' ||
+      (parent.marker === 'number' && !line.opensBlock)
+    );
   }
-  return !line.opensBlock && !line.isMarkedHeading && /^\p{Ll}/u.test(line.text);
+  return (
+    !line.opensBlock && !line.isMarkedHeading && /^\p{Ll}/u.test(line.text)
+  );
 };
 
 /** Reads a list as people type it: headings, items, and notes beside or under them. */
@@ -68,16 +95,23 @@ export const readOutline = text => {
   let parent = null;
 
   lines.forEach((line, index) => {
-    const isPageTitle = index === 0 && !line.marker && PAGE_TITLE.test(foldText(line.text));
+    const isPageTitle =
+      index === 0 && !line.marker && PAGE_TITLE.test(foldText(line.text));
     if (parent && isUnder(line, parent)) {
       items.at(-1).notes += `\n${line.text}`;
-    } else if (line.isMarkedHeading || (isPageTitle && lines.length > 1) || headsList(line, lines[index + 1], hasBlocks)) {
+    } else if (
+      line.isMarkedHeading ||
+      (isPageTitle && lines.length > 1) ||
+      headsList(line, lines[index + 1], hasBlocks)
+    ) {
       list = line.text;
       parent = null;
     } else {
       const { title, notes } = splitNotes(line.text);
       for (const name of notes || line.marker ? [title] : splitNames(title)) {
-        refuseMany(items.push({ title: name, notes, list, isArchived: line.isTicked }));
+        refuseMany(
+          items.push({ title: name, notes, list, isArchived: line.isTicked }),
+        );
       }
       parent = line;
     }

@@ -30,7 +30,10 @@ const shorten = text =>
 // Notes with no title lend it their first line. A paragraph too long for a title
 // is kept whole in the notes.
 const toItem = ({ title, notes, list, isArchived = false }) => {
-  const lines = (notes ?? '').trim().split(/\r\n?|\n/).map(line => line.trimEnd());
+  const lines = (notes ?? '')
+    .trim()
+    .split(/\r\n?|\n/)
+    .map(line => line.trimEnd());
   const whole = oneLine(title) || oneLine(lines.shift());
   const short = shorten(whole);
   const item = {
@@ -50,7 +53,11 @@ const toItem = ({ title, notes, list, isArchived = false }) => {
  */
 export const readPrayers = given => {
   refuseUnreadable(given);
-  const text = given.normalize().replace(/[\ufeff\u200b]/g, '').replace(/\u00a0/g, ' ').replace(/\r+\n?/g, '\n');
+  const text = given
+    .normalize()
+    .replace(/[\ufeff\u200b]/g, '')
+    .replace(/\u00a0/g, ' ')
+    .replace(/\r+\n?/g, '\n');
   const { found, unusedColumns = [] } = JSON_START.test(text)
     ? readExport(text)
     : (readTable(text) ?? { found: readOutline(text) });

@@ -7,7 +7,8 @@ import { readLine } from './readLine.js';
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROWS = 12;
 const SAMPLE_CHARACTERS = 20000;
-const LONE_HEADER = /^(names?|full name|title|subject|nombres?|título|namn|titel)$/i;
+const LONE_HEADER =
+  /^(names?|full name|title|subject|nombres?|título|namn|titel)$/i;
 // A spreadsheet may name its separator, and Markdown rules off its header.
 const SETTING = /^"?sep=.+\n/i;
 const hasWords = cell => /[^\s:-]/.test(cell);
@@ -15,14 +16,19 @@ const hasWords = cell => /[^\s:-]/.test(cell);
 const parse = (text, delimiter) => {
   // A quote opens a cell only where it touches the separator.
   const padding = new RegExp(`(^|[${delimiter}]) +(?="[^"])`, 'gm');
-  const { data, errors } = Papa.parse(text.replace(padding, '$1'), { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse(text.replace(padding, '$1'), {
+    delimiter,
+    newline: '\n',
+  });
   return { rows: data.filter(cells => cells.some(hasWords)), errors };
 };
 
 const parseWhole = (text, delimiter) => {
   const { rows, errors } = parse(`${text}\n`, delimiter);
   if (errors.length > 0) {
-    throw new Refusal('prayerImport.errors.brokenQuotes', { row: errors[0].row + 1 });
+    throw new Refusal('prayerImport.errors.brokenQuotes', {
+      row: errors[0].row + 1,
+    });
   }
   refuseMany(rows.length - SAMPLE_ROWS);
   return rows;
@@ -48,13 +54,19 @@ const findHeader = sample =>
     const opensTable = isAlone
       ? LONE_HEADER.test(cells.join('').trim())
       : isGrid({ ...sample, rows: sample.rows.slice(index) });
-    const isFirst = sample.rows.slice(0, index).every(above => !isAlone && above.filter(hasWords).length === 1);
-    return known > 1 || (known && opensTable && isFirst) ? { ...sample, index, columns, known } : [];
+    const isFirst = sample.rows
+      .slice(0, index)
+      .every(above => !isAlone && above.filter(hasWords).length === 1);
+    return known > 1 || (known && opensTable && isFirst)
+      ? { ...sample, index, columns, known }
+      : [];
   })[0];
 
 // With no header, the column whose values come round again holds the lists.
 const guessColumns = rows => {
-  const used = rows[0].map((_, index) => rows.map(cells => cells[index]?.trim()).filter(Boolean));
+  const used = rows[0].map((_, index) =>
+    rows.map(cells => cells[index]?.trim()).filter(Boolean),
+  );
   const repeats = index => new Set(used[index]).size < used[index].length;
   const count = used.findLastIndex(values => values.length > 0) + 1;
   if (count === 2) {
@@ -71,14 +83,24 @@ export const readTable = given => {
   const text = given.replace(SETTING, '');
   const samples = DELIMITERS.map(delimiter => ({
     delimiter,
-    rows: parse(text.slice(0, SAMPLE_CHARACTERS), delimiter).rows.slice(0, SAMPLE_ROWS),
+    rows: parse(text.slice(0, SAMPLE_CHARACTERS), delimiter).rows.slice(
+      0,
+      SAMPLE_ROWS,
+    ),
   }));
 
-  const [header] = samples.flatMap(sample => findHeader(sample) ?? []).sort((a, b) => b.known - a.known);
+  const [header] = samples
+    .flatMap(sample => findHeader(sample) ?? [])
+    .sort((a, b) => b.known - a.known);
   if (header) {
-    const [names, ...rows] = parseWhole(text, header.delimiter).slice(header.index);
+    const [names, ...rows] = parseWhole(text, header.delimiter).slice(
+      header.index,
+    );
     const repeatedHeader = names.join();
-    return readRows(rows.filter(cells => cells.join() !== repeatedHeader), header.columns);
+    return readRows(
+      rows.filter(cells => cells.join() !== repeatedHeader),
+      header.columns,
+    );
   }
 
   const grid = samples.find(isGrid);
@@ -86,5 +108,8 @@ export const readTable = given => {
     return null;
   }
   const rows = parseWhole(text, grid.delimiter);
-  return readRows(rows, guessColumns(rows).map(role => ({ role })));
+  return readRows(
+    rows,
+    guessColumns(rows).map(role => ({ role })),
+  );
 };

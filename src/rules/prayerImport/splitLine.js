@@ -1,28 +1,36 @@
 import { LIMITS } from '../../constants/limits.js';
 
-const SEPARATOR = /\s(?:--?|[–−])(?:\s|$)|—|:\s|\t|[-–]\s(?!(?:and|or|och|eller)\s)/;
+const SEPARATOR =
+  /\s(?:--?|[–−])(?:\s|$)|—|:\s|\t|[-–]\s(?!(?:and|or|och|eller)\s)/;
 const BRACKETS = /^([^(]+)\(((?:[^()]|\([^()]*\))*)\)\.?$/;
 const LONGEST_BRACKETED = 2000;
 const AND = / (?:and|&|y|och) /;
-const NAME_WORD = /^(\p{Lu}[\p{L}.'’-]*|and|&|y|och|de|del|la|van|von|der|af)$/u;
+const NAME_WORD =
+  /^(\p{Lu}[\p{L}.'’-]*|and|&|y|och|de|del|la|van|von|der|af)$/u;
 const SUFFIX = /^(Jr|Sr|II|III)\.?$/;
 const MOST_NAME_WORDS = 5;
 
 /** Parts a line at a dash, a colon or closing brackets: `{title, notes}`. */
 export const splitNotes = text => {
   const separator = SEPARATOR.exec(text);
-  const [, before, inside] = (text.length < LONGEST_BRACKETED && BRACKETS.exec(text)) || [];
+  const [, before, inside] =
+    (text.length < LONGEST_BRACKETED && BRACKETS.exec(text)) || [];
   if (before?.endsWith(' ') && !(separator?.index < before.length)) {
     return { title: before.trim(), notes: inside.trim() };
   }
   return separator
-    ? { title: text.slice(0, separator.index).trim(), notes: text.slice(separator.index + separator[0].length).trim() }
+    ? {
+        title: text.slice(0, separator.index).trim(),
+        notes: text.slice(separator.index + separator[0].length).trim(),
+      }
     : { title: text, notes: '' };
 };
 
 export const looksLikeName = text => {
   const words = text.slice(0, LIMITS.titleCharacters).split(' ');
-  return words.length <= MOST_NAME_WORDS && words.every(word => NAME_WORD.test(word));
+  return (
+    words.length <= MOST_NAME_WORDS && words.every(word => NAME_WORD.test(word))
+  );
 };
 
 const isFullName = name => name.includes(' ');
@@ -38,7 +46,10 @@ export const splitNames = text => {
     .split(/[,;] ?(?:(?:and|&|y|och) )?/)
     .map(part => part.trim())
     .filter(Boolean);
-  if (parts.length < 2 || !parts.every(part => looksLikeName(part) && !SUFFIX.test(part))) {
+  if (
+    parts.length < 2 ||
+    !parts.every(part => looksLikeName(part) && !SUFFIX.test(part))
+  ) {
     return [text];
   }
   const last = parts.at(-1).split(AND);

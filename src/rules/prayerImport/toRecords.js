@@ -5,7 +5,10 @@ import { refuseLongNotes } from './limits.js';
 
 // Under another title, the item's own title is part of what it says.
 const withNotesOf = (card, { title, notes }) => {
-  const text = titleKey(title) === titleKey(card.title) ? notes : [title, notes].filter(Boolean).join(': ');
+  const text =
+    titleKey(title) === titleKey(card.title)
+      ? notes
+      : [title, notes].filter(Boolean).join(': ');
   const known = new Set(card.body.split('\n').map(titleKey));
   const added = text.split('\n').filter(line => !known.has(titleKey(line)));
   const body = [card.body, ...added].join('\n').trim();
@@ -15,11 +18,16 @@ const withNotesOf = (card, { title, notes }) => {
 
 /** The `cards` and new `lists` to save, for items that have their destinations. */
 export const toRecords = (items, present) => {
-  const listIds = new Map(present.lists.map(({ id, name }) => [titleKey(name), id]));
+  const listIds = new Map(
+    present.lists.map(({ id, name }) => [titleKey(name), id]),
+  );
   const byId = new Map(present.cards.map(card => [card.id, card]));
   // Of two cards with one title, the one still prayed for takes the notes.
   const twinIds = new Map(
-    [...present.cards, ...present.cards.filter(card => card.status === 'active')].map(({ id, title }) => [titleKey(title), id]),
+    [
+      ...present.cards,
+      ...present.cards.filter(card => card.status === 'active'),
+    ].map(({ id, title }) => [titleKey(title), id]),
   );
   const lists = [];
   const cards = new Map();

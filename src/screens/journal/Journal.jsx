@@ -21,7 +21,11 @@ const Journal = () => {
         scrolls={false}
         header={
           <Header title={t('journal.title')}>
-            <IconButton icon={faMagnifyingGlass} label={t('journal.search')} onPress={() => navigation.navigate(ROUTES.journalSearch)} />
+            <IconButton
+              icon={faMagnifyingGlass}
+              label={t('journal.search')}
+              onPress={() => navigation.navigate(ROUTES.journalSearch)}
+            />
           </Header>
         }
       >

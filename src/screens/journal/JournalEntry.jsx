@@ -24,7 +24,11 @@ const JournalEntry = ({ route }) => {
   const { journal } = useApp();
   const entry = useEntry(route.params);
 
-  const edit = () => navigation.navigate(ROUTES.journalEditor, { id: entry.id, month: monthOf(entry.date) });
+  const edit = () =>
+    navigation.navigate(ROUTES.journalEditor, {
+      id: entry.id,
+      month: monthOf(entry.date),
+    });
 
   const remove = async () => {
     navigation.goBack();
@@ -32,7 +36,10 @@ const JournalEntry = ({ route }) => {
   };
 
   const header = entry ? (
-    <Header overline={entry.date.slice(0, 4)} title={format.day(entry.date, 'full')}>
+    <Header
+      overline={entry.date.slice(0, 4)}
+      title={format.day(entry.date, 'full')}
+    >
       <IconButton icon={faPen} label={t('journal.editEntry')} onPress={edit} />
     </Header>
   ) : (
@@ -42,7 +49,13 @@ const JournalEntry = ({ route }) => {
   return (
     <VaultGate title={t('journal.title')}>
       <Screen column="reading" header={header}>
-        {entry === null && <EmptyState icon={faHeart} title={t('journal.gone')} text={t('journal.goneText')} />}
+        {entry === null && (
+          <EmptyState
+            icon={faHeart}
+            title={t('journal.gone')}
+            text={t('journal.goneText')}
+          />
+        )}
         {entry && (
           <>
             {Boolean(entry.prompt) && (

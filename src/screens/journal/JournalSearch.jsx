@@ -29,7 +29,12 @@ const JournalSearch = () => {
         header={
           <>
             <Header title={t('journal.title')} />
-            <SearchField autoFocus label={t('journal.search')} value={typed} onChangeText={setTyped} />
+            <SearchField
+              autoFocus
+              label={t('journal.search')}
+              value={typed}
+              onChangeText={setTyped}
+            />
           </>
         }
       >
@@ -40,13 +45,23 @@ const JournalSearch = () => {
             dateStyle="withYear"
             padding={content}
             header={
-              <Text variant="overline" tone="inkSoft" aria-live="polite" className="mt-2 px-1">
+              <Text
+                variant="overline"
+                tone="inkSoft"
+                aria-live="polite"
+                className="mt-2 px-1"
+              >
                 {t('journal.entries', { count: found.length })}
               </Text>
             }
             footer={
-              found.length === 0 && query !== '' && (
-                <EmptyState icon={faMagnifyingGlass} title={t('journal.noMatch')} text={t('journal.noMatchText')} />
+              found.length === 0 &&
+              query !== '' && (
+                <EmptyState
+                  icon={faMagnifyingGlass}
+                  title={t('journal.noMatch')}
+                  text={t('journal.noMatchText')}
+                />
               )
             }
           />

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
+import StepScreen from '../../components/common/StepScreen';
 import { useRecords } from '../../context/useRecords.js';
 import { shuffle } from '../../rules/memory/choices.js';
 import { GAME_VERSES, pickBite } from '../../rules/memory/games.js';
 import Finish from './components/Finish';
 import NoVerses from './components/NoVerses';
-import StepScreen from './components/StepScreen';
 import { GAMES } from './games/index.js';
 
 // A game is dealt a verse's words without its id, so it has nothing to log.

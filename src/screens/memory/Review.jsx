@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import StepScreen from '../../components/common/StepScreen';
 import VerseReview from '../../components/memory/VerseReview';
 import { useToday } from '../../context/useCalendar.js';
 import { useRecords } from '../../context/useRecords.js';
@@ -7,7 +8,6 @@ import { nextRound } from '../../rules/memory/scheduler.js';
 import { versesOn } from '../../rules/memory/verseList.js';
 import LearnFirst from './components/LearnFirst';
 import RoundEnd from './components/RoundEnd';
-import StepScreen from './components/StepScreen';
 
 const Rounds = ({ verses, id }) => {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import {
   faBookOpen,
+  faHeart,
   faScroll,
   faLock,
 } from '@fortawesome/free-solid-svg-icons';
@@ -8,6 +9,7 @@ import { ROUTES } from '../../constants/routes.js';
 // The tiles of More, in order: {route, icon, titleKey}.
 export const MODULES = [
   { route: ROUTES.plans, icon: faBookOpen, titleKey: 'plans.title' },
+  { route: ROUTES.journal, icon: faHeart, titleKey: 'journal.title' },
   { route: ROUTES.creeds, icon: faScroll, titleKey: 'creeds.title' },
   { route: ROUTES.focus, icon: faLock, titleKey: 'focus.title' },
 ];

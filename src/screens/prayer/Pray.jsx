@@ -1,4 +1,4 @@
-import { faPlus } from '@fortawesome/free-solid-svg-icons';
+import { faFileImport, faPlus } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +42,11 @@ const Pray = ({ route }) => {
         scrolls={false}
         header={
           <Header root title={t('prayer.title')}>
+            <IconButton
+              icon={faFileImport}
+              label={t('prayerImport.title')}
+              onPress={() => navigation.navigate(ROUTES.importPrayers)}
+            />
             <IconButton
               kind="leaf"
               icon={faPlus}

@@ -22,6 +22,10 @@ export const root = {
     'pray/choose',
     () => import('../../screens/prayer/ChoosePrayers'),
   ),
+  [ROUTES.importPrayers]: lazyScreen(
+    'pray/import',
+    () => import('../../screens/prayerImport/ImportPrayers'),
+  ),
   [ROUTES.prayerSettings]: lazyScreen(
     'pray/settings',
     () => import('../../screens/prayer/PrayerSettings'),

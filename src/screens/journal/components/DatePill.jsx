@@ -9,12 +9,19 @@ import { useFormat } from '../../../context/useFormat.js';
 const DatePill = ({ value, onChange }) => {
   const { t } = useTranslation();
   const today = useToday();
-  const date = useFormat().day(value, value.startsWith(today.slice(0, 4)) ? 'short' : 'withYear');
+  const date = useFormat().day(
+    value,
+    value.startsWith(today.slice(0, 4)) ? 'short' : 'withYear',
+  );
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <View className="max-w-[45%]">
-      <MenuPill label={date} name={t('journal.changeDate', { date })} onPress={() => setIsOpen(true)} />
+      <MenuPill
+        label={date}
+        name={t('journal.changeDate', { date })}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DateSheet
           title={t('journal.date')}

@@ -12,7 +12,13 @@ const EntriesHeading = ({ day, count, onWholeMonth }) => {
 
   return day ? (
     <SectionTitle title={format.day(day, 'withYear')}>
-      <Button compact kind="quiet" label={t('journal.wholeMonth')} onPress={onWholeMonth} className="max-w-[50%]" />
+      <Button
+        compact
+        kind="quiet"
+        label={t('journal.wholeMonth')}
+        onPress={onWholeMonth}
+        className="max-w-[50%]"
+      />
     </SectionTitle>
   ) : (
     <SectionTitle title={t('journal.entries', { count })}>

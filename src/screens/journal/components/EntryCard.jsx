@@ -20,7 +20,9 @@ const EntryCard = ({ entry, query, dateStyle = 'full' }) => {
   return (
     <Card flush>
       <Touchable
-        onPress={() => navigation.navigate(ROUTES.journalEntry, { id, month: monthOf(date) })}
+        onPress={() =>
+          navigation.navigate(ROUTES.journalEntry, { id, month: monthOf(date) })
+        }
         className="gap-1 rounded-2xl p-4"
       >
         <Text variant="overline" tone="leaf">
@@ -31,7 +33,9 @@ const EntryCard = ({ entry, query, dateStyle = 'full' }) => {
             {prompt}
           </Text>
         )}
-        {Boolean(body) && <Text numberOfLines={3}>{excerptOf(body, query)}</Text>}
+        {Boolean(body) && (
+          <Text numberOfLines={3}>{excerptOf(body, query)}</Text>
+        )}
         {photoKeys.length > 0 && (
           <View className="mt-2">
             <Grid columns={PHOTOS_PER_ENTRY}>

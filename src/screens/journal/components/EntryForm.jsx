@@ -43,31 +43,60 @@ const EntryForm = ({ name, entry, date }) => {
   const { values, setFieldValue } = form;
   // Leafing through prompts is no draft: it would bring back an old date another day.
   const hasContent = values.body !== '' || values.photoKeys.length > 0;
-  const draft = useDraft(`journal/${name}`, { ...form, dirty: form.dirty && hasContent }, entry);
+  const draft = useDraft(
+    `journal/${name}`,
+    { ...form, dirty: form.dirty && hasContent },
+    entry,
+  );
 
   const changePhotos = change =>
-    form.setValues(present => ({ ...present, photoKeys: change(present.photoKeys) }));
+    form.setValues(present => ({
+      ...present,
+      photoKeys: change(present.photoKeys),
+    }));
   const adding = useAddPhoto(key => changePhotos(keys => [...keys, key]));
 
   return (
     <Screen
       column="form"
       header={
-        <Header closes title={t(entry ? 'journal.editEntry' : 'journal.newEntry')}>
-          <DatePill value={values.date} onChange={chosen => setFieldValue('date', chosen)} />
+        <Header
+          closes
+          title={t(entry ? 'journal.editEntry' : 'journal.newEntry')}
+        >
+          <DatePill
+            value={values.date}
+            onChange={chosen => setFieldValue('date', chosen)}
+          />
         </Header>
       }
       footer={
-        <Button label={t('common.save')} busy={form.isSubmitting || adding.isPending} onPress={form.submitForm} />
+        <Button
+          label={t('common.save')}
+          busy={form.isSubmitting || adding.isPending}
+          onPress={form.submitForm}
+        />
       }
     >
       <ErrorBanner error={form.status} />
-      <PromptPicker day={values.date} value={values.prompt} onChange={prompt => setFieldValue('prompt', prompt)} />
-      <Field multiline numberOfLines={8} label={t('journal.body')} autoFocus={!entry} {...form.field('body')} />
+      <PromptPicker
+        day={values.date}
+        value={values.prompt}
+        onChange={prompt => setFieldValue('prompt', prompt)}
+      />
+      <Field
+        multiline
+        numberOfLines={8}
+        label={t('journal.body')}
+        autoFocus={!entry}
+        {...form.field('body')}
+      />
       <PhotoPicker
         photoKeys={values.photoKeys}
         adding={adding}
-        onRemove={key => changePhotos(keys => keys.filter(each => each !== key))}
+        onRemove={key =>
+          changePhotos(keys => keys.filter(each => each !== key))
+        }
       />
     </Screen>
   );

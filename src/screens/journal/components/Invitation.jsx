@@ -19,7 +19,11 @@ const Invitation = ({ day, isEmpty }) => {
   );
 
   return isEmpty ? (
-    <EmptyState icon={faHeart} title={t(day ? 'journal.emptyDay' : 'journal.emptyMonth')} text={t('journal.emptyText')}>
+    <EmptyState
+      icon={faHeart}
+      title={t(day ? 'journal.emptyDay' : 'journal.emptyMonth')}
+      text={t('journal.emptyText')}
+    >
       {button}
     </EmptyState>
   ) : (

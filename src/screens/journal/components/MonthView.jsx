@@ -28,7 +28,8 @@ const MonthView = ({ column }) => {
   const [{ month = monthOf(today), day }, setPlace] = useState({});
   const entries = useRecords('journalEntries', [month]);
   const shown = useMemo(
-    () => newestFirst(entries?.filter(({ date }) => !day || date === day) ?? []),
+    () =>
+      newestFirst(entries?.filter(({ date }) => !day || date === day) ?? []),
     [entries, day],
   );
 
@@ -47,7 +48,9 @@ const MonthView = ({ column }) => {
           chosen={day}
           markOf={markOf}
           canChoose={date => date <= today || Boolean(markOf(date))}
-          onChoose={date => setPlace({ month, day: date === day ? undefined : date })}
+          onChoose={date =>
+            setPlace({ month, day: date === day ? undefined : date })
+          }
           onMonthChange={next => setPlace({ month: next })}
         />
       </Card>
@@ -61,9 +64,15 @@ const MonthView = ({ column }) => {
       header={
         <>
           {!isWide && overview}
-          {entries && !day && month === monthOf(today) && <OnThisDay day={today} />}
+          {entries && !day && month === monthOf(today) && (
+            <OnThisDay day={today} />
+          )}
           {(day || shown.length > 0) && (
-            <EntriesHeading day={day} count={shown.length} onWholeMonth={() => setPlace({ month })} />
+            <EntriesHeading
+              day={day}
+              count={shown.length}
+              onWholeMonth={() => setPlace({ month })}
+            />
           )}
         </>
       }
@@ -82,7 +91,10 @@ const MonthView = ({ column }) => {
     <View className="flex-1 flex-row">
       <View style={{ width: content.paddingLeft + CALENDAR_WIDTH + HALF_GAP }}>
         <ScrollView>
-          <View className="gap-3" style={{ ...content, paddingRight: HALF_GAP }}>
+          <View
+            className="gap-3"
+            style={{ ...content, paddingRight: HALF_GAP }}
+          >
             {overview}
           </View>
         </ScrollView>

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import Button from '../../../components/common/Button';
 import SectionTitle from '../../../components/common/SectionTitle';
 import { useRecords } from '../../../context/useRecords.js';
-import { monthsRecalledOn, recalledOn } from '../../../rules/journal/entries.js';
+import {
+  monthsRecalledOn,
+  recalledOn,
+} from '../../../rules/journal/entries.js';
 import EntryCard from './EntryCard';
 
 const FIRST_SHOWN = 2;
@@ -13,7 +16,10 @@ const FIRST_SHOWN = 2;
 const OnThisDay = ({ day }) => {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
-  const entries = recalledOn(useRecords('journalEntries', monthsRecalledOn(day)) ?? [], day);
+  const entries = recalledOn(
+    useRecords('journalEntries', monthsRecalledOn(day)) ?? [],
+    day,
+  );
   const shown = showsAll ? entries : entries.slice(0, FIRST_SHOWN);
 
   return (

@@ -21,12 +21,16 @@ const PhotoPicker = ({ photoKeys, adding, onRemove }) => {
     disabled: adding.isPending || photoKeys.length >= PHOTOS_PER_ENTRY,
     className: 'max-w-full grow',
   };
-  const choose = () => pickPhoto().then(photo => photo && adding.mutate(photo), toast.error);
+  const choose = () =>
+    pickPhoto().then(photo => photo && adding.mutate(photo), toast.error);
 
   return (
     <View className="mt-3 gap-2">
       <Text variant="overline" tone="inkSoft" aria-live="polite">
-        {t('journal.photos', { number: photoKeys.length, most: PHOTOS_PER_ENTRY })}
+        {t('journal.photos', {
+          number: photoKeys.length,
+          most: PHOTOS_PER_ENTRY,
+        })}
       </Text>
       <ErrorBanner error={adding.error} />
       <Grid columns={2}>
@@ -34,14 +38,28 @@ const PhotoPicker = ({ photoKeys, adding, onRemove }) => {
           <View key={key}>
             <Thumbnail mediaKey={key} number={index + 1} />
             <View className="absolute right-0 top-0">
-              <IconButton icon={faXmark} label={t('journal.removePhoto', { number: index + 1 })} onPress={() => onRemove(key)} />
+              <IconButton
+                icon={faXmark}
+                label={t('journal.removePhoto', { number: index + 1 })}
+                onPress={() => onRemove(key)}
+              />
             </View>
           </View>
         ))}
       </Grid>
       <View className="flex-row flex-wrap gap-x-2">
-        <CameraButton {...shared} label={t('journal.takePhoto')} onPhoto={adding.mutate} />
-        <Button {...shared} kind="secondary" icon={faImage} label={t('journal.choosePhoto')} onPress={choose} />
+        <CameraButton
+          {...shared}
+          label={t('journal.takePhoto')}
+          onPhoto={adding.mutate}
+        />
+        <Button
+          {...shared}
+          kind="secondary"
+          icon={faImage}
+          label={t('journal.choosePhoto')}
+          onPress={choose}
+        />
       </View>
       <Text variant="small" tone="inkSoft">
         {t('journal.photoHint')}

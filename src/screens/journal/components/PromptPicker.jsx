@@ -27,7 +27,12 @@ const PromptPicker = ({ day, value, onChange }) => {
         <Text variant="section" aria-live="polite" className="flex-1 pt-3">
           {value}
         </Text>
-        <IconButton kind="bare" icon={faXmark} label={t('journal.noPrompt')} onPress={() => onChange('')} />
+        <IconButton
+          kind="bare"
+          icon={faXmark}
+          label={t('journal.noPrompt')}
+          onPress={() => onChange('')}
+        />
       </View>
       <Button
         compact

@@ -12,11 +12,17 @@ const Thumbnail = ({ mediaKey, number }) => {
     <View
       accessible
       role="img"
-      aria-label={t(isError ? 'journal.photoMissing' : 'journal.photo', { number })}
+      aria-label={t(isError ? 'journal.photoMissing' : 'journal.photo', {
+        number,
+      })}
       className="aspect-square items-center justify-center overflow-hidden rounded-xl bg-well"
     >
       {data ? (
-        <Image source={{ uri: data.uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: data.uri }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon icon={isError ? faCloudArrowDown : faImage} tone="inkFaint" />
       )}

@@ -14,7 +14,9 @@ const TodaysPrompt = () => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const hasWritten = useRecords('journalEntries', [monthOf(today)])?.some(({ date }) => date === today);
+  const hasWritten = useRecords('journalEntries', [monthOf(today)])?.some(
+    ({ date }) => date === today,
+  );
 
   return (
     <FeatureCard className="gap-2">

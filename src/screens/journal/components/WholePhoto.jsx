@@ -16,7 +16,14 @@ const WholePhoto = ({ mediaKey, number }) => {
         icon={faImage}
         title={t('journal.photoMissing', { number })}
         text={describeError(error, t)}
-        action={<Button compact kind="amber" label={t('common.retry')} onPress={refetch} />}
+        action={
+          <Button
+            compact
+            kind="amber"
+            label={t('common.retry')}
+            onPress={refetch}
+          />
+        }
       />
     );
   }
@@ -28,7 +35,9 @@ const WholePhoto = ({ mediaKey, number }) => {
       className="overflow-hidden rounded-2xl bg-well"
       style={{ aspectRatio: data?.aspectRatio ?? 4 / 3 }}
     >
-      {data && <Image source={{ uri: data.uri }} style={StyleSheet.absoluteFill} />}
+      {data && (
+        <Image source={{ uri: data.uri }} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 };

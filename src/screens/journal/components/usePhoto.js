@@ -11,10 +11,13 @@ export const usePhoto = key => {
     queryFn: async () => {
       const uri = await media.uriOf(key);
       return new Promise((resolve, reject) =>
-        Image.getSize(uri, (width, height) => resolve({ uri, aspectRatio: width / height }), reject),
+        Image.getSize(
+          uri,
+          (width, height) => resolve({ uri, aspectRatio: width / height }),
+          reject,
+        ),
       );
     },
-    networkMode: 'always',
     refetchOnReconnect: true,
     // The address dies with the account, and must not outlive it here.
     gcTime: 0,

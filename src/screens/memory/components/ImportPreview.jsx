@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Banner from '../../../components/common/Banner';
 import RowGroup from '../../../components/common/RowGroup';
+import StepScreen from '../../../components/common/StepScreen';
 import StepTitle from '../../../components/common/StepTitle';
 import Text from '../../../components/common/Text';
 import { useReadingTranslation } from '../../../context/useLibrary.js';
 import AddButton from './AddButton';
 import FoundVerses from './FoundVerses';
 import InPages from './InPages';
-import StepScreen from './StepScreen';
 import TranslationRow from './TranslationRow';
 import { useLookUp } from './useLookUp.js';
 

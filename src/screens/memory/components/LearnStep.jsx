@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/common/Button';
+import StepScreen from '../../../components/common/StepScreen';
 import Text from '../../../components/common/Text';
 import Instruction from '../../../components/memory/Instruction';
 import MarkedVerse from '../../../components/memory/MarkedVerse';
@@ -11,7 +12,6 @@ import TypedRecall from '../../../components/memory/TypedRecall';
 import VerseHeading from '../../../components/memory/VerseHeading';
 import MatchReference from '../games/MatchReference';
 import PartPicker from './PartPicker';
-import StepScreen from './StepScreen';
 
 const LearnStep = ({ verse, steps, index, onGoTo }) => {
   const { t } = useTranslation();

@@ -20,6 +20,11 @@ const NoCards = () => {
         label={t('prayer.addCard')}
         onPress={() => navigation.navigate(ROUTES.prayerEditor)}
       />
+      <Button
+        kind="quiet"
+        label={t('prayerImport.offer')}
+        onPress={() => navigation.navigate(ROUTES.importPrayers)}
+      />
     </EmptyState>
   );
 };

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import UnreadableBanner from '../../../components/vault/UnreadableBanner';
 import { useApp } from '../../../context/AppContext';
 import { toAnswerRows, toCardRows } from '../../../rules/prayer/cardRows.js';
 import CallToPrayer from './CallToPrayer';
@@ -9,7 +10,6 @@ import CardFilter from './CardFilter';
 import EmptyView from './EmptyView';
 import InboxHeading from './InboxHeading';
 import PrayRow from './PrayRow';
-import UnreadableBanner from './UnreadableBanner';
 import ViewSwitch from './ViewSwitch';
 
 const STAY_PUT = { disabled: true };

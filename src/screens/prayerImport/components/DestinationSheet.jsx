@@ -12,7 +12,12 @@ const DestinationSheet = ({ item, cards, onChange, onClose }) => {
   const { t } = useTranslation();
   const [isFindingCard, setIsFindingCard] = useState(false);
   const chosen = item.isKept ? item.to : 'skip';
-  const destinations = [item.repeats && 'twin', ...CARD_KINDS, cards.length > 0 && 'card', 'skip'].filter(Boolean);
+  const destinations = [
+    item.repeats && 'twin',
+    ...CARD_KINDS,
+    cards.length > 0 && 'card',
+    'skip',
+  ].filter(Boolean);
 
   const settle = fields => {
     onChange(fields);
@@ -29,11 +34,18 @@ const DestinationSheet = ({ item, cards, onChange, onClose }) => {
   return (
     <Sheet
       title={item.title}
-      leading={isFindingCard && <BackButton kind="well" onPress={() => setIsFindingCard(false)} />}
+      leading={
+        isFindingCard && (
+          <BackButton kind="well" onPress={() => setIsFindingCard(false)} />
+        )
+      }
       onClose={onClose}
     >
       {isFindingCard ? (
-        <CardFinder cards={cards} onChoose={card => settle({ isKept: true, to: 'card', card })} />
+        <CardFinder
+          cards={cards}
+          onChoose={card => settle({ isKept: true, to: 'card', card })}
+        />
       ) : (
         <View role="radiogroup" aria-label={item.title}>
           {destinations.map(to => (

@@ -12,7 +12,10 @@ import { useColumn } from '../../../components/common/useColumn.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../context/useRecords.js';
-import { suggestDestinations, titleKey } from '../../../rules/prayerImport/destinations.js';
+import {
+  suggestDestinations,
+  titleKey,
+} from '../../../rules/prayerImport/destinations.js';
 import DestinationSheet from './DestinationSheet';
 import ItemRow from './ItemRow';
 
@@ -26,14 +29,18 @@ const ImportPreview = ({ list: { items, unusedColumns }, onBack, onAdded }) => {
   // Once saving starts, the new cards must not turn their own items into duplicates.
   const [cardsBefore, setCardsBefore] = useState();
   const known = cardsBefore ?? cards;
-  const suggested = useMemo(() => (known ? suggestDestinations(items, known) : []), [items, known]);
+  const suggested = useMemo(
+    () => (known ? suggestDestinations(items, known) : []),
+    [items, known],
+  );
   const [changed, setChanged] = useState({});
   const [openIndex, setOpenIndex] = useState(null);
   const rows = suggested.map((item, index) => changed[index] ?? item);
   const kept = rows.filter(item => item.isKept);
   const count = kept.length;
 
-  const change = (index, fields) => setChanged({ ...changed, [index]: { ...rows[index], ...fields } });
+  const change = (index, fields) =>
+    setChanged({ ...changed, [index]: { ...rows[index], ...fields } });
 
   const saving = useMutation({
     mutationFn: async () => {
@@ -54,26 +61,47 @@ const ImportPreview = ({ list: { items, unusedColumns }, onBack, onAdded }) => {
       scrolls={false}
       onBack={onBack}
       footer={
-        <Button label={t('prayerImport.import', { count })} disabled={count === 0} busy={saving.isPending} onPress={saving.mutate} />
+        <Button
+          label={t('prayerImport.import', { count })}
+          disabled={count === 0}
+          busy={saving.isPending}
+          onPress={saving.mutate}
+        />
       }
     >
       <FlashList
         data={rows}
         contentContainerStyle={sides}
         renderItem={({ item, index }) => (
-          <ItemRow item={item} onToggle={isKept => change(index, { isKept })} onPress={() => setOpenIndex(index)} />
+          <ItemRow
+            item={item}
+            onToggle={isKept => change(index, { isKept })}
+            onPress={() => setOpenIndex(index)}
+          />
         )}
         ListHeaderComponent={
           <View className="py-2">
-            <StepTitle titleKey="prayerImport.check" text={t('prayerImport.checkText', { count: items.length })} />
+            <StepTitle
+              titleKey="prayerImport.check"
+              text={t('prayerImport.checkText', { count: items.length })}
+            />
             {unusedColumns.length > 0 && (
-              <Banner text={t('prayerImport.unusedColumns', { names: unusedColumns.join(', ') })} />
+              <Banner
+                text={t('prayerImport.unusedColumns', {
+                  names: unusedColumns.join(', '),
+                })}
+              />
             )}
           </View>
         }
       />
       {openIndex !== null && (
-        <DestinationSheet item={rows[openIndex]} cards={cards} onChange={fields => change(openIndex, fields)} onClose={() => setOpenIndex(null)} />
+        <DestinationSheet
+          item={rows[openIndex]}
+          cards={cards}
+          onChange={fields => change(openIndex, fields)}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
     </StepScreen>
   );

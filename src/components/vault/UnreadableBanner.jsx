@@ -1,8 +1,8 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import Banner from '../../../components/common/Banner';
-import { useApp } from '../../../context/AppContext';
+import Banner from '../common/Banner';
+import { useApp } from '../../context/AppContext';
 
 const UnreadableBanner = () => {
   const { t } = useTranslation();

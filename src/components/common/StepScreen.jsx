@@ -1,6 +1,6 @@
-import BackButton from '../../../components/common/BackButton';
-import Screen from '../../../components/common/Screen';
-import StepHeader from '../../../components/common/StepHeader';
+import BackButton from './BackButton';
+import Screen from './Screen';
+import StepHeader from './StepHeader';
 
 /** The frame of a review, a lesson, a game or an import. Without `onBack`, its button closes it. */
 const StepScreen = ({ step, steps, onBack, ...props }) => (
