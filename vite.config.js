@@ -56,6 +56,8 @@ const offlineApp = VitePWA({
 
 export default {
   root: 'web',
+  // A CommonJS package's default import is its `exports.default`, as under Metro.
+  legacy: { inconsistentCjsInterop: true },
   resolve: { extensions: ['.web.jsx'] },
   plugins: [
     likeMetro,
