@@ -1,6 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { extensionOf } from '../rules/media.js';
+import { readBytes, writeBytes } from './fileBytes';
 
 const remove = async path => {
   if (await fs.exists(path)) {
@@ -12,7 +12,7 @@ const remove = async path => {
 const write = async (folder, name, bytes) => {
   const path = `${folder}/${name}`;
   await fs.mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
-  await fs.writeFile(`${path}.part`, fromByteArray(bytes), 'base64');
+  await writeBytes(`${path}.part`, bytes);
   await remove(path);
   await fs.moveFile(`${path}.part`, path);
   return `file://${path}`;
@@ -30,7 +30,7 @@ export const openMediaFiles = accountId => {
     write: (key, bytes) => write(sealed, key, bytes),
     read: async key =>
       (await fs.exists(`${sealed}/${key}`))
-        ? toByteArray(await fs.readFile(`${sealed}/${key}`, 'base64'))
+        ? readBytes(`${sealed}/${key}`)
         : undefined,
     remove: key => remove(`${sealed}/${key}`),
     clear: () => remove(sealed),

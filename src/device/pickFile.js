@@ -4,9 +4,9 @@ import {
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
-import { toByteArray } from 'react-native-quick-base64';
 import { Refusal } from '../rules/Refusal.js';
 import { refuseLargeFile } from '../rules/refuseLargeFile.js';
+import { readBytes } from './fileBytes';
 
 /** Asks for a file of at most `maxBytes`. Resolves `{name, bytes}`, or null on cancel. */
 export const pickFile = async maxBytes => {
@@ -30,7 +30,7 @@ export const pickFile = async maxBytes => {
     refuseLargeFile((await fs.stat(copy.localUri)).size, maxBytes);
     return {
       name: file.name ?? '',
-      bytes: toByteArray(await fs.readFile(copy.localUri, 'base64')),
+      bytes: await readBytes(copy.localUri),
     };
   } finally {
     await fs.unlink(copy.localUri);

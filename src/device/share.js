@@ -1,6 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { fromByteArray } from 'react-native-quick-base64';
 import Share from 'react-native-share';
+import { writeBytes } from './fileBytes';
 
 const FOLDER = `${fs.CachesDirectoryPath}/shared`;
 
@@ -16,7 +16,7 @@ export const shareFile = async ({ name, type, bytes }) => {
     await fs.unlink(FOLDER);
   }
   await fs.mkdir(FOLDER);
-  await fs.writeFile(`${FOLDER}/${name}`, fromByteArray(bytes), 'base64');
+  await writeBytes(`${FOLDER}/${name}`, bytes);
   await Share.open({
     url: `file://${FOLDER}/${name}`,
     type,
