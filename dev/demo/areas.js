@@ -1,6 +1,7 @@
 // Each fills its part of the demo account.
 export { bible } from './bible.js';
 export { habits } from './habits.js';
+export { journal } from './journal.js';
 export { memory } from './memory.js';
 export { plans } from './plans.js';
 export { prayer } from './prayer.js';

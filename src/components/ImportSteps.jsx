@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { LIMITS } from '../constants/limits.js';
 import { useDraft } from '../context/useDraft.js';
 import { pickFile } from '../device/pickFile';
-import { titleKey } from '../rules/prayerImport/destinations.js';
 import Button from './common/Button';
 import ErrorBanner from './common/ErrorBanner';
 import Field from './common/Field';

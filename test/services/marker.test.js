@@ -10,7 +10,12 @@ import { startPhone } from '../../dev/standInPhone.js';
 import { COLLECTIONS } from '../../src/rules/collections/index.js';
 import { allowListed } from '../../src/rules/crashReport.js';
 import { connectTo } from '../../src/services/backend/backend.js';
-import { MARKER, holdsMarker, markedRecord } from '../support/marker.js';
+import {
+  MARKER,
+  holdsMarker,
+  markedRecord,
+  readFolder,
+} from '../support/marker.js';
 import { inboxOf, loginOf } from '../support/prayerGroup.js';
 import { syncAll } from '../support/world.js';
 
@@ -68,17 +73,10 @@ const addPhone = async (name, way) => {
   return phone;
 };
 
-const placesWithMarker = () => {
-  const disk = fs
-    .readdirSync(folder, { recursive: true })
-    .map(file => path.join(folder, file))
-    .filter(file => fs.statSync(file).isFile())
-    .map(file => fs.readFileSync(file, 'latin1'))
-    .join();
-  return Object.entries({ ...seen, disk })
+const placesWithMarker = () =>
+  Object.entries({ ...seen, disk: readFolder(folder) })
     .filter(([, text]) => holdsMarker(text))
     .map(([place]) => place);
-};
 
 test('a marker in every sealed field and a photo reaches no request, database or log', async () => {
   const phone = await addPhone('anna', 'createAccount');

@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 export const MARKER = 'private words 7f3a91c2';
 
 // Base64 spells a text in three ways, depending on where it starts.
@@ -11,6 +14,15 @@ const SPELLINGS = [
 
 export const holdsMarker = text =>
   SPELLINGS.some(spelling => text.includes(spelling));
+
+/** Every byte of every file under a folder, as text to search. */
+export const readFolder = folder =>
+  fs
+    .readdirSync(folder, { recursive: true })
+    .map(file => path.join(folder, file))
+    .filter(file => fs.statSync(file).isFile())
+    .map(file => fs.readFileSync(file, 'latin1'))
+    .join();
 
 // For fields that cannot hold the marker.
 const FILLERS = [

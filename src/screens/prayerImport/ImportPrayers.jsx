@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ImportSteps from '../../components/ImportSteps';
 import VaultGate from '../../components/VaultGate';
-import { titleKey } from '../../rules/prayerImport/destinations.js';
 import { readPrayers } from '../../rules/prayerImport/readPrayers.js';
 import ImportPreview from './components/ImportPreview';
 

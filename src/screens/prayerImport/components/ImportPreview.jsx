@@ -12,10 +12,7 @@ import { useColumn } from '../../../components/common/useColumn.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../context/useRecords.js';
-import {
-  suggestDestinations,
-  titleKey,
-} from '../../../rules/prayerImport/destinations.js';
+import { suggestDestinations } from '../../../rules/prayerImport/destinations.js';
 import DestinationSheet from './DestinationSheet';
 import ItemRow from './ItemRow';
 
