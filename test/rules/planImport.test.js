@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import { refExists } from '../../src/rules/bible/references.js';
+import { joinCellLines } from '../../src/rules/plans/import/flattenTable.js';
 import {
   decodePlanFile,
   importPlan,
@@ -60,6 +61,10 @@ test.each([
   ['Reading,Day,Minutes\nGen 1,1,5\nGen 2,2,6', 'GEN.1 | GEN.2'],
   ['Day,Book,Chapter\n1,John,1-3\n2,1 John,4', 'JHN.1-JHN.3 | 1JN.4'],
   ['1,John,1-3\n2,John,4', 'JHN.1-JHN.3 | JHN.4'],
+  ['Day,From,To\n1,Gen 1,Gen 3', 'GEN.1-GEN.3'],
+  ['Book,Chapter,Start verse,End verse\nJohn,3,1,21', 'JHN.3.1-JHN.3.21'],
+  ['Day One\nAM Ps 1 PM Ps 2\nGen 1', 'PSA.1 PSA.2 GEN.1'],
+  ['Day,Reading\n1,"Gen 1\nPs 1"\n2,Gen 2', 'GEN.1 PSA.1 | GEN.2'],
   ['Book;From;To\nGenesis;1;3', 'GEN.1-GEN.3'],
   ['Day,Psalms,Proverbs\n1,1-5,1', 'PSA.1-PSA.5 PRO.1'],
   ['Week,Mon,Tue\n1,Gen 1,Gen 2\n2,Gen 3,Rest', 'GEN.1 | GEN.2 | GEN.3'],
@@ -81,6 +86,8 @@ test.each([
 test.each([
   ['Mark 23:1-12', ''],
   ['Kings 3', ''],
+  ['Jo 2', ''],
+  ['Day 4: 4 John 2', ''],
   ['Gen 5-3', ''],
   ['John 3:0', ''],
   ['Call John 5 times', ''],
@@ -125,7 +132,9 @@ test('no text crashes the importer or yields a passage that does not exist', () 
       expect(days.every(refs => refs.length && refs.every(refExists))).toBe(
         true,
       );
-      expect(unmatched.every(line => text.includes(line))).toBe(true);
+      expect(unmatched.every(line => joinCellLines(text).includes(line))).toBe(
+        true,
+      );
     }),
     { seed: 7, numRuns: 300 },
   );

@@ -1,53 +1,63 @@
-import { bcv_parser as ReferenceParser } from 'bible-passage-reference-parser/esm/bcv_parser.js';
-import * as en from 'bible-passage-reference-parser/esm/lang/en.js';
-import * as es from 'bible-passage-reference-parser/esm/lang/es.js';
-import * as sv from 'bible-passage-reference-parser/esm/lang/sv.js';
 import { BOOKS } from '../../constants/canon.js';
+import { BOOK_TABLE } from './bookTable.js';
 
-const GRAMMARS = { en, es, sv };
-const MOST_REMEMBERED = 20000;
+const COLUMNS = { en: 1, es: 2, sv: 3 };
+const SHORTEST_START = 3;
 
-const createNamer = language => {
-  const parser = new ReferenceParser(GRAMMARS[language]);
-  const { books } = parser.translation_info();
+const ORDINAL =
+  /^(?:(i|first|primer[ao]?|forsta)|(ii|second|segund[ao]|andra)|(iii|third|tercer[ao]?|tredje)|(fjarde)|(femte))[. ]+(?:de )?/;
+const TITLE =
+  /^(?:the )?(?:(?:book|gospel) of |(?:libro|evangelio) (?:de|segun) )?(?:(?:saint|san|st?)[. ]+)?/;
 
-  const ask = name => {
-    const text = `${name} 1:1`;
-    const [match] = parser.parse(text).osis_and_indices();
-    const [, osis] = /^(\w+)\.1\.1$/.exec(match?.osis) ?? [];
-    return osis && match.indices[0] === 0 && match.indices[1] === text.length
-      ? BOOKS[books.indexOf(osis)]
-      : null;
-  };
-
-  // The parser takes a lone "Kings" for 1 Kings, which would be a guess.
-  const lacksNumber = (name, book) =>
-    book?.startsWith('1') && !/^\d/.test(name) && ask(`2 ${name}`);
-
-  // The parser is slow and a plan repeats its few names, so each is asked once.
-  const known = new Map();
-  return name => {
-    if (!known.has(name)) {
-      if (known.size >= MOST_REMEMBERED) {
-        known.clear();
-      }
-      const book = ask(name);
-      known.set(name, lacksNumber(name, book) ? null : book);
+// Maps each name and start of a name to its book, or to null where two books share it.
+const buildNames = language => {
+  const starts = new Map();
+  const exact = [];
+  for (const row of BOOK_TABLE.trim().split('\n')) {
+    const cells = row.split(' | ');
+    const [code] = cells;
+    const numbers = code[0] === '#' ? ['1', '2', '3'] : [''];
+    for (const number of numbers) {
+      const book = code.replace('#', number);
+      const names = BOOKS.includes(book)
+        ? cells[COLUMNS[language]].split(' ')
+        : [];
+      exact.push(...names.map(name => [number + name, book]));
     }
-    return known.get(name);
-  };
+  }
+  for (const [name, book] of exact) {
+    for (let length = SHORTEST_START; length < name.length; length += 1) {
+      const start = name.slice(0, length);
+      starts.set(
+        start,
+        starts.has(start) && starts.get(start) !== book ? null : book,
+      );
+    }
+  }
+  return new Map([...starts, ...exact]);
 };
 
-const namers = {};
-const namerFor = language => (namers[language] ??= createNamer(language));
+const names = {};
+const namesIn = language => (names[language] ??= buildNames(language));
 
-/** The book with this name or short name, in the language or in English; else null. */
+const fold = name =>
+  name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(TITLE, '')
+    .replace(ORDINAL, (_, ...ordinals) => ordinals.findIndex(Boolean) + 1)
+    .replace(/[. ]/g, '');
+
+/**
+ * The book with this name or short name, in the language or in English. A name that
+ * fits several books, such as "Jo" or "Kings", gives null: it would be a guess.
+ */
 export const bookNamed = (name, language) => {
-  const lower = name.toLowerCase();
-  const code = name.toUpperCase();
+  const folded = fold(name);
   return (
-    namerFor(language)(lower) ??
-    namerFor('en')(lower) ??
-    (BOOKS.includes(code) ? code : null)
+    namesIn(language).get(folded) ??
+    namesIn('en').get(folded) ??
+    (BOOKS.includes(name) ? name : null)
   );
 };

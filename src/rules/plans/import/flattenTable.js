@@ -10,13 +10,19 @@ const LONGEST_HEADING = 40;
 const HAS_LETTER = /[a-zà-öø-ÿ]{2}/i;
 const COLUMN_KINDS = Object.entries({
   remark:
-    /^(note|theme|topic|comment|leader|done|status|nota|tema|anteckn|klar)/i,
+    /^(note|theme|occasion|title|topic|comment|leader|done|status|nota|tema|anteckn|klar)/i,
   date: /^(date|day|week|fecha|d[ií]a|semana|datum|dag|vecka)\b/i,
-  verse: /^(verses?|vers[ií]culos?|vers(er)?)$/i,
+  verse: /^((start |from )?verses?|vers[ií]culos?|vers(er)?)$/i,
   end: /^(end|to|hasta|fin|till|slut)\b/i,
   chapter: /^(chap|ch\b|cap|kap|start|from|desde|från)/i,
   reading: /read|passage|book|lect|pasaje|libro|läs|text|bok/i,
 });
+
+const QUOTED_CELL = /(^|[,;\t])"[^"]{0,500}"(?=[,;\t]|$)/gm;
+
+/** Puts a spreadsheet cell that holds several lines back on its row's line. */
+export const joinCellLines = text =>
+  text.replace(QUOTED_CELL, cell => cell.replace(/[\r\n]+/g, '; '));
 
 // A row is parsed alone, so that one stray quote cannot swallow the lines below it.
 const cellsOf = (line, delimiter) =>
@@ -83,7 +89,7 @@ const wordCell = (cell, { heading, kind }) => {
   if (kind === 'day') {
     return `\t${heading}: ${cell}`;
   }
-  if (HAS_LETTER.test(cell)) {
+  if (HAS_LETTER.test(cell) && kind !== 'end') {
     return kind === 'date' && isWholeLabel(cell) ? '' : `\t${cell}`;
   }
   const before = {

@@ -4,7 +4,7 @@ import { LIMITS } from '../../../constants/limits.js';
 import { Refusal } from '../../Refusal.js';
 import { refuseLargeFile } from '../../refuseLargeFile.js';
 import { MOST_READINGS } from '../limits.js';
-import { flattenTable } from './flattenTable.js';
+import { flattenTable, joinCellLines } from './flattenTable.js';
 import { groupDays } from './groupDays.js';
 import { readEntries } from './readEntries.js';
 import { repairLine } from './repairLine.js';
@@ -75,7 +75,9 @@ const inOrder = ({ lines, days }) => {
 /** Reads a plan as people write it: `{days: [[ref]], unmatched: [line]}`. */
 export const importPlan = (text, language) => {
   refuseLargeFile(text.length, LIMITS.importBytes);
-  const sources = text.split(/[\r\n\u2028\f]/).filter(line => line.trim());
+  const sources = joinCellLines(text)
+    .split(/[\r\n\u2028\f]/)
+    .filter(line => line.trim());
   if (sources.length > LIMITS.importItems) {
     throw new Refusal('plans.errors.tooLong');
   }
@@ -114,7 +116,9 @@ export const importPlanInAnyLanguage = (text, preferred) => {
     .filter(language => language !== preferred)
     .reduce((best, language) => {
       const other = best.unmatched.length > 0 ? read(language) : best;
-      return other.unmatched.length < best.unmatched.length ? other : best;
+      // A stray line that happens to fit another language is no reason to change.
+      const gain = best.unmatched.length - other.unmatched.length;
+      return gain > other.days.length / 10 ? other : best;
     }, read(preferred));
 };
 

@@ -16,6 +16,11 @@ const WEEKDAY = oneOf([
   '(?:m[åa]n|tis|ons|tors?|fre|l[öo]r|s[öo]n)(?:dag)?',
 ]);
 const DAY = oneOf(['days?|d[ií]as?|dag']);
+const NUMBER_WORD = oneOf([
+  'one|two|three|five|ten|eleven|twelve|(?:four|six|seven|nine)(?:teen)?|eight(?:een)?|(?:thir|fif)teen|twenty|thirty|forty',
+  'uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez',
+  'ett|två|tre|fyra|fem|sex|sju|åtta|nio|tio',
+]);
 const WEEK = oneOf(['week|wk|semana|vecka|v|month|mes|månad']);
 const REST = oneOf([
   'rest(?: day)?|day (?:of rest|off)|off|free(?: day)?|catch[ -]?up(?: day)?|reflect(?:ion)?|review|no reading',
@@ -32,6 +37,7 @@ const YEAR = String.raw`(?:(?:,? | de )\d{4}|[-/]\d{2,4})?`;
 const LABELS = [
   ['rest', sticky`${REST}`],
   ['day', sticky`${DAY} ?#?(\d+)(?:-\d+(?=[:.]|$))?(?: (?:of|de|av) \d+)?`],
+  ['day', sticky`${DAY} ${NUMBER_WORD}(?:-${NUMBER_WORD})?`],
   ['week', sticky`${WEEK} ?\d+`],
   ['date', sticky`${NTH}(?:[-/]|\.? (?:of |de )?)?(${MONTH})${YEAR}`],
   ['date', sticky`(${MONTH})[ -]?${NTH}${YEAR}`],
