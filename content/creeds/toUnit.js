@@ -3,11 +3,11 @@ import { fromOsis } from '../bible/osis.js';
 
 const MARKER = / ?\[([a-z]{1,2}|\d+)\]/g;
 
-/** Plain paragraphs from text with Markdown and line wrapping. */
+/** Plain paragraphs from text with Markdown, line wrapping and stray line numbers. */
 export const plainText = text =>
   text
     .replace(/^[ \t]*(?:>|#+)/gm, '')
-    .replaceAll('*', '')
+    .replace(/[*\\]| (?=[.,;])|(?<= )\d+\]/g, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useColumn } from '../common/useColumn.js';
+import { useOpenAtRow } from '../common/useOpenAtRow.js';
 import CreedUnit from './CreedUnit';
 
 /** A scrolling run of units. The rest of its props go to the list. */
-const CreedUnits = ({ units, hidesAnswers, ...props }) => (
+const CreedUnits = ({ units, hidesAnswers, opensAt, ...props }) => (
   <FlashList
     data={units}
     extraData={hidesAnswers}
@@ -20,6 +21,7 @@ const CreedUnits = ({ units, hidesAnswers, ...props }) => (
         hidesAnswer={hidesAnswers}
       />
     )}
+    {...useOpenAtRow(opensAt)}
     {...props}
   />
 );

@@ -44,9 +44,15 @@ const InviteScreen = ({ invite, isClosed, action, children }) => {
   }
 
   const isElsewhere = invite.serverUrl !== serverUrl;
-  const enterBy = route => {
-    session.setState({ serverUrl: invite.serverUrl });
-    navigation.navigate(route);
+  const enterBy = async route => {
+    try {
+      if (isElsewhere) {
+        await session.changeServer(invite.serverUrl);
+      }
+      navigation.navigate(route);
+    } catch (error) {
+      toast.error(error);
+    }
   };
 
   const waysIn = (

@@ -35,7 +35,7 @@ export default {
         'Four readings a day, from the calendar of 1842: the Old Testament once, and the Psalms and New Testament twice.',
     },
     newTestament: {
-      title: 'The New Testament in 90 days',
+      title: 'New Testament',
       about: 'From Matthew to Revelation in one season.',
     },
     gospels: {
@@ -63,7 +63,7 @@ export default {
     chooseBooks: 'Choose books',
     bookCount: '{{count}} books',
     dayCount: 'Number of reading days',
-    dayCountHint: 'Up to {{most}}. Each day gets about as many words.',
+    dayCountHint: 'Up to {{most}}. The days will be about equally long.',
     oldTestament: 'Old Testament',
     newTestament: 'New Testament',
   },
@@ -78,6 +78,8 @@ export default {
     picture: 'Choose a picture',
     file: 'Choose a file',
     reading: 'Reading the photo…',
+    replaced: 'This replaced the earlier text.',
+    keepBoth: 'Keep both',
     find: 'Find passages',
     check: 'Check the plan',
     found_one: '{{count}} day found',

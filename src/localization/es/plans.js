@@ -33,7 +33,7 @@ export default {
         'Cuatro lecturas al día, del calendario de 1842: el Antiguo Testamento una vez, y los Salmos y el Nuevo Testamento dos.',
     },
     newTestament: {
-      title: 'El Nuevo Testamento en 90 días',
+      title: 'Nuevo Testamento',
       about: 'De Mateo a Apocalipsis en tres meses.',
     },
     gospels: {
@@ -78,6 +78,8 @@ export default {
     picture: 'Elegir una imagen',
     file: 'Elegir un archivo',
     reading: 'Leyendo la foto…',
+    replaced: 'Esto sustituyó el texto anterior.',
+    keepBoth: 'Conservar ambos',
     find: 'Buscar pasajes',
     check: 'Revisa el plan',
     found_one: '{{count}} día encontrado',

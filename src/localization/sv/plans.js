@@ -34,7 +34,7 @@ export default {
         'Fyra läsningar om dagen, ur kalendern från 1842: Gamla testamentet en gång, Psaltaren och Nya testamentet två.',
     },
     newTestament: {
-      title: 'Nya testamentet på 90 dagar',
+      title: 'Nya testamentet',
       about: 'Från Matteus till Uppenbarelseboken på tre månader.',
     },
     gospels: {
@@ -78,6 +78,8 @@ export default {
     picture: 'Välj en bild',
     file: 'Välj en fil',
     reading: 'Läser fotot…',
+    replaced: 'Det här ersatte den tidigare texten.',
+    keepBoth: 'Behåll båda',
     find: 'Hitta bibelställen',
     check: 'Granska planen',
     found_one: '{{count}} dag hittades',

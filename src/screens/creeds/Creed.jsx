@@ -65,7 +65,7 @@ const Creed = ({ route: { params } }) => {
         key={`${first} ${jumps}`}
         units={units}
         hidesAnswers={hidesAnswers}
-        initialScrollIndex={first > 0 ? first : undefined}
+        opensAt={first}
         ListHeaderComponent={
           <View className="mb-3 flex-row flex-wrap items-center justify-between gap-x-3">
             <Text variant="small" tone="inkSoft">

@@ -5,6 +5,7 @@ import ErrorBanner from '../../components/common/ErrorBanner';
 import Field from '../../components/common/Field';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
+import { useToast } from '../../context/ToastContext';
 import { useDraft } from '../../context/useDraft.js';
 import { useForm } from '../../context/useForm.js';
 import { importPlanInAnyLanguage } from '../../rules/plans/import/importPlan.js';
@@ -17,6 +18,7 @@ const schema = z.object({ text: z.string() });
 /** Takes a plan's text, then shows what was found in it. */
 const ImportPlan = () => {
   const { t, i18n } = useTranslation();
+  const toast = useToast();
   const [found, setFound] = useState(null);
   const find = text => setFound(importPlanInAnyLanguage(text, i18n.language));
   const form = useForm({
@@ -26,9 +28,26 @@ const ImportPlan = () => {
   });
   const draft = useDraft('importPlan', form);
 
-  const take = text => {
+  const show = text => {
     find(text);
-    form.setFieldValue('text', text);
+    return form.setFieldValue('text', text);
+  };
+
+  // A second photo may be a better try, or the plan's next page.
+  const take = text => {
+    const earlier = form.values.text.trim();
+    show(text);
+    if (earlier) {
+      const keepBoth = async () => show(`${earlier}\n${text}`);
+      toast.show({
+        kind: 'info',
+        text: t('plans.import.replaced'),
+        action: {
+          label: t('plans.import.keepBoth'),
+          onPress: () => keepBoth().catch(toast.error),
+        },
+      });
+    }
   };
 
   if (found) {

@@ -7,6 +7,7 @@ import ListCard from '../../components/common/ListCard';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import { useColumn } from '../../components/common/useColumn.js';
+import { useOpenAtRow } from '../../components/common/useOpenAtRow.js';
 import DayCheckbox from '../../components/plans/DayCheckbox';
 import { ROUTES } from '../../constants/routes.js';
 import { useFormat } from '../../context/useFormat.js';
@@ -24,6 +25,7 @@ const PlanDays = ({ route: { params } }) => {
   const navigation = useNavigation();
   const { content } = useColumn('list');
   const portion = usePortion(params.id);
+  const opening = useOpenAtRow(portion?.next?.dayIndex - DAYS_ABOVE);
 
   if (!portion) {
     return <PlanGone isLoading={portion !== null} />;
@@ -70,9 +72,7 @@ const PlanDays = ({ route: { params } }) => {
         data={days}
         keyExtractor={day => day.id}
         renderItem={renderDay}
-        initialScrollIndex={
-          next?.dayIndex > DAYS_ABOVE ? next.dayIndex - DAYS_ABOVE : undefined
-        }
+        {...opening}
         contentContainerStyle={content}
       />
     </Screen>

@@ -7,13 +7,11 @@ import Button from '../../../components/common/Button';
 import IconButton from '../../../components/common/IconButton';
 import Text from '../../../components/common/Text';
 import ReaderView from '../../../components/reader/ReaderView';
+import { useNumbering } from '../../../components/reader/useNumbering.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFormat } from '../../../context/useFormat.js';
-import {
-  usePackQuery,
-  useReadingTranslation,
-} from '../../../context/useLibrary.js';
+import { useReadingTranslation } from '../../../context/useLibrary.js';
 import { readingSteps } from '../../../rules/plans/passages.js';
 
 /** Steps through a day's passages in the Reader, and keeps the place between visits. */
@@ -23,11 +21,7 @@ const BibleReading = ({ plan, day, finish }) => {
   const toast = useToast();
   const { plans } = useApp();
   const translation = useReadingTranslation();
-  const { data: numbering } = usePackQuery(
-    translation,
-    ['numbering'],
-    library => library.readNumbering(translation),
-  );
+  const { data: numbering } = useNumbering(translation);
   const steps = useMemo(
     () => readingSteps(day.refs, numbering),
     [day.refs, numbering],

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../../components/common/Card';
 import Text from '../../../components/common/Text';
+import ListenToPortion from '../../../components/listening/ListenToPortion';
 import DayCheckbox from '../../../components/plans/DayCheckbox';
 import { minutesFor } from '../../../rules/plans/balance.js';
 import { listReadings } from '../../../rules/plans/describeReadings.js';
@@ -27,7 +28,12 @@ const PortionCard = ({ plan, day, title, children }) => {
           <DayCheckbox day={day} />
         </View>
       </View>
-      {children}
+      <View className="gap-2">
+        {children}
+        {plan.type !== 'creed' && !day.doneAt && (
+          <ListenToPortion planId={plan.id} day={day} />
+        )}
+      </View>
     </Card>
   );
 };

@@ -7,7 +7,7 @@ import { isWaiting } from '../../../rules/plans/portion.js';
 const useStatusOf = habit => {
   const { t } = useTranslation();
   const portions = usePortions(habit);
-  if (!portions?.length) {
+  if (!portions?.some(({ total }) => total > 0)) {
     return undefined;
   }
   const [first, ...others] = portions.filter(isWaiting);
