@@ -1,21 +1,6 @@
-// Babel expands every \p{L} in the reference parser into 6 MB of bytecode.
-// English, Spanish and Swedish book names need only the Latin letters.
-const latinBookNames = () => ({
-  visitor: {
-    RegExpLiteral({ node }, { filename }) {
-      if (filename?.includes('bible-passage-reference-parser')) {
-        node.pattern = node.pattern
-          .replaceAll('[^\\p{L}\\p{N}]', '[^A-Za-zÀ-ɏ0-9]')
-          .replaceAll('[^\\p{L}]', '[^A-Za-zÀ-ɏ]');
-      }
-    },
-  },
-});
-
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
   plugins: [
-    latinBookNames,
     '@babel/plugin-transform-export-namespace-from',
     ['module:react-native-dotenv', { quiet: true }],
   ],

@@ -1,12 +1,5 @@
 // Packages that ship only ES modules or untranspiled source.
-const NEED_BABEL = [
-  '@exodus',
-  'bible-passage',
-  'n2words',
-  'p-limit',
-  'uuid',
-  'yocto-queue',
-];
+const NEED_BABEL = ['@exodus', 'n2words', 'p-limit', 'uuid', 'yocto-queue'];
 const NEED_BABEL_ON_SCREENS = [
   '@?react-native',
   '@react-navigation',
