@@ -83,6 +83,12 @@ test('a new browser refuses a wrong code, and can start over', async ({
     isLocked: true,
     fill: async account => {
       await prayer(account);
+      await account.records.saveMany(
+        'prayerCards',
+        Array.from({ length: 300 }, (_, index) => ({
+          title: `Neighbour ${index}`,
+        })),
+      );
       oldCode = account.vault.getState().recoveryCode;
     },
   });
@@ -105,4 +111,10 @@ test('a new browser refuses a wrong code, and can start over', async ({
   await press(page, 'Back');
   await openTab(page, 'Pray');
   await expect(button(page, /Mom/)).toBeVisible();
+
+  // A long list draws few rows, also while another screen covers it.
+  await press(page, 'Begin guided prayer');
+  await press(page, 'Amen');
+  await expect(shown(page, /^2\/\d$/)).toBeVisible();
+  expect(await page.getByText(/^Neighbour/).count()).toBeLessThan(100);
 });

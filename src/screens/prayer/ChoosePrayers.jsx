@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import VaultGate from '../../components/VaultGate';
 import Button from '../../components/common/Button';
 import Header from '../../components/common/Header';
 import ListCard from '../../components/common/ListCard';
+import LongList from '../../components/common/LongList';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import Tick from '../../components/common/Tick';
@@ -77,13 +77,12 @@ const Chooser = ({ cards, cardsPerDay }) => {
         />
       }
     >
-      <FlashList
+      <LongList
         data={searchCards(offered, query)}
         keyExtractor={card => card.id}
         renderItem={renderCard}
         contentContainerStyle={sides}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyView view="cards" isFiltered={query !== ''} />
         }

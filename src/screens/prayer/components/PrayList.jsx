@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import UnreadableBanner from '../../../components/vault/UnreadableBanner';
+import LongList from '../../../components/common/LongList';
 import { useApp } from '../../../context/AppContext';
 import { toAnswerRows, toCardRows } from '../../../rules/prayer/cardRows.js';
 import CallToPrayer from './CallToPrayer';
@@ -11,8 +11,6 @@ import EmptyView from './EmptyView';
 import InboxHeading from './InboxHeading';
 import PrayRow from './PrayRow';
 import ViewSwitch from './ViewSwitch';
-
-const STAY_PUT = { disabled: true };
 
 /** One list serves all three views, so that switching keeps the focus and the place. */
 const PrayList = ({
@@ -39,7 +37,7 @@ const PrayList = ({
   }, [view, cards, filter, inbox]);
 
   return (
-    <FlashList
+    <LongList
       data={rows}
       keyExtractor={row => row.type + row.id}
       getItemType={row => row.type}
@@ -53,7 +51,6 @@ const PrayList = ({
       )}
       contentContainerStyle={padding}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={STAY_PUT}
       ListHeaderComponent={
         <View className="gap-3 pb-1">
           <UnreadableBanner />
