@@ -13,6 +13,7 @@ export const guardRoutes = async server => {
   await server.register(jwt, {
     secret: await keptRandomValue(server.db, 'tokenSecret'),
     sign: { expiresIn: '15m' },
+    verify: { cache: true },
   });
   server.decorateRequest('userId', null);
   server.decorateRequest('signInId', null);

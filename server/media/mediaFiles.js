@@ -7,7 +7,6 @@ const noSuchFile = () =>
   new HttpError(404, 'notFound', 'There is no such file');
 
 // A `file` is {userId, key}. Keys are per user, so nobody can name another's.
-const findFile = (db, file) => db.selectFrom('media').where(eb => eb.and(file));
 
 export const listFiles = async (db, userId) => {
   const rows = await db
@@ -23,7 +22,9 @@ export const listFiles = async (db, userId) => {
 
 export const readFile = async (db, file) =>
   (
-    await findFile(db, file)
+    await db
+      .selectFrom('media')
+      .where(eb => eb.and(file))
       .select('content')
       .executeTakeFirstOrThrow(noSuchFile)
   ).content;
@@ -36,13 +37,14 @@ export const markDeleted = (db, file, deletedAt) =>
     .returning('key')
     .executeTakeFirstOrThrow(noSuchFile);
 
-/** A key's content never changes, so a repeated upload only keeps the file. */
+/** A repeat replaces the file: a restored export may have sealed it under a newer key. */
 export const storeFile = (db, file, content, quotaBytes) =>
   db.transaction().execute(async trx => {
     await lockUser(trx, file.userId);
-    if (await findFile(trx, file).select('key').executeTakeFirst()) {
-      return markDeleted(trx, file, null);
-    }
+    await trx
+      .deleteFrom('media')
+      .where(eb => eb.and(file))
+      .execute();
     const { inUse, all } = await trx
       .selectFrom('media')
       .select(({ fn }) => [

@@ -1,6 +1,7 @@
 import { identifier } from '../rules/api/sync.js';
 import { COLLECTIONS } from '../rules/collections/index.js';
 import { mediaKeysOf } from '../rules/media.js';
+import { derivedId } from '../rules/records/recordId.js';
 
 const loadFormat = () => import('../rules/exportFile.js');
 
@@ -8,12 +9,24 @@ const EXPORTED = Object.keys(COLLECTIONS).filter(
   name => !COLLECTIONS[name].unexported,
 );
 
+// After starting over with a new recovery code, the server still holds the old
+// ciphertext under these ids. Their records, and links to them, get new ones.
+const avoiding = (ids, collections) => {
+  const taken = new Set(ids);
+  return taken.size === 0
+    ? collections
+    : JSON.parse(JSON.stringify(collections), (field, value) =>
+        taken.has(value) ? derivedId('restored', value) : value,
+      );
+};
+
 /** Everything in one file, and back. It goes by the table of collections. */
 export const createArchiveStore = ({
   records,
   media,
   sealer,
   sync,
+  syncEngine,
   clock,
   user,
 }) => {
@@ -83,11 +96,15 @@ export const createArchiveStore = ({
     restore: async bytes => {
       const saved = (await loadFormat()).readExport(bytes);
       await sync.run();
+      const collections = avoiding(
+        syncEngine.unreadableIds(),
+        saved.collections,
+      );
       const reachable = withinReach();
       const [usable, locked] = [{}, {}];
       for (const name of EXPORTED) {
         (reachable.includes(name) ? usable : locked)[name] =
-          saved.collections[name]?.filter(isUsable(COLLECTIONS[name])) ?? [];
+          collections[name]?.filter(isUsable(COLLECTIONS[name])) ?? [];
       }
       // Files come first, so that no record ever names one that is not there.
       const files = new Map(saved.media.map(file => [file.key, file]));
@@ -105,7 +122,7 @@ export const createArchiveStore = ({
         records: count(usable),
         locked: count(locked),
         missingFiles,
-        unreadable: count(saved.collections) - count(usable) - count(locked),
+        unreadable: count(collections) - count(usable) - count(locked),
       };
     },
   };

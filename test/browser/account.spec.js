@@ -82,7 +82,6 @@ test('an account is made, entered and reset with mailed codes', async ({
 });
 
 test('Settings shows how sync is going, and looks after the address, devices and password', async ({
-  server,
   mailbox,
   openApp,
 }) => {
@@ -91,15 +90,14 @@ test('Settings shows how sync is going, and looks after the address, devices and
   await expect(shown(page, 'Synced')).toBeVisible();
   await expect(shown(page, 'Confirm your e-mail')).toBeVisible();
 
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await server.stop();
+  await page.route(/\d\/(sync|account)/, route => route.abort());
   await press(page, /Week starts on/);
   await page.getByRole('radio', { name: 'Monday' }).click();
   await expect(shown(page, '1 change is waiting')).toBeVisible();
   await checkScreen(page, 'settings');
   await press(page, 'Devices');
   await expect(shown(page, 'The server cannot be reached')).toBeVisible();
-  await server.restart();
+  await page.unrouteAll();
   await press(page, 'Retry');
   await expect(shown(page, 'This device')).toBeVisible();
   await checkScreen(page, 'devices');

@@ -120,6 +120,7 @@ test('no route lets one user read or change what another has', async () => {
     const [method, path] = name.split(' ');
     const url = path
       .replace('devices/:id', `devices/${devices[0].id}`)
+      .replace('/restored', '/restored?epoch=earlier')
       .replace(':userId', owner.user.id)
       .replace(':collection', 'notes')
       .replace(/:\w+/g, id);

@@ -74,6 +74,22 @@ test('a restore brings back what was deleted, and undoes no later edit', async (
   expect(await readPhoto(phone, key)).toEqual(PHOTO);
 });
 
+test('an export brings everything back after a lost recovery code', async () => {
+  const { phone, key } = await phoneWithSketch();
+  const file = await exportOf(phone);
+  const replacement = await world.addPhone();
+  await replacement.account.vault.startOver(TEST_LOGIN.password);
+  await replacement.account.archive.restore(file);
+  await syncAll(replacement);
+
+  const tablet = await world.addPhone();
+  await tablet.account.vault.unlock(await setUpVault(replacement.account));
+  expect(await tablet.account.records.list('sketches')).toMatchObject([
+    { photoKeys: [key] },
+  ]);
+  expect(await readPhoto(tablet, key)).toEqual(PHOTO);
+});
+
 test('export and restore count what they had to leave out', async () => {
   const { phone } = await phoneWithSketch();
   const file = await exportOf(phone);

@@ -81,7 +81,12 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
     await progress.startEpoch(serverEpoch);
   };
 
+  const unreadableIds = () =>
+    SYNCED_COLLECTIONS.flatMap(name => progress.of(name).unreadable);
+
   return {
+    unreadableIds,
+
     run: async () => {
       try {
         await exchange();
@@ -128,9 +133,7 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
         waiting: entries.length - refused,
         refused,
         refusal: entries.find(entry => entry.refusal)?.refusal,
-        unreadable: SYNCED_COLLECTIONS.flatMap(
-          name => progress.of(name).unreadable,
-        ).length,
+        unreadable: unreadableIds().length,
       };
     },
   };
