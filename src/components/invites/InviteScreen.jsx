@@ -25,11 +25,7 @@ const InviteScreen = ({ invite, isClosed, action, children }) => {
   const toast = useToast();
   const { session, user } = useApp();
   const serverUrl = useStore(session, state => state.serverUrl);
-  const header = (
-    <Header closes title={t('invites.title')}>
-      {invite && !isClosed && <OpenInApp invite={invite} />}
-    </Header>
-  );
+  const header = <Header closes title={t('invites.title')} />;
 
   if (!invite) {
     return (
@@ -90,6 +86,7 @@ const InviteScreen = ({ invite, isClosed, action, children }) => {
           text={t(user ? 'invites.otherServer' : 'invites.newServer')}
         />
       )}
+      {!isClosed && <OpenInApp invite={invite} />}
       {children}
     </Screen>
   );
