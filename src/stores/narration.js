@@ -22,6 +22,7 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
   }));
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   let loading = null;
+  let refreshing = null;
 
   const sourceOf = (id, name) => ({
     uri: `${backend.serverUrl}/narration/${id}/${name}`,
@@ -59,14 +60,20 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
     }
   };
 
-  // Only the very first use waits for the server. Offline, what is known will do.
-  const load = async () => {
+  const loadSaved = async () => {
     const saved = await storage.get('narrations');
     await adopt(saved ?? {});
-    const refreshing = refresh().catch(() => {
-      loading = null;
+    return saved;
+  };
+
+  // Only the very first use waits for the server. Offline, what is known will do.
+  const list = async () => {
+    const saved = await (loading ??= loadSaved());
+    refreshing ??= refresh().catch(() => {
+      refreshing = null;
     });
-    return saved ? undefined : refreshing;
+    await (saved ?? refreshing);
+    return listNarrations(library.getState().installed, store.getState());
   };
 
   const setDownloading = (key, isOn) =>
@@ -80,11 +87,7 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
     ...store,
     sourceOf,
     refresh,
-
-    list: async () => {
-      await (loading ??= load());
-      return listNarrations(library.getState().installed, store.getState());
-    },
+    list,
 
     /** Fetches a book's missing chapters. After a failure or a stop, it goes on from there. */
     download: async (id, { book, files }) => {

@@ -14,21 +14,17 @@ const SPARE_SILENCE_MS = 30000;
 const host = document.body.appendChild(document.createElement('div'));
 host.id = 'player';
 host.hidden = true;
-const root = createRoot(host);
 const video = createRef();
-let loaded = null;
+flushSync(() => createRoot(host).render(<Video ref={video} paused />));
+const element = video.current.nativeHtmlVideoRef.current;
 let silence = { durationMs: 0 };
 
 const load = uri => {
-  if (uri !== loaded) {
-    loaded = uri;
-    flushSync(() => root.render(<Video ref={video} source={{ uri }} paused />));
-  }
-  const element = video.current.nativeHtmlVideoRef.current;
-  if (element.error) {
+  if (uri !== element.getAttribute('src')) {
+    flushSync(() => video.current.setSource({ uri }));
+  } else if (element.error) {
     element.load();
   }
-  return element;
 };
 
 /**
@@ -39,7 +35,7 @@ export const playClip = (
   { uri, startMs = 0, durationMs },
   { fromMs, rate, onProgress, onWaiting, onInterrupted, onEnd, onFail },
 ) => {
-  const element = load(uri);
+  load(uri);
   const listening = new AbortController();
   const { signal } = listening;
   const position = () => element.currentTime * 1000 - startMs;

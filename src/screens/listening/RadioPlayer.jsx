@@ -6,7 +6,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, Text as Span } from 'react-native';
 import Button from '../../components/common/Button';
 import Text from '../../components/common/Text';
 import { ROUTES } from '../../constants/routes.js';
@@ -18,10 +18,15 @@ import SkyHeading from './components/SkyHeading';
 import SkyNote from './components/SkyNote';
 import SkyPlayer from './components/SkyPlayer';
 
+// The rest of each word keeps its room, so that nothing moves when a pause begins.
 const firstLetters = text =>
-  splitWords(text)
-    .map(({ lead, word, tail }) => lead + word[0] + tail)
-    .join('');
+  splitWords(text).map(({ lead, word, tail }, index) => (
+    <Span key={index}>
+      {lead + word[0]}
+      <Span className="text-transparent">{word.slice(1)}</Span>
+      {tail}
+    </Span>
+  ));
 
 const RadioPlayer = () => {
   const { t } = useTranslation();

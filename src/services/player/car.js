@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import pLimit from 'p-limit';
 import { pickTranslation } from '../../rules/bible/translations.js';
 import { readPrefs } from '../records/readPrefs.js';
@@ -42,6 +43,7 @@ const catalogOf = (tabs, t) => ({
 export const createCarWriter = account => {
   const { device, library, records, deviceStorage, narration, i18n } = account;
   const stored = new Map();
+  let shown = null;
 
   const store = async (name, programme) => {
     // A row whose pack is not on the device is left out.
@@ -100,7 +102,11 @@ export const createCarWriter = account => {
       devotionals: await storeRows(listDevotionals(account)),
       radio: await storeRows(await listStations(account)),
     };
-    await device.car.setCatalog(catalogOf(tabs, i18n.t));
+    const catalog = catalogOf(tabs, i18n.t);
+    if (!dequal(catalog, shown)) {
+      await device.car.setCatalog(catalog);
+      shown = catalog;
+    }
   };
 };
 

@@ -58,7 +58,7 @@ const SkyPlayer = ({ title, subtitle, isOn, action, horizon, children }) => {
         </View>
         <View className="flex-1 gap-3 pt-5">{children}</View>
       </View>
-      <View className="grow items-center justify-center" style={sides}>
+      <View className="grow items-center pt-1" style={sides}>
         {horizon}
       </View>
       {isOn && (
