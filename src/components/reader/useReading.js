@@ -1,18 +1,13 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import {
   useInstalledPacks,
-  usePackQuery,
   useReadingTranslation,
 } from '../../context/useLibrary.js';
 import { usePrefs } from '../../context/useRecords.js';
 import { layOutChapter } from '../../rules/bible/layOutChapter.js';
 import { CHAPTERS, chapterOf, parseRef } from '../../rules/bible/references.js';
+import { useChapter } from './useChapter.js';
 import { useNumbering } from './useNumbering.js';
-
-const useBlocks = (translation, chapter) =>
-  usePackQuery(chapter && translation, ['chapter', chapter], library =>
-    library.readChapter(translation, chapter),
-  );
 
 /**
  * Where the reader is, and the text there. The place is kept in English numbering,
@@ -37,11 +32,13 @@ export const useReading = ({ start, spoken, onMove }) => {
   const [previous, next] =
     index < 0 ? [] : [chapters[index - 1], chapters[index + 1]];
 
-  const blocksQuery = useBlocks(translation, numbering && chapter);
+  const { query: blocksQuery, load } = useChapter({
+    translation,
+    version: pack?.version,
+    chapter: numbering && chapter,
+    neighbours: [previous, next],
+  });
   const blocks = blocksQuery.data;
-  // The neighbours are read ahead, so that a swipe finds them ready.
-  useBlocks(translation, blocks && previous);
-  useBlocks(translation, blocks && next);
 
   const text = useMemo(
     () =>
@@ -95,8 +92,8 @@ export const useReading = ({ start, spoken, onMove }) => {
     visit: place.visit,
     failed: [numberingQuery, blocksQuery].find(query => query.error),
     toOwn: ref => numbering?.toOwn(ref) ?? ref,
-    /** Jumps to a chapter. */
-    go: target => move(target, 1),
+    /** Jumps to a chapter once it is read, so that the page is never blank between two. */
+    go: target => load(target).then(() => move(target, 1)),
     /** Notes the verse that was scrolled to; without one, the chapter's top. */
     see: verse => move(verse ? `${chapter}.${verse.number}` : chapter, 0),
   };

@@ -1,18 +1,15 @@
 import ReaderView from '../../components/reader/ReaderView';
 import { useReaderPrefs } from '../../components/reader/useReaderPrefs.js';
 
+// Long enough for a new chapter to be drawn first.
+const SAVE_AFTER_MS = 100;
+
 /** The Bible tab, which opens where the reader left off. */
 const Reader = () => {
   const [prefs, remember] = useReaderPrefs();
-  return (
-    prefs && (
-      <ReaderView
-        resumes
-        start={prefs.place}
-        onMove={place => remember({ place })}
-      />
-    )
-  );
+  const keepPlace = place =>
+    setTimeout(() => remember({ place }), SAVE_AFTER_MS);
+  return prefs && <ReaderView resumes start={prefs.place} onMove={keepPlace} />;
 };
 
 export default Reader;

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 const FootnoteMark = ({ letter, look, isHighlighted, onPress }) => {
-  const { t } = useTranslation();
+  const { t } = look;
 
   return (
     <Text

@@ -76,21 +76,33 @@ const TextBlock = ({
     case 'poetry': {
       const { own, hanging } =
         POETRY_INDENTS[level - 1] ?? POETRY_INDENTS.at(-1);
-      const margin = { minWidth: own + look.smallType.fontSize * 2.5 };
+      const margin = own + look.smallType.fontSize * 2.5;
+      const line = (className, style) => (
+        <Text
+          variant="reading"
+          className={`${className} ${ALIGNS[align] ?? hanging}`}
+          {...look.type}
+          style={[look.type.style, style]}
+        >
+          {words}
+        </Text>
+      );
+      if (!hangs) {
+        return line('', {
+          [look.isRtl ? 'marginRight' : 'marginLeft']: margin,
+        });
+      }
       return (
         <View
-          className={`${look.isRtl ? 'flex-row-reverse' : 'flex-row'} ${hangs ? 'pt-1' : ''}`}
+          className={`pt-1 ${look.isRtl ? 'flex-row-reverse' : 'flex-row'}`}
         >
-          <Text variant="reading" style={[look.type.style, margin]}>
-            {hangs && numberOf(0)}
-          </Text>
           <Text
             variant="reading"
-            className={`flex-1 ${ALIGNS[align] ?? hanging}`}
-            {...look.type}
+            style={[look.type.style, { minWidth: margin }]}
           >
-            {words}
+            {numberOf(0)}
           </Text>
+          {line('flex-1')}
         </View>
       );
     }

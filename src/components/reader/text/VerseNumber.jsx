@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 /** The number is also how a keyboard or a screen reader reaches the verse's menu. */
@@ -8,7 +7,7 @@ const VerseNumber = ({
   look,
   taps,
 }) => {
-  const { t } = useTranslation();
+  const { t } = look;
   const label = [
     t('bible.verse', { number: verse.number }),
     color && t(`bible.colors.${color}`),

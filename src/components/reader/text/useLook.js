@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LINE_SPACINGS } from '../../../constants/reading.js';
 import { usePrefs } from '../../../context/useRecords.js';
 import { scriptProps } from '../../scripture/scripts.js';
 
 /** How the reader likes this translation set. `type` is the props of a line of it. */
 export const useLook = ({ language, direction } = {}) => {
+  const { t } = useTranslation();
   const { textSize, spacing, redLetters, footnotes } = usePrefs('readerPrefs');
 
   return useMemo(
@@ -18,7 +20,9 @@ export const useLook = ({ language, direction } = {}) => {
       isRtl: direction === 'rtl',
       redLetters,
       footnotes,
+      // Handed down, since a hook in each of a chapter's numbers is slow.
+      t,
     }),
-    [language, direction, textSize, spacing, redLetters, footnotes],
+    [language, direction, textSize, spacing, redLetters, footnotes, t],
   );
 };

@@ -10,7 +10,7 @@ import SearchShortcuts from './SearchShortcuts';
 
 const bookOf = verse => verse?.ref.slice(0, 3);
 
-const SearchResults = ({ found, error, refetch, loadMore, typedRefs }) => {
+const SearchResults = ({ found, error, refetch, fetchNextPage, typedRefs }) => {
   const { t } = useTranslation();
   const list = useRef(null);
   const name = found?.name;
@@ -48,7 +48,10 @@ const SearchResults = ({ found, error, refetch, loadMore, typedRefs }) => {
       ref={list}
       data={found?.verses}
       renderItem={renderVerse}
-      onEndReached={() => loadMore?.()}
+      onEndReached={() =>
+        found?.verses.length < found?.count &&
+        fetchNextPage({ cancelRefetch: false })
+      }
       onEndReachedThreshold={1}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={

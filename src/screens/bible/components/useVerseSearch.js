@@ -10,7 +10,7 @@ import { chapterOf } from '../../../rules/bible/references.js';
 import { booksIn } from '../../../rules/search/scopes.js';
 
 // The first page only has to fill the screen, and each verse may cost a chapter's read.
-const FIRST_PAGE = 10;
+const FIRST_PAGE = 8;
 const LATER_PAGES = 30;
 const KEEP_MS = 10000;
 
@@ -59,19 +59,18 @@ export const useVerseSearch = (text, scope) => {
   const { library } = useApp();
   const id = useReadingTranslation();
   const pack = useInstalledPacks()[id] ?? { id };
-  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching } =
-    useInfiniteQuery({
-      queryKey: ['pack', id, pack.version, 'search', text, scope],
-      queryFn: ({ pageParam }) =>
-        readPage(library, pack, { text, scope, start: pageParam }),
-      enabled: Boolean(id),
-      initialPageParam: 0,
-      getNextPageParam: page => page.next,
-      placeholderData: keepPreviousData,
-      structuralSharing: false,
-      staleTime: Infinity,
-      gcTime: KEEP_MS,
-    });
+  const { data, error, refetch, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['pack', id, pack.version, 'search', text, scope],
+    queryFn: ({ pageParam }) =>
+      readPage(library, pack, { text, scope, start: pageParam }),
+    enabled: Boolean(id),
+    initialPageParam: 0,
+    getNextPageParam: page => page.next,
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    staleTime: Infinity,
+    gcTime: KEEP_MS,
+  });
 
   const found = useMemo(
     () =>
@@ -85,6 +84,6 @@ export const useVerseSearch = (text, scope) => {
     found: found?.clauses.length > 0 ? found : undefined,
     error,
     refetch,
-    loadMore: hasNextPage && !isFetching ? fetchNextPage : undefined,
+    fetchNextPage,
   };
 };
