@@ -4,9 +4,9 @@ import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/common/Banner';
-import Button from '../../../components/common/Button';
 import Dialog from '../../../components/common/Dialog';
 import ErrorBanner from '../../../components/common/ErrorBanner';
+import RetryBanner from '../../../components/common/RetryBanner';
 import RowGroup from '../../../components/common/RowGroup';
 import SwitchRow from '../../../components/common/SwitchRow';
 import { useApp } from '../../../context/AppContext';
@@ -67,19 +67,7 @@ const Members = ({ portion: { plan, read } }) => {
           }
         />
       </RowGroup>
-      {error && (
-        <Banner
-          text={describeError(error, t)}
-          action={
-            <Button
-              compact
-              kind="amber"
-              label={t('common.retry')}
-              onPress={refetch}
-            />
-          }
-        />
-      )}
+      <RetryBanner error={error} onRetry={refetch} />
       {leaver && (
         <Dialog
           icon={faUserMinus}
