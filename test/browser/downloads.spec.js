@@ -25,7 +25,7 @@ const publish = (server, words) =>
     readParts: () =>
       bibleParts({
         language: 'en',
-        ...readUsfm([`\\id JUD \\c 1 \\p \\v 1 ${words}`]),
+        ...readUsfm([`\\id JHN \\c 1 \\p \\v 1 ${words}`]),
       }),
   });
 
@@ -36,10 +36,9 @@ test('a download is cancelled, retried, updated, read offline and removed', asyn
   await publish(server, 'The first edition.');
   const page = await openApp({
     serviceWorkers: 'block',
-    fill: ({ bible }) => bible.remember({ translation: 'own', place: 'JUD.1' }),
   });
   await openTab(page, 'Bible');
-  await expect(shown(page, /servant of Jesus Christ/)).toBeVisible();
+  await expect(shown(page, /In the beginning/)).toBeVisible();
   await openTab(page, 'More');
   await press(page, 'Downloads');
 
@@ -75,6 +74,8 @@ test('a download is cancelled, retried, updated, read offline and removed', asyn
 
   await page.context().setOffline(true);
   await openTab(page, 'Bible');
+  await press(page, 'Translation: WEB');
+  await page.getByRole('radio', { name: /Our Own Bible/ }).click();
   await expect(shown(page, 'The second edition.')).toBeVisible();
   await openTab(page, 'More');
   await press(page, 'Downloads');
