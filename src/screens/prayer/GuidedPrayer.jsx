@@ -13,10 +13,13 @@ const GuidedPrayer = ({ route: { params: { ids, listId } = {} } }) => {
   const prefs = usePrefs('prayerPrefs');
 
   const choose = () => {
-    if (ids || listId) {
-      return longestWaiting(
-        cards.filter(card => ids?.includes(card.id) ?? card.listId === listId),
-      );
+    if (ids) {
+      return ids
+        .split(',')
+        .flatMap(id => cards.find(card => card.id === id) ?? []);
+    }
+    if (listId) {
+      return longestWaiting(cards.filter(card => card.listId === listId));
     }
     return nextSession(cards, today, prefs.cardsPerDay);
   };
