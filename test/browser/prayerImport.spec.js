@@ -18,6 +18,7 @@ test('a list is imported offline, each item to its own destination', async ({
   openApp,
 }) => {
   const page = await openApp({
+    serviceWorkers: 'allow',
     fill: async account => {
       await setUpVault(account);
       await account.prayer.saveCard({ title: 'mum', body: 'Good sleep' });

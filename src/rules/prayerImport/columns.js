@@ -3,14 +3,14 @@ import { foldText } from '../prayer/foldText.js';
 // Headings in English, Spanish and Swedish, without case, accents or spaces.
 const ROLES = Object.entries({
   surname: /^(lastname|surname|familyname|apellidos?|efternamn)$/,
-  name: /^((first|given|full|person|persons|contact|member)?names?|person|people|who|for|pray(er|ing)?for|nombres?|nombrecompleto|persona|quien|(for)?namn|vem)$/,
+  name: /^((first|given|full|person|persons|contact|member)?names?|person|people|member|who|for|pray(er|ing)?for|nombres?|nombrecompleto|persona|quien|(for)?namn|vem)$/,
   title:
     /^((prayer|request|card)?title|subject(name)?|item|titulo|asunto|titel|rubrik)$/,
   topic: /^(topics?|tema|amne)$/,
   request:
     /^((prayer)?(request|need|point|concern)s?|prayers?|what|(peticion|peticiones|motivos?)(deoracion)?|oracion|bon|boneamnen?)$/,
   notes:
-    /^((prayer|request|additional|card)?(notes?|details?|description|text)|comments?|body|content|reason|situation|updates?|answer|verses?|scripture|notas?|detalles?|descripcion|comentarios?|anteckning(ar)?|beskrivning|kommentar(er)?|detaljer)$/,
+    /^((prayer|request|additional|card)?(notes?|details?|description|text)|comments?|body|content|reason|(requested|submitted)by|situation|updates?|answer|verses?|scripture|notas?|detalles?|descripcion|comentarios?|anteckning(ar)?|beskrivning|kommentar(er)?|detaljer)$/,
   list: /^((prayer)?(list|category|group)(name)?|section|folder|type|tags?|labels?|lista|categoria|grupo|kategori|grupp)$/,
   status: /^(status|estado)$/,
   closed:
@@ -34,7 +34,8 @@ const roleOf = heading => {
 /** `[{heading, role}]` for a header row, or null if no column of it can give a title. */
 export const nameColumns = headings => {
   const columns = headings.map(heading => ({ heading, role: roleOf(heading) }));
-  return columns.some(({ role }) => TITLE_ROLES.includes(role))
+  const has = wanted => columns.some(({ role }) => role === wanted);
+  return TITLE_ROLES.some(has) || (has('list') && has('notes'))
     ? columns
     : null;
 };

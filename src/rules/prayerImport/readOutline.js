@@ -4,10 +4,12 @@ import { readLine } from './readLine.js';
 import { splitNames, splitNotes } from './splitLine.js';
 
 const LONGEST_HEADING = 60;
+// With more lines than this for each item allowed, a list is refused unread.
+const LINES_PER_ITEM = 10;
 const PAGE_TITLE =
   /\b(prayer (list|requests|points|chain)|(lista|motivos|peticiones) de oracion|bonelista|boneamnen)\b|^(my )?prayers$/;
 const USUAL_HEADING =
-  /^(my |our )?(family|friends|church|work|school|missions|missionaries|world|neighbou?rs|health|healing|personal|praises?|thanksgiving|(small|home) group|in hospital|homebound|bereaved|familia|amigos|iglesia|trabajo|misiones|salud|enfermos|familj(en)?|vanner|forsamling(en)?|kyrkan|jobbet|varlden|sjuka)$/;
+  /^(my |our )?(family|friends|church|work|school|missions|missionaries|world|neighbou?rs|health|healing|personal|praises?|thanksgiving|(small|home) group|in hospital|hospitali[sz]ed|homebound|shut-?ins|(the )?(sick|bereaved)|military|(nursing|care) homes|(for )?those .+|familia|amigos|iglesia|trabajo|misiones|salud|enfermos|familj(en)?|vanner|forsamling(en)?|kyrkan|jobbet|varlden|sjuka)$/;
 
 const isCapitals = text =>
   text === text.toUpperCase() && /\p{Lu}{3}/u.test(text);
@@ -21,7 +23,7 @@ const listLines = text => {
   for (const source of text.split(/\r?\n|[\u2028\u2029\v\f]/)) {
     const line = source.trim() && readLine(source);
     if (line.text) {
-      lines.push({ ...line, opensBlock });
+      refuseMany(lines.push({ ...line, opensBlock }) / LINES_PER_ITEM);
     } else if (line.isRule && !opensBlock && lines.at(-1).opensBlock) {
       lines.at(-1).isUnderlined = true;
     }
@@ -32,12 +34,7 @@ const listLines = text => {
 
 // Whether a line with no mark of a heading stands over the lines below it.
 const headsList = (line, next, hasBlocks) => {
-  if (
-    !next ||
-    line.marker ||
-    line.text.length > LONGEST_HEADING ||
-    hasNotes(line)
-  ) {
+  if (line.marker || line.text.length > LONGEST_HEADING || hasNotes(line)) {
     return false;
   }
   if (next.marker || line.isUnderlined) {
@@ -95,14 +92,14 @@ export const readOutline = text => {
   let parent = null;
 
   lines.forEach((line, index) => {
+    const next = lines[index + 1];
     const isPageTitle =
       index === 0 && !line.marker && PAGE_TITLE.test(foldText(line.text));
     if (parent && isUnder(line, parent)) {
       items.at(-1).notes += `\n${line.text}`;
     } else if (
-      line.isMarkedHeading ||
-      (isPageTitle && lines.length > 1) ||
-      headsList(line, lines[index + 1], hasBlocks)
+      next &&
+      (line.isMarkedHeading || isPageTitle || headsList(line, next, hasBlocks))
     ) {
       list = line.text;
       parent = null;

@@ -8,6 +8,8 @@ import { readTable } from './readTable.js';
 
 const DOCUMENT = /^\s*(%PDF-|\{\\rtf|<(\?xml|!doctype|html))/i;
 const JSON_START = /^\s*(\{\s*["}]|\[\s*["{]|\[\]\s*$)/;
+// What a chat or an editor puts round a list: code fences and comments.
+const WRAPPING = /^(```|\/\/ ).*\n?/gm;
 const SHORTENED_TITLE = 80;
 
 const refuseUnreadable = text => {
@@ -57,7 +59,8 @@ export const readPrayers = given => {
     .normalize()
     .replace(/[\ufeff\u200b]/g, '')
     .replace(/\u00a0/g, ' ')
-    .replace(/\r+\n?/g, '\n');
+    .replace(/\r\r\n|\r\n?/g, '\n')
+    .replace(WRAPPING, '');
   const { found, unusedColumns = [] } = JSON_START.test(text)
     ? readExport(text)
     : (readTable(text) ?? { found: readOutline(text) });

@@ -5,8 +5,7 @@ const SEPARATOR =
 const BRACKETS = /^([^(]+)\(((?:[^()]|\([^()]*\))*)\)\.?$/;
 const LONGEST_BRACKETED = 2000;
 const AND = / (?:and|&|y|och) /;
-const NAME_WORD =
-  /^(\p{Lu}[\p{L}.'’-]*|and|&|y|och|de|del|la|van|von|der|af)$/u;
+const NAME_WORD = /^(\p{Lu}[\p{L}.'’-]*|de|del|la|van|von|der|af)$/u;
 const SUFFIX = /^(Jr|Sr|II|III)\.?$/;
 const MOST_NAME_WORDS = 5;
 
@@ -26,12 +25,15 @@ export const splitNotes = text => {
     : { title: text, notes: '' };
 };
 
-export const looksLikeName = text => {
-  const words = text.slice(0, LIMITS.titleCharacters).split(' ');
-  return (
-    words.length <= MOST_NAME_WORDS && words.every(word => NAME_WORD.test(word))
-  );
-};
+export const looksLikeName = text =>
+  text.length <= LIMITS.titleCharacters &&
+  text.split(AND).every(name => {
+    const words = name.split(' ');
+    return (
+      words.length <= MOST_NAME_WORDS &&
+      words.every(word => NAME_WORD.test(word))
+    );
+  });
 
 const isFullName = name => name.includes(' ');
 

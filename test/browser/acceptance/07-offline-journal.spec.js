@@ -17,7 +17,6 @@ import { cameraPhoto, giveFile } from '../support/photos.js';
 
 const test = base.extend({
   // Stands where Sentry would, and keeps the reports that reach it.
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   sentry: async ({}, provide) => {
     const reports = [];
     const listener = http.createServer(async (request, response) => {
@@ -41,6 +40,7 @@ test('an entry written offline is kept, syncs later, and leaves the device only 
 }) => {
   let otherPhone;
   const page = await openApp({
+    serviceWorkers: 'allow',
     fill: async account => {
       otherPhone = account;
       await account.habits.choose([{ kind: 'gratitude' }]);
