@@ -61,7 +61,7 @@ const PackRow = ({ pack, onRemove }) => {
         <View className="flex-1">
           <Text variant="item">{pack.title}</Text>
           <Text variant="small" tone="inkSoft">
-            {details.filter(Boolean).join(' · ')}
+            {details.filter(Boolean).join('\u00a0· ')}
           </Text>
         </View>
         <PackActions pack={pack} isMoving={isMoving} onRemove={onRemove} />
