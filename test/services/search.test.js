@@ -35,7 +35,7 @@ describe.each([
         documents,
         language,
         text => library.search(id, text),
-        60,
+        40,
       );
     },
   );

@@ -11,11 +11,14 @@ const flatten = (text, language) => {
   const bare = text
     .toLowerCase()
     .normalize('NFD')
-    .replace(language === 'sv' ? MARKS_BUT_SWEDISH : MARKS, '');
+    .replace(language === 'sv' ? MARKS_BUT_SWEDISH : MARKS, '')
+    .normalize('NFC');
   return FINALS.reduce(
     (done, [from, to]) => done.replaceAll(from, to),
     ` ${bare} `,
-  ).replace(/([^\p{L}\p{N}\p{M}]|ʼ)+/gu, ' ');
+  )
+    .replaceAll('ʼ', ' ')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ');
 };
 
 const CLAUSES = fc.array(

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
 import { View } from 'react-native';
 import {
@@ -7,6 +6,7 @@ import {
 } from '../../../context/useLibrary.js';
 import PackNeeded from '../../PackNeeded';
 import ErrorState from '../../common/ErrorState';
+import LongList from '../../common/LongList';
 import Skeleton from '../../common/Skeleton';
 import Text from '../../common/Text';
 
@@ -30,7 +30,7 @@ const StudyList = ({
 
   // A comment on many verses keeps its scroll position from one of them to the next.
   return (
-    <FlashList
+    <LongList
       key={JSON.stringify([data?.length, data?.[0]])}
       data={data}
       tabIndex={0}

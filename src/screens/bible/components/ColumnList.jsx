@@ -1,14 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import LongList from '../../../components/common/LongList';
 import { useColumn } from '../../../components/common/useColumn.js';
-
-// A filter replaces the rows, so there is no row to stay with.
-const FROM_THE_TOP = { disabled: true };
 
 /** A long list in the screen's column, under a field or a filter. */
 const ColumnList = props => (
-  <FlashList
+  <LongList
     contentContainerStyle={useColumn('list').content}
-    maintainVisibleContentPosition={FROM_THE_TOP}
     keyboardShouldPersistTaps="handled"
     {...props}
   />
