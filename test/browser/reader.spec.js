@@ -130,6 +130,17 @@ test('search works offline as you type, and Back returns to it', async ({
   await expect(shown(page, /^shepherds$/)).toHaveCSS('background-color', GOLD);
   await checkScreen(page, 'search');
 
+  const onLaterPage = button(page, /^Psalm 23:1/);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(onLaterPage).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+  await onLaterPage.click();
+  await button(page, 'Verse 6').waitFor();
+  await press(page, 'Back');
+  await expect(onLaterPage).toBeInViewport();
+
   await page.getByRole('radio', { name: /^NT/ }).click();
   await expect(button(page, /^Matthew 9:36/)).toBeVisible();
   await page.getByRole('radio', { name: 'Book' }).click();
