@@ -1,6 +1,7 @@
 import {
   faBookOpen,
   faHeart,
+  faHighlighter,
   faScroll,
   faLock,
 } from '@fortawesome/free-solid-svg-icons';
@@ -9,6 +10,11 @@ import { ROUTES } from '../../constants/routes.js';
 // The tiles of More, in order: {route, icon, titleKey}.
 export const MODULES = [
   { route: ROUTES.plans, icon: faBookOpen, titleKey: 'plans.title' },
+  {
+    route: ROUTES.annotations,
+    icon: faHighlighter,
+    titleKey: 'bible.annotations.title',
+  },
   { route: ROUTES.journal, icon: faHeart, titleKey: 'journal.title' },
   { route: ROUTES.creeds, icon: faScroll, titleKey: 'creeds.title' },
   { route: ROUTES.focus, icon: faLock, titleKey: 'focus.title' },
