@@ -28,12 +28,12 @@ const RecallWord = ({ word, place, isHidden, isMissed, inside, name }) => (
       selectable={false}
       className={`${isHidden ? 'opacity-0' : ''} ${isMissed || place === 'current' ? 'underline' : ''}`}
     />
-    {isHidden && (
-      <View
-        {...(name && { accessible: true, role: 'img', 'aria-label': name })}
-        className={`absolute -inset-x-0.5 inset-y-1 rounded-lg ${blankClasses(place === 'current', isMissed)}`}
-      />
-    )}
+    {/* It stays when the word appears, so that the lines need no new layout. */}
+    <View
+      {...(isHidden &&
+        name && { accessible: true, role: 'img', 'aria-label': name })}
+      className={`absolute -inset-x-0.5 inset-y-1 rounded-lg ${isHidden ? blankClasses(place === 'current', isMissed) : ''}`}
+    />
     {isHidden && Boolean(inside) && (
       <VerseText
         text={inside}

@@ -58,31 +58,35 @@ export const changeRoutine = (verse, { pattern, accuracyGoal }, today) => {
   };
 };
 
-// Records keep their identity, so each verse's place is worked out once.
-const sortKeys = new WeakMap();
-
-const sortKeyOf = verse => {
-  if (!sortKeys.has(verse)) {
-    const { book, chapter, verse: number = 0 } = parseRef(verse.ref).start;
-    const place = 1e8 + BOOKS.indexOf(book) * 1e6 + chapter * 1e3 + number;
-    sortKeys.set(verse, verse.dueDate + place);
-  }
-  return sortKeys.get(verse);
+const placeOf = ({ ref }) => {
+  const { book, chapter, verse = 0 } = parseRef(ref).start;
+  return BOOKS.indexOf(book) * 1e6 + chapter * 1e3 + verse;
 };
 
-/** By due date, then in the Bible's order. */
-export const soonestFirst = verses =>
-  verses
-    .map(verse => ({ verse, key: sortKeyOf(verse) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ verse }) => verse);
+/** The first `count` verses by due date, and then in the Bible's order. */
+export const soonestFirst = (verses, count = verses.length) => {
+  const byDay = {};
+  for (const verse of verses) {
+    (byDay[verse.dueDate] ??= []).push(verse);
+  }
+  const sorted = [];
+  for (const day of Object.keys(byDay).sort()) {
+    if (sorted.length < count) {
+      byDay[day]
+        .map(verse => ({ verse, place: placeOf(verse) }))
+        .sort((a, b) => a.place - b.place)
+        .forEach(({ verse }) => sorted.push(verse));
+    }
+  }
+  return sorted.slice(0, count);
+};
 
 export const listDue = (verses, today) =>
   verses.filter(verse => isDue(verse, today));
 
 /** The next ten due verses, most overdue first. */
 export const nextRound = (verses, today) =>
-  soonestFirst(listDue(verses, today)).slice(0, ROUND_SIZE);
+  soonestFirst(listDue(verses, today), ROUND_SIZE);
 
 /** How many verses fall due on each of seven days: `[{day, count}]`. Today has the overdue too. */
 export const forecastWeek = (verses, today) => {

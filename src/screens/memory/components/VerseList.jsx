@@ -24,7 +24,8 @@ import Shelves from './Shelves';
 import VerseCard from './VerseCard';
 
 const ALL = { status: 'all' };
-// The list measures every row that it is given, so it gets them as they are neared.
+// Verses are sorted as they are neared. The first frame has just those under the header.
+const FIRST_ROWS = 3;
 const PAGE_SIZE = 100;
 // Each card has this margin, which the list's own padding makes up for.
 const CARD_MARGIN = 4;
@@ -39,7 +40,7 @@ const VerseList = ({ verses }) => {
   const { content } = useColumn();
   const [query, setQuery] = useState('');
   const [chosenShelf, setShelf] = useState(ALL);
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(FIRST_ROWS * columns);
   const [menuId, setMenuId] = useState(null);
 
   const collections = useMemo(() => listCollections(verses), [verses]);
@@ -49,7 +50,7 @@ const VerseList = ({ verses }) => {
       ? chosenShelf
       : ALL;
   const shelved = useMemo(
-    () => soonestFirst(versesOn(verses, shelf, today)),
+    () => versesOn(verses, shelf, today),
     [verses, shelf, today],
   );
   const search = useMemo(
@@ -57,9 +58,11 @@ const VerseList = ({ verses }) => {
     [shelved, format],
   );
   const shown = useMemo(
-    () => search(query).slice(0, limit),
+    () => soonestFirst(search(query), limit),
     [search, query, limit],
   );
+  const showMore = () =>
+    requestAnimationFrame(() => setLimit(shown.length + PAGE_SIZE));
   const menuVerse = menuId && verses.find(verse => verse.id === menuId);
 
   return (
@@ -70,7 +73,7 @@ const VerseList = ({ verses }) => {
         numColumns={columns}
         keyExtractor={verse => verse.id}
         renderItem={({ item }) => <VerseCard verse={item} onMenu={setMenuId} />}
-        onEndReached={() => setLimit(shown.length + PAGE_SIZE)}
+        onEndReached={showMore}
         onEndReachedThreshold={3}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_PUT}
