@@ -102,6 +102,7 @@ test('a new browser refuses a wrong code, and can start over', async ({
   await press(page, 'I have lost my code');
   await page.getByLabel('Password', { exact: true }).fill(TEST_LOGIN.password);
   await press(page, 'Start over');
+  const newCode = await shown(page, /^(\w{4} ){12}\w{4}$/).textContent();
   await press(page, 'I have saved it');
   await expect(shown(page, 'Who is on your heart?')).toBeVisible();
 
@@ -117,4 +118,10 @@ test('a new browser refuses a wrong code, and can start over', async ({
   await press(page, 'Amen');
   await expect(shown(page, /^2\/\d$/)).toBeVisible();
   expect(await page.getByText(/^Neighbour/).count()).toBeLessThan(100);
+
+  await press(page, 'Close');
+  await openTab(page, 'More');
+  await press(page, /Settings/);
+  await press(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText(newCode);
 });

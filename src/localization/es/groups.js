@@ -1,6 +1,6 @@
 export default {
   title: 'Amigos y grupos',
-  inbox: 'Bandeja compartida',
+  inbox: 'Buzón compartido',
   unread_one: '{{count}} petición nueva',
   unread_other: '{{count}} peticiones nuevas',
   unnamed: 'Grupo de oración',
@@ -75,7 +75,7 @@ export default {
   withdraw: 'Retirar',
   withdrawTitle: '¿Retirar esta petición?',
   withdrawText:
-    'Desaparece de la bandeja de todos, con sus novedades. Las copias que otros guardaron en sus tarjetas se conservan.',
+    'Desaparece del buzón de todos, con sus novedades. Las copias que otros guardaron en sus tarjetas se conservan.',
   errors: {
     chooseGroup: 'Elige primero un amigo o un grupo.',
     tooLong: 'Un texto compartido admite 5000 caracteres. Acórtalo.',

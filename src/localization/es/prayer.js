@@ -3,10 +3,10 @@ export default {
   view: 'Vista',
   views: {
     cards: 'Tarjetas',
-    answered: 'Respondidas',
-    shared: 'Compartidas',
+    answered: 'Respuestas',
+    shared: 'Buzón',
   },
-  sharedUnread: 'Compartidas ({{count}})',
+  sharedUnread: 'Buzón ({{count}})',
   sections: {
     person: 'Personas',
     topic: 'Temas',
