@@ -1,4 +1,6 @@
 const WORDS = /[\p{L}\d]+(?:[’,-][\p{L}\d]+)*/gu;
+const LEADING_GRAMMAR =
+  /^((and|but|the|an?|of|to|my|your|his|her|our|their|i|you|he|we|they|who|will|shall) )+/i;
 
 const commonest = phrases => {
   const counts = new Map();
@@ -21,7 +23,7 @@ export const readRenderings = texts => {
         // Dashes, dots and "vvv" stand for a word that is not translated by itself.
         const words = phrase.replace('vvv', '').match(WORDS)?.join(' ');
         (verse[strongs] ??= []).push(words);
-        (anywhere[strongs] ??= []).push(words);
+        (anywhere[strongs] ??= []).push(words?.replace(LEADING_GRAMMAR, ''));
       }
     }
   }
