@@ -20,7 +20,7 @@ import { MASTERED_INTERVAL, stageOf } from '../../../rules/memory/scheduler.js';
 
 const ICONS = { new: faSeedling, growing: faBrain, mastered: faCheck };
 
-const VerseCard = ({ verse, onMenu }) => {
+const VerseCard = ({ verse, isHalf, onMenu }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const passage = useFormat().ref(verse.ref);
@@ -32,7 +32,7 @@ const VerseCard = ({ verse, onMenu }) => {
   ];
 
   return (
-    <View className="grow p-1">
+    <View className={`grow p-1 ${isHalf ? 'web:w-1/2 web:grow-0' : ''}`}>
       <ListCard
         leading={
           <Ring key={verse.id} progress={verse.interval / MASTERED_INTERVAL}>

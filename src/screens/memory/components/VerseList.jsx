@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Grid from '../../../components/common/Grid';
+import LongList from '../../../components/common/LongList';
 import SearchField from '../../../components/common/SearchField';
 import SectionTitle from '../../../components/common/SectionTitle';
 import Text from '../../../components/common/Text';
@@ -29,8 +29,6 @@ const FIRST_ROWS = 3;
 const PAGE_SIZE = 100;
 // Each card has this margin, which the list's own padding makes up for.
 const CARD_MARGIN = 4;
-// A filter changes the rows under the search field, which must stay where it is.
-const STAY_PUT = { disabled: true };
 
 const VerseList = ({ verses }) => {
   const { t } = useTranslation();
@@ -67,16 +65,17 @@ const VerseList = ({ verses }) => {
 
   return (
     <>
-      <FlashList
+      <LongList
         key={columns}
         data={shown}
         numColumns={columns}
         keyExtractor={verse => verse.id}
-        renderItem={({ item }) => <VerseCard verse={item} onMenu={setMenuId} />}
+        renderItem={({ item }) => (
+          <VerseCard verse={item} isHalf={columns === 2} onMenu={setMenuId} />
+        )}
         onEndReached={showMore}
         onEndReachedThreshold={3}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STAY_PUT}
         contentContainerStyle={{
           ...content,
           paddingLeft: content.paddingLeft - CARD_MARGIN,
