@@ -32,15 +32,17 @@ export const lowerBound = (list, value, low = 0, high = list.length) => {
   return low;
 };
 
-// Past this ratio of lengths, halving beats walking.
-const HALVE_FROM = 20;
+// Steps this short are no quicker than single ones.
+const WALK = 4;
 
 /** The numbers of `few` that, with `shift` added, are in `many`. */
 export const keepListed = (few, many, shift = 0) => {
   const { length } = few;
   const kept = new few.constructor(length);
-  const halves = many.length > length * HALVE_FROM;
-  const last = many[many.length - 1];
+  const end = many.length - 1;
+  const last = many[end];
+  // The next number lies about this far on, so the search strides, in ever shorter steps.
+  const stride = Math.ceil(many.length / length);
   let count = 0;
   let other = 0;
   for (let at = 0; at < length; at++) {
@@ -48,8 +50,10 @@ export const keepListed = (few, many, shift = 0) => {
     if (wanted > last) {
       break;
     }
-    if (halves) {
-      other = lowerBound(many, wanted, other);
+    for (let step = stride; step > WALK; step >>= 2) {
+      while (other + step < end && many[other + step] < wanted) {
+        other += step;
+      }
     }
     while (many[other] < wanted) {
       other++;
