@@ -1,4 +1,4 @@
-import { faPlay } from '@fortawesome/free-solid-svg-icons';
+import { faHeadphones } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApp } from '../../context/AppContext';
@@ -51,7 +51,7 @@ const AudioBar = ({ translation, passage }) => {
             className="h-[52px] w-[52px] items-center justify-center rounded-full bg-leaf"
             style={shadows.floating}
           >
-            <Icon icon={faPlay} size={18} tone="onFill" />
+            <Icon icon={faHeadphones} size={20} tone="onFill" />
           </View>
         </Touchable>
       )}

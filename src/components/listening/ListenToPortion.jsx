@@ -22,7 +22,7 @@ const ListenToPortion = ({ planId, day: { dayIndex, refs } }) => {
   );
 
   return isPlaying ? (
-    <PlayerPill />
+    <PlayerPill inCard />
   ) : (
     <Button
       kind="secondary"

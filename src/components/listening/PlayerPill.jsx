@@ -22,8 +22,11 @@ const screenOf = ({ kind, date, part }, passage) =>
     radio: [ROUTES.radioPlayer],
   })[kind] ?? [ROUTES.passage, { passage }];
 
-/** The controls for whatever is playing. Its title leads there, unless it `isInView`. */
-const PlayerPill = ({ isInView }) => {
+/**
+ * The controls for whatever is playing. Its title leads there, unless it `isInView`.
+ * `inCard` puts the title above the buttons, for want of room.
+ */
+const PlayerPill = ({ isInView, inCard }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -38,14 +41,14 @@ const PlayerPill = ({ isInView }) => {
     <View
       role="region"
       aria-label={t('listening.player')}
-      className="flex-row items-center rounded-full border border-rim bg-paper pl-5 pr-2"
-      style={[SIZE, shadows.floating]}
+      className={`flex-row items-center border bg-paper ${inCard ? 'flex-wrap justify-evenly rounded-3xl border-line px-4 pb-3' : 'rounded-full border-rim pl-4 pr-1.5'}`}
+      style={inCard ? undefined : [SIZE, shadows.floating]}
     >
       <Title
         onPress={() =>
           navigation.navigate(...screenOf(programme, spoken ?? item.part))
         }
-        className="flex-1 justify-center gap-1.5"
+        className={`justify-center gap-1.5 ${inCard ? 'w-full py-3' : 'flex-1'}`}
       >
         <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {verse ? format.ref(verse) : item?.title}

@@ -59,9 +59,9 @@ export default {
     voice: 'Voz',
     readsOnly: 'Lee tus versículos de {{translation}}',
     recordFirst: 'Abre un versículo para grabarlo.',
-    pauseLength: 'Duración de la pausa',
+    pauseLength: 'Pausa',
     asLongAsVerse: 'Igual que el versículo',
-    repeats: 'Cada versículo',
+    repeats: 'Veces',
     loop: 'Repetir la lista',
     toDevice_one:
       '{{count}} versículo no tiene grabación, así que lo lee la voz del dispositivo.',

@@ -57,7 +57,7 @@ export default {
     voice: 'Röst',
     readsOnly: 'Läser dina verser ur {{translation}}',
     recordFirst: 'Öppna en minnesvers för att spela in den.',
-    pauseLength: 'Pausens längd',
+    pauseLength: 'Paus',
     asLongAsVerse: 'Lika lång som versen',
     repeats: 'Varje vers',
     loop: 'Upprepa spellistan',

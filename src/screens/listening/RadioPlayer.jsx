@@ -10,6 +10,7 @@ import { ScrollView, Text as Span } from 'react-native';
 import Button from '../../components/common/Button';
 import Text from '../../components/common/Text';
 import { ROUTES } from '../../constants/routes.js';
+import { FIXED_COLORS } from '../../constants/tokens.js';
 import { usePlayer } from '../../context/usePlayer.js';
 import { useRecord } from '../../context/useRecords.js';
 import { splitWords } from '../../rules/memory/words.js';
@@ -18,12 +19,18 @@ import SkyHeading from './components/SkyHeading';
 import SkyNote from './components/SkyNote';
 import SkyPlayer from './components/SkyPlayer';
 
+const BLANK = {
+  color: FIXED_COLORS.transparent,
+  textDecorationLine: 'underline',
+  textDecorationColor: FIXED_COLORS.groveTrack,
+};
+
 // The rest of each word keeps its room, so that nothing moves when a pause begins.
 const firstLetters = text =>
   splitWords(text).map(({ lead, word, tail }, index) => (
     <Span key={index}>
       {lead + word[0]}
-      <Span className="text-transparent">{word.slice(1)}</Span>
+      <Span style={BLANK}>{word.slice(1)}</Span>
       {tail}
     </Span>
   ));

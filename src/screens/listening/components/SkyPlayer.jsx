@@ -19,6 +19,8 @@ import Scrubber from './Scrubber';
 
 // Below this stop the sky is too light for white words.
 const DARK_SKY = SKY.stops[2];
+// In a lower window the controls reach into the bright sky, and need a ground of their own.
+const RIDGE_HOLDS_CONTROLS_FROM = 560;
 
 /**
  * The full-screen player. Its children are the words. The controls show while it `isOn`,
@@ -63,7 +65,7 @@ const SkyPlayer = ({ title, subtitle, isOn, action, horizon, children }) => {
       </View>
       {isOn && (
         <View
-          className="gap-1"
+          className={`gap-1 ${height < RIDGE_HOLDS_CONTROLS_FROM ? 'bg-groveDeep' : ''}`}
           style={[sides, { paddingBottom: clearance.bottom + 24 }]}
         >
           <Scrubber />
