@@ -3,7 +3,7 @@ import { Refusal } from '../rules/Refusal.js';
 import { createDownloader } from '../services/library/downloader.js';
 import { followLanguage } from '../services/library/firstBible.js';
 import { createInstaller } from '../services/library/installer.js';
-import { createPackReader } from '../services/library/packReader.js';
+import { createPackReader } from '../rules/packs/packReader.js';
 
 /** The packs on this device, shared by every account on it. */
 export const openLibraryStore = async app => {

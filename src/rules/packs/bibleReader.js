@@ -1,6 +1,6 @@
-import { versesOf } from '../../rules/bible/chapters.js';
-import { createNumbering } from '../../rules/bible/numbering.js';
-import { versesIn } from '../../rules/bible/references.js';
+import { versesOf } from '../bible/chapters.js';
+import { createNumbering } from '../bible/numbering.js';
+import { versesIn } from '../bible/references.js';
 
 const chapterOfVerse = ref => ref.slice(0, ref.lastIndexOf('.'));
 

@@ -6,7 +6,7 @@ export const createPackSearch = ({ open }) => {
   const search = async (id, text, options) => {
     const pack = await open(id);
     if (latest?.pack !== pack) {
-      const { openIndex } = await import('../../rules/search/searchIndex.js');
+      const { openIndex } = await import('../search/searchIndex.js');
       latest = { pack, index: await openIndex(pack) };
     }
     return latest.index.search(text, options);

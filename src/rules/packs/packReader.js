@@ -1,4 +1,4 @@
-import { openPack } from '../../rules/packs/packFormat.js';
+import { openPack } from './packFormat.js';
 import { createBibleReader } from './bibleReader.js';
 import { createPackSearch } from './packSearch.js';
 import { createStudyReader } from './studyReader.js';

@@ -4,13 +4,13 @@ import {
   parseRef,
   refContains,
   versesIn,
-} from '../../rules/bible/references.js';
+} from '../bible/references.js';
 import {
   CROSS_REFS,
   articleKey,
   lexiconFor,
   placeOfStrongs,
-} from '../../rules/packs/studyPacks.js';
+} from './studyPacks.js';
 
 /** Reads the study packs. References are in English numbering. */
 export const createStudyReader = ({ readPart, oncePerVersion }) => {
