@@ -1,13 +1,30 @@
 import { openShelf } from '../../content/packShelf.js';
 import { SHORT_DEVOTIONAL } from '../support/shortDevotional.js';
-import { button, checkScreen, expect, press, shown, test } from './support/fixtures.js';
-import { NARRATED_PACKS, addVoices, expectSound, narratePsalms, readSound, removeVoices } from './support/listening.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
+import {
+  NARRATED_PACKS,
+  addVoices,
+  expectSound,
+  narratePsalms,
+  readSound,
+  removeVoices,
+} from './support/listening.js';
 
 test.use({ packs: NARRATED_PACKS });
 
 const spoken = page => page.evaluate(() => window.spoken);
 
-test('audio that fails gets a message or the device’s voice', async ({ server, openApp }) => {
+test('audio that fails gets a message or the device’s voice', async ({
+  server,
+  openApp,
+}) => {
   await narratePsalms(server);
   const page = await openApp();
   const listen = async () => {
@@ -16,7 +33,9 @@ test('audio that fails gets a message or the device’s voice', async ({ server,
     await press(page, /^(Listen to Psalm 23|Play)$/);
   };
   await removeVoices(page);
-  await page.route('**/narration/*/*', route => route.fulfill({ body: 'not audio' }));
+  await page.route('**/narration/*/*', route =>
+    route.fulfill({ body: 'not audio' }),
+  );
   await listen();
   await expect(shown(page, /This audio would not play/)).toBeVisible();
   await expect(button(page, 'Play')).toBeVisible();
@@ -25,7 +44,9 @@ test('audio that fails gets a message or the device’s voice', async ({ server,
   await page.route('**/narration/*/*', route => route.abort());
   await listen();
   await expect(shown(page, /The device’s voice reads on/)).toBeVisible();
-  await expect.poll(async () => (await spoken(page))[1]).toMatch(/^Local: He makes me lie down/);
+  await expect
+    .poll(async () => (await spoken(page))[1])
+    .toMatch(/^Local: He makes me lie down/);
 
   await press(page, /Listening options/);
   await page.getByRole('radio', { name: '15 min' }).click();
@@ -39,7 +60,10 @@ test('audio that fails gets a message or the device’s voice', async ({ server,
   await checkScreen(page, 'audio-downloads');
 });
 
-test('a download plays with no server, and the mini-player resumes it after a restart', async ({ server, openApp }) => {
+test('a download plays with no server, and the mini-player resumes it after a restart', async ({
+  server,
+  openApp,
+}) => {
   await narratePsalms(server);
   const page = await openApp();
   await page.goto(`${server.url}/audio`);
@@ -51,7 +75,10 @@ test('a download plays with no server, and the mini-player resumes it after a re
   await press(page, 'Listen to Psalm 23');
   await press(page, 'Next verse');
   await press(page, 'Pause');
-  const verse = await page.getByRole('region', { name: 'Player' }).getByText(/^Psalm/).textContent();
+  const verse = await page
+    .getByRole('region', { name: 'Player' })
+    .getByText(/^Psalm/)
+    .textContent();
 
   await page.goto(server.url);
   await expect(button(page, verse)).toBeVisible();
@@ -66,12 +93,16 @@ test('a download plays with no server, and the mini-player resumes it after a re
   await expect(page.getByRole('region', { name: 'Player' })).toBeHidden();
 });
 
-test('Listen runs to its end at sunrise with no voice, and at sunset with one', async ({ server, openApp }) => {
+test('Listen runs to its end at sunrise with no voice, and at sunset with one', async ({
+  server,
+  openApp,
+}) => {
   await openShelf(`${server.folder}/packs`).build(SHORT_DEVOTIONAL);
   const page = await openApp({
     timezoneId: 'Europe/Stockholm',
     time: '2027-01-07T11:00+01:00',
-    fill: ({ habits }) => habits.choose([{ kind: 'morning' }, { kind: 'evening' }]),
+    fill: ({ habits }) =>
+      habits.choose([{ kind: 'morning' }, { kind: 'evening' }]),
   });
   const listenTo = async (part, sky) => {
     await page.goto(`${server.url}/devotional?part=${part}`);

@@ -1,16 +1,30 @@
 import { setUpVault } from '../../dev/setUpVault.js';
 import { launchOptions } from './support/chromium.js';
-import { button, checkScreen, expect, openTab, press, shown, test } from './support/fixtures.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  openTab,
+  press,
+  shown,
+  test,
+} from './support/fixtures.js';
 import { removeVoices } from './support/listening.js';
 
 test.use({
   launchOptions: {
     ...launchOptions,
-    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+    ],
   },
 });
 
-test('a recording is sealed, synced and played in Verse Radio', async ({ server, openApp }) => {
+test('a recording is sealed, synced and played in Verse Radio', async ({
+  server,
+  openApp,
+}) => {
   let phone;
   const page = await openApp({
     fill: async account => {
@@ -56,16 +70,24 @@ test('a recording is sealed, synced and played in Verse Radio', async ({ server,
   await page.getByRole('radio', { name: /^My recording/ }).click();
   await expect(shown(page, /^1 verse is left out/)).toBeVisible();
   await page.evaluate(() =>
-    document.addEventListener('timeupdate', ({ target }) => (window.firstHeard ??= target.src), true),
+    document.addEventListener(
+      'timeupdate',
+      ({ target }) => (window.firstHeard ??= target.src),
+      true,
+    ),
   );
   await press(page, 'Start listening');
   await expect(shown(page, /^Say it back/)).toBeVisible();
   expect(
-    await page.evaluate(async () => (await (await fetch(window.firstHeard)).blob()).type),
+    await page.evaluate(
+      async () => (await (await fetch(window.firstHeard)).blob()).type,
+    ),
   ).toMatch(/^audio\/(webm|mp4)/);
 
   const devTools = await page.context().browser().newBrowserCDPSession();
-  const { browserContextIds } = await devTools.send('Target.getBrowserContexts');
+  const { browserContextIds } = await devTools.send(
+    'Target.getBrowserContexts',
+  );
   await devTools.send('Browser.setPermission', {
     permission: { name: 'microphone' },
     setting: 'denied',

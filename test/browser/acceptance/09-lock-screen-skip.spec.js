@@ -1,5 +1,21 @@
-import { button, checkScreen, expect, press, shown, test } from '../support/fixtures.js';
-import { NARRATED_PACKS, expectSound, lockPhone, narratePsalms, nowPlaying, pressOnLockScreen, readSound, watchLockScreen } from '../support/listening.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  press,
+  shown,
+  test,
+} from '../support/fixtures.js';
+import {
+  NARRATED_PACKS,
+  expectSound,
+  lockPhone,
+  narratePsalms,
+  nowPlaying,
+  pressOnLockScreen,
+  readSound,
+  watchLockScreen,
+} from '../support/listening.js';
 
 test.use({ packs: NARRATED_PACKS });
 
@@ -7,7 +23,9 @@ test.use({ packs: NARRATED_PACKS });
 const measureHighlight = (page, verseStart) =>
   page.evaluate(async start => {
     const sound = document.querySelector('#player video');
-    const band = () => document.querySelector('[data-testid=spoken-verse]')?.parentElement.textContent;
+    const band = () =>
+      document.querySelector('[data-testid=spoken-verse]')?.parentElement
+        .textContent;
     const until = async isSo => {
       while (!isSo()) {
         await new Promise(requestAnimationFrame);
@@ -19,7 +37,10 @@ const measureHighlight = (page, verseStart) =>
     return (1000 * (sound.currentTime - start)) / sound.playbackRate;
   }, verseStart);
 
-test('9. skip on the lock screen advances 30 s', async ({ server, openApp }) => {
+test('9. skip on the lock screen advances 30 s', async ({
+  server,
+  openApp,
+}) => {
   const starts = await narratePsalms(server);
   const page = await openApp({ time: '2027-01-07T09:00' });
   await watchLockScreen(page);
@@ -32,11 +53,19 @@ test('9. skip on the lock screen advances 30 s', async ({ server, openApp }) => 
   await page.getByRole('radio', { name: '30 s' }).click();
   const speed = page.getByRole('slider', { name: 'Speed' });
   const { width, height } = await speed.boundingBox();
-  for (const [rate, share] of [[0.5, 0.02], [2, 0.98], [1, 0.35]]) {
+  for (const [rate, share] of [
+    [0.5, 0.02],
+    [2, 0.98],
+    [1, 0.35],
+  ]) {
     await speed.click({ position: { x: width * share, y: height / 2 } });
-    await expect.poll(() => readSound(page)).toMatchObject({ playbackRate: rate });
+    await expect
+      .poll(() => readSound(page))
+      .toMatchObject({ playbackRate: rate });
     // Tried again when a busy machine holds up a frame.
-    await expect.poll(async () => Math.abs(await measureHighlight(page, starts[2]))).toBeLessThan(200);
+    await expect
+      .poll(async () => Math.abs(await measureHighlight(page, starts[2])))
+      .toBeLessThan(200);
   }
   await pressOnLockScreen(page, 'pause');
   await checkScreen(page, 'listening-options');
@@ -45,7 +74,9 @@ test('9. skip on the lock screen advances 30 s', async ({ server, openApp }) => 
   await checkScreen(page, 'audio-bar');
 
   await pressOnLockScreen(page, 'seekto', { seekTime: starts[5] });
-  await expect(page.getByTestId('spoken-verse').first().locator('..')).toContainText('Surely goodness');
+  await expect(
+    page.getByTestId('spoken-verse').first().locator('..'),
+  ).toContainText('Surely goodness');
   await expect(page.getByTestId('spoken-verse').first()).toBeInViewport();
 
   await pressOnLockScreen(page, 'seekto', { seekTime: 3 });
@@ -54,7 +85,10 @@ test('9. skip on the lock screen advances 30 s', async ({ server, openApp }) => 
   await expectSound(page);
   const skipped = await page.evaluate(async () => {
     const sound = document.querySelector('#player video');
-    const next = event => new Promise(resolve => sound.addEventListener(event, resolve, { once: true }));
+    const next = event =>
+      new Promise(resolve =>
+        sound.addEventListener(event, resolve, { once: true }),
+      );
     await next('timeupdate');
     const before = sound.currentTime;
     window.lockScreen.seekforward({});

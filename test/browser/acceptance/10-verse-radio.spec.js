@@ -1,9 +1,26 @@
-import { checkScreen, expect, openTab, press, shown, test } from '../support/fixtures.js';
-import { NARRATED_BIBLE, NARRATED_PACKS, lockPhone, narratePsalms, pressOnLockScreen, watchLockScreen } from '../support/listening.js';
+import {
+  checkScreen,
+  expect,
+  openTab,
+  press,
+  shown,
+  test,
+} from '../support/fixtures.js';
+import {
+  NARRATED_BIBLE,
+  NARRATED_PACKS,
+  lockPhone,
+  narratePsalms,
+  pressOnLockScreen,
+  watchLockScreen,
+} from '../support/listening.js';
 
 test.use({ packs: NARRATED_PACKS });
 
-test('10. three verses loop with pauses while the phone is locked', async ({ server, openApp }) => {
+test('10. three verses loop with pauses while the phone is locked', async ({
+  server,
+  openApp,
+}) => {
   await narratePsalms(server);
   const page = await openApp({
     time: '2027-01-07T09:00',
@@ -33,7 +50,9 @@ test('10. three verses loop with pauses while the phone is locked', async ({ ser
     window.heard = [];
     sound.addEventListener('play', () =>
       window.heard.push({
-        what: sound.src.startsWith('blob:') ? 'pause' : navigator.mediaSession.metadata.title,
+        what: sound.src.startsWith('blob:')
+          ? 'pause'
+          : navigator.mediaSession.metadata.title,
         // The page's own clocks are stopped.
         at: new File([], '').lastModified,
       }),
@@ -46,7 +65,15 @@ test('10. three verses loop with pauses while the phone is locked', async ({ ser
   const readHeard = () => page.evaluate(() => window.heard.slice(0, 7));
   await expect.poll(readHeard, { timeout: 60000 }).toHaveLength(7);
   const heard = await readHeard();
-  expect(heard.map(({ what }) => what)).toEqual(['Psalm 24:2', 'pause', 'Psalm 24:3', 'pause', 'Psalm 24:5', 'pause', 'Psalm 24:2']);
+  expect(heard.map(({ what }) => what)).toEqual([
+    'Psalm 24:2',
+    'pause',
+    'Psalm 24:3',
+    'pause',
+    'Psalm 24:5',
+    'pause',
+    'Psalm 24:2',
+  ]);
   // Double speed does not shorten a pause.
   expect(heard[2].at - heard[1].at).toBeGreaterThan(2500);
 });

@@ -33,7 +33,10 @@ export const watchLockScreen = page =>
   });
 
 export const pressOnLockScreen = (page, action, details) =>
-  page.evaluate(event => window.lockScreen[event.action](event), { action, ...details });
+  page.evaluate(event => window.lockScreen[event.action](event), {
+    action,
+    ...details,
+  });
 
 export const nowPlaying = page =>
   page.evaluate(() => {
@@ -55,17 +58,21 @@ export const lockPhone = async page => {
 };
 
 export const readSound = page =>
-  page.locator('#player video').evaluate(({ currentTime, paused, playbackRate, src }) => ({
-    currentTime,
-    paused,
-    playbackRate,
-    src,
-  }));
+  page
+    .locator('#player video')
+    .evaluate(({ currentTime, paused, playbackRate, src }) => ({
+      currentTime,
+      paused,
+      playbackRate,
+      src,
+    }));
 
 export const expectSound = async page => {
   await expect.poll(async () => (await readSound(page)).paused).toBe(false);
   const { currentTime } = await readSound(page);
-  await expect.poll(async () => (await readSound(page)).currentTime).not.toBe(currentTime);
+  await expect
+    .poll(async () => (await readSound(page)).currentTime)
+    .not.toBe(currentTime);
 };
 
 /** A stand-in for the browser's voices, from the next page load. `window.spoken` lists what they say. */
@@ -87,7 +94,9 @@ export const addVoices = page =>
         const words = utterance.text.matchAll(/\S+/g);
         timer = setInterval(() => {
           const word = words.next().value;
-          return word ? utterance.onboundary({ charIndex: word.index }) : utterance.onend();
+          return word
+            ? utterance.onboundary({ charIndex: word.index })
+            : utterance.onend();
         }, 200);
       },
     });
