@@ -11,6 +11,8 @@ export default {
   leftToday_other: '{{count}} left today',
   leftThatDay_one: '{{count}} left',
   leftThatDay_other: '{{count}} left',
+  begin: 'Begin',
+  carryOn: 'Carry on',
   allDone: 'All done',
   next: 'Next: {{habit}}',
   rest: 'Go in peace. See you tomorrow.',

@@ -11,6 +11,8 @@ export default {
   leftToday_other: 'Quedan {{count}} hoy',
   leftThatDay_one: 'Queda {{count}}',
   leftThatDay_other: 'Quedan {{count}}',
+  begin: 'Comenzar',
+  carryOn: 'Seguir',
   allDone: 'Todo hecho',
   next: 'Sigue: {{habit}}',
   rest: 'Ve en paz. Hasta mañana.',

@@ -11,6 +11,8 @@ export default {
   leftToday_other: '{{count}} kvar i dag',
   leftThatDay_one: '{{count}} kvar',
   leftThatDay_other: '{{count}} kvar',
+  begin: 'Börja',
+  carryOn: 'Fortsätt',
   allDone: 'Allt är klart',
   next: 'Härnäst: {{habit}}',
   rest: 'Gå i frid. Vi ses i morgon.',

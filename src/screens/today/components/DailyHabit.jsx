@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Checkbox from '../../../components/common/Checkbox';
 import IconDisc from '../../../components/common/IconDisc';
@@ -7,44 +6,27 @@ import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
 import { useBlockingWait } from '../../../components/focus/useBlockingWait';
 import { HABIT_ICONS } from '../../../constants/habitIcons.js';
-import { HABIT_SCREENS } from '../../../constants/habits.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFormat } from '../../../context/useFormat.js';
-import * as statuses from '../statuses/index.js';
-
-const useNoStatus = () => undefined;
+import { useHabitWork } from './useHabitWork.js';
 
 /** One habit on one day. Its `kind` must not change, since that picks a hook. */
 const DailyHabit = ({ kind, date, isToday, log }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
   const toast = useToast();
   const { habits } = useApp();
   const { afterWait, waitSheet } = useBlockingWait();
-  const useStatus = statuses[kind] ?? useNoStatus;
-  const status = useStatus();
-  const {
-    detail = t(`habits.about.${kind}`),
-    progress = 0,
-    isNothingDue,
-  } = (isToday && status) || {};
+  const { status, open } = useHabitWork(kind);
+  const { detail = t(`habits.about.${kind}`), progress = 0 } = isToday
+    ? status
+    : {};
   const name = t(`habits.names.${kind}`);
 
   const tick = isDone => {
     const save = () => habits.tick(kind, date, isDone).catch(toast.error);
     return isDone && isToday ? afterWait(t('focus.wait.tick'), save) : save();
-  };
-
-  const open = () => {
-    if (!isToday || !HABIT_SCREENS[kind]) {
-      tick(!log);
-    } else if (isNothingDue && !log) {
-      habits.complete(kind).catch(toast.error);
-    } else {
-      navigation.navigate(...HABIT_SCREENS[kind]);
-    }
   };
 
   const doneLine = log && (
@@ -73,7 +55,7 @@ const DailyHabit = ({ kind, date, isToday, log }) => {
             onChange={tick}
           />
         }
-        onPress={open}
+        onPress={isToday ? open : () => tick(!log)}
       />
       {waitSheet}
     </>

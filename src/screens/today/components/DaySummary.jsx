@@ -6,6 +6,7 @@ import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
 import { useApp } from '../../../context/AppContext';
 import { useFormat } from '../../../context/useFormat.js';
+import BeginButton from './BeginButton';
 
 const DaySummary = ({ day: { date, enabled, done }, isToday }) => {
   const { t } = useTranslation();
@@ -30,6 +31,9 @@ const DaySummary = ({ day: { date, enabled, done }, isToday }) => {
         <Text variant="small" tone="groveMist">
           {isToday ? todayLine : format.day(date, 'full')}
         </Text>
+        {isToday && next && (
+          <BeginButton next={next} hasBegun={done.length > 0} />
+        )}
       </View>
       <Ring
         size={64}
