@@ -1,1 +1,74 @@
-export default {};
+export default {
+  title: 'Estadísticas',
+  range: 'Periodo',
+  ranges: {
+    week: 'Semana',
+    month: 'Mes',
+    year: 'Año',
+    all: 'Todo',
+  },
+  earlier: 'Periodo anterior',
+  later: 'Periodo siguiente',
+  noData: 'sin datos',
+  emptyTitle: 'Aún no hay nada que contar',
+  emptyText: 'Cada hábito que completes llena un poco el anillo.',
+  habitsDone_one: '{{done, number}} de {{count, number}} hábito cumplido',
+  habitsDone_other: '{{done, number}} de {{count, number}} hábitos cumplidos',
+  completeDays_one: '{{count, number}} día con todo cumplido',
+  completeDays_other: '{{count, number}} días con todo cumplido',
+  days_one: '{{count, number}} día',
+  days_other: '{{count, number}} días',
+  daysOf_one: '{{done, number}} de {{count, number}} día',
+  daysOf_other: '{{done, number}} de {{count, number}} días',
+  verses_one: '{{count, number}} versículo',
+  verses_other: '{{count, number}} versículos',
+  streaks: {
+    current: 'Racha actual',
+    longest: 'Racha más larga',
+  },
+  byHabit: {
+    title: 'Por hábito',
+    summary: 'Según los días en que estuvo activo',
+    empty: 'No hubo hábitos activos en este periodo.',
+  },
+  byWeekday: {
+    title: 'Por día de la semana',
+    summary: 'Porcentaje de hábitos cumplidos',
+    empty: 'Con el tiempo verás qué días te van mejor.',
+  },
+  heatMap: {
+    title: 'Un año, día a día',
+    empty: 'Cada día que cumplas se pondrá verde.',
+    none: 'Ninguno',
+    all: 'Todos',
+  },
+  bible: {
+    title: 'Biblia leída',
+    chapters: '{{done, number}} de {{possible, number}} capítulos',
+    wholeBooks_one: '{{count, number}} de 66 libros leídos enteros',
+    wholeBooks_other: '{{count, number}} de 66 libros leídos enteros',
+    allTime: 'Ver todo lo que has leído',
+    empty:
+      'Aquí se suman los capítulos que termines en un plan o en el lector.',
+  },
+  mastery: {
+    title: 'Versículos por dominio',
+    summary_one: '{{count, number}} versículo, a día de hoy',
+    summary_other: '{{count, number}} versículos, a día de hoy',
+    empty: 'Añade un versículo en Memorizar y míralo echar raíces.',
+  },
+  accuracy: {
+    title: 'Precisión en los repasos',
+    summary_one: '{{accuracy}} % en {{count, number}} repaso',
+    summary_other: '{{accuracy}} % en {{count, number}} repasos',
+    empty: 'Repasa un versículo y aquí verás tu precisión.',
+  },
+  prayers: {
+    title: 'Oraciones contestadas',
+    inRange: '{{inSpan, number}} en este periodo, {{inAll, number}} en total',
+    inAll: '{{inAll, number}} en total',
+    empty: 'Cuando marques una oración como contestada, se recordará aquí.',
+    locked:
+      'Tus oraciones están bloqueadas en este dispositivo. Desbloquéalas en la pestaña Orar.',
+  },
+};
