@@ -1,5 +1,6 @@
 export { accountRoutes } from './account/routes.js';
 export { authRoutes } from './auth/routes.js';
+export { bookRoutes } from './books/routes.js';
 export { configRoutes } from './config/routes.js';
 export { groupRoutes } from './groups/routes.js';
 export { healthRoutes } from './health/routes.js';

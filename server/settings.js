@@ -63,6 +63,7 @@ const schema = z.object({
     /^https?$/,
     'https://key@sentry.example.org/1',
   ).optional(),
+  BOOK_CATALOG_URL: address(/^https?$/, 'https://books.example.org').optional(),
   MEDIA_QUOTA_MB: z.coerce.number().positive().default(1024),
   CONTENT_MIRROR: z
     .string()

@@ -9,6 +9,7 @@ import { createSealer } from './services/vault/sealer.js';
 import { createWidget } from './services/widget.js';
 import { createArchiveStore } from './stores/archive.js';
 import { createBibleStore } from './stores/bible.js';
+import { createBooksStore } from './stores/books.js';
 import { createDraftsStore } from './stores/drafts.js';
 import { openFocusStore } from './stores/focus.js';
 import { createGroupsStore } from './stores/groups.js';
@@ -61,6 +62,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.readings = createReadingsStore(account);
   account.widget = createWidget(account);
   account.bible = createBibleStore(account);
+  account.books = createBooksStore(account);
   account.memory = createMemoryStore(account);
   account.prayer = createPrayerStore(account);
   account.prayerImport = createPrayerImportStore(account);

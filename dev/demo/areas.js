@@ -1,5 +1,6 @@
 // Each fills its part of the demo account.
 export { bible } from './bible.js';
+export { books } from './books.js';
 export { habits } from './habits.js';
 export { journal } from './journal.js';
 export { memory } from './memory.js';

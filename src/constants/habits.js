@@ -29,4 +29,5 @@ export const HABIT_SCREENS = {
   memory: [ROUTES.review],
   prayer: [ROUTES.guidedPrayer],
   gratitude: [ROUTES.journal],
+  book: [ROUTES.scheduledReading],
 };

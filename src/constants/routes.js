@@ -79,6 +79,7 @@ export const ROUTES = {
   books: 'Books',
   addBook: 'AddBook',
   book: 'Book',
+  bookEditor: 'BookEditor',
   scheduledReading: 'ScheduledReading',
   fasting: 'Fasting',
   fastEditor: 'FastEditor',

@@ -9,6 +9,7 @@ const STYLES = {
   short: { month: 'short', day: 'numeric' },
   withYear: { year: 'numeric', month: 'short', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
+  shortMonth: { month: 'short' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   time: { hour: 'numeric', minute: '2-digit' },

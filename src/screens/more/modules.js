@@ -1,5 +1,7 @@
 import {
   faBookOpen,
+  faBookmark,
+  faChartSimple,
   faHeart,
   faHighlighter,
   faScroll,
@@ -17,5 +19,7 @@ export const MODULES = [
   },
   { route: ROUTES.journal, icon: faHeart, titleKey: 'journal.title' },
   { route: ROUTES.creeds, icon: faScroll, titleKey: 'creeds.title' },
+  { route: ROUTES.books, icon: faBookmark, titleKey: 'books.title' },
+  { route: ROUTES.stats, icon: faChartSimple, titleKey: 'stats.title' },
   { route: ROUTES.focus, icon: faLock, titleKey: 'focus.title' },
 ];
