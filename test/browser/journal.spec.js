@@ -10,7 +10,7 @@ import {
   shown,
   test,
 } from './support/fixtures.js';
-import { giveFile } from './support/photos.js';
+import { giveFile } from './support/files.js';
 
 test('the journal is browsed, searched, written in and mended', async ({
   openApp,

@@ -1,5 +1,5 @@
 export default {
-  title: 'Tacksamhetsdagbok',
+  title: 'Tacksamhets\u00addagbok',
   todaysPrompt: 'Dagens fråga',
   write: 'Skriv dagens inlägg',
   writeMore: 'Skriv ett till',

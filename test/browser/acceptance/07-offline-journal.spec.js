@@ -13,7 +13,7 @@ import {
   shown,
   test as base,
 } from '../support/fixtures.js';
-import { cameraPhoto, giveFile } from '../support/photos.js';
+import { cameraPhoto, giveFile } from '../support/files.js';
 
 const test = base.extend({
   // Stands where Sentry would, and keeps the reports that reach it.

@@ -33,6 +33,12 @@ const MonthView = ({ column }) => {
     [entries, day],
   );
 
+  // The calendar is dear to draw, so it first appears with its marks. After that
+  // it stays while another month loads.
+  if (!entries && month === monthOf(today)) {
+    return null;
+  }
+
   const markOf = date => {
     const count = entries?.filter(entry => entry.date === date).length;
     return count ? t('journal.entries', { count }) : undefined;
