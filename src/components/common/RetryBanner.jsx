@@ -4,12 +4,13 @@ import Banner from './Banner';
 import Button from './Button';
 
 /** Says why content that still works may be out of date. Shows nothing without an error. */
-const RetryBanner = ({ error, onRetry }) => {
+const RetryBanner = ({ title, error, onRetry }) => {
   const { t } = useTranslation();
 
   return (
     error && (
       <Banner
+        title={title}
         text={describeError(error, t)}
         action={
           <Button

@@ -1,9 +1,6 @@
-import { faImage } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import Banner from '../../../components/common/Banner';
-import Button from '../../../components/common/Button';
-import { describeError } from '../../../rules/Refusal.js';
+import RetryBanner from '../../../components/common/RetryBanner';
 import { usePhoto } from './usePhoto.js';
 
 const WholePhoto = ({ mediaKey, number }) => {
@@ -12,18 +9,10 @@ const WholePhoto = ({ mediaKey, number }) => {
 
   if (error) {
     return (
-      <Banner
-        icon={faImage}
+      <RetryBanner
         title={t('journal.photoMissing', { number })}
-        text={describeError(error, t)}
-        action={
-          <Button
-            compact
-            kind="amber"
-            label={t('common.retry')}
-            onPress={refetch}
-          />
-        }
+        error={error}
+        onRetry={refetch}
       />
     );
   }
