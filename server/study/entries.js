@@ -66,7 +66,7 @@ const readArticles = async (id, library) =>
 async function* dictionary({ id, title }, library) {
   for (const { term, paragraphs } of await readArticles(id, library)) {
     const text = paragraphs.slice(0, DICTIONARY_PARAGRAPHS).map(each => each.text).join(' ');
-    yield { kind: 'dictionary', source: `${title}, “${term}”`, title: term, text };
+    yield { kind: 'dictionary', source: `${title}, “${term}”`, title: term.split(',')[0], text };
   }
 }
 

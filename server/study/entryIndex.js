@@ -9,7 +9,7 @@ const RENOWN = { reading: 8, creed: 1, topic: 1 };
 const USUAL_TERMS = 25;
 
 // As in BM25: a word counts for more as it repeats, and for less in a long text.
-const strengthIn = (terms, count) => (0.9 * count) / (count + 0.3 + (0.4 * terms.length) / USUAL_TERMS);
+const strengthIn = (terms, count) => (0.85 * count) / (count + 0.3 + (0.4 * terms.length) / USUAL_TERMS);
 
 const tally = (counts, key, amount = 1) => counts.set(key, amount + (counts.get(key) ?? 0));
 
@@ -27,8 +27,9 @@ export const indexEntries = async (packs, library) => {
     const counts = text.reduce((all, term) => tally(all, term), new Map());
     for (const term of new Set([...title, ...text])) {
       const posting = postings.get(term) ?? { ids: [], strengths: [] };
+      const inText = strengthIn(text, counts.get(term) ?? 0);
       posting.ids.push(entries.length);
-      posting.strengths.push(title.includes(term) ? 1 : strengthIn(text, counts.get(term)));
+      posting.strengths.push(title.includes(term) ? 0.9 + inText / 9 : inText);
       postings.set(term, posting);
     }
     entries.push({ ...entry, titleTerms: title });
@@ -51,7 +52,7 @@ export const indexEntries = async (packs, library) => {
     return Array.from(scores, ([id, score]) => {
       const { titleTerms } = entries[id];
       const fit = titleTerms.filter(term => terms.has(term)).length / titleTerms.length;
-      return { id, relevance: (score / whole) * (0.6 + 0.4 * (titleTerms.length > 0 ? fit : 0.5)) };
+      return { id, fit, relevance: (score / whole) * (0.6 + 0.4 * (titleTerms.length > 0 ? fit : 0.5)) };
     }).sort((a, b) => b.relevance - a.relevance);
   };
 
@@ -64,6 +65,8 @@ export const indexEntries = async (packs, library) => {
         .slice(0, room.reading)
         .map(entry => ({ ...entry, relevance: 1 })),
       ...rank(new Set(words.map(termOf)))
+        // An article on the kingdom of God does not define God.
+        .filter(({ id, fit }) => entries[id].kind !== 'dictionary' || fit === 1)
         .filter(({ id }) => room[entries[id].kind]-- > 0)
         .map(({ id, relevance }) => ({
           ...entries[id],

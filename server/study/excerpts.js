@@ -1,6 +1,7 @@
 import { lexiconFor } from '../../src/rules/packs/studyPacks.js';
+import { shorten } from '../../src/rules/shorten.js';
 import { keywordsOf, termOf, termsOf } from './terms.js';
-import { nameOf, shorten } from './wording.js';
+import { nameOf } from './wording.js';
 
 // An excerpt is {kind, source, text}.
 

@@ -13,7 +13,10 @@ import { keywordsOf } from './terms.js';
 const MOST_REFERENCES = 6;
 const OPENING_VERSES = 12;
 const CROSS_REFS_OF_A_VERSE = 12;
-const WEIGHTS = { section: 2.5, reading: 1, creed: 1.2, dictionary: 1.2, topic: 0.7, verse: 0.6, crossRef: 3 };
+const WEIGHTS = { section: 3.5, reading: 1, creed: 1.2, dictionary: 1.2, topic: 0.7, verse: 0.6, crossRef: 3 };
+
+// A heading is so short that a partial match says little.
+const weigh = (kind, relevance) => WEIGHTS[kind] * relevance ** (kind === 'section' ? 4 : 2);
 
 // A passage may be a whole book, of which only the start is read.
 const openingOf = ref =>
@@ -53,8 +56,8 @@ export const gather = async (library, request) => {
   );
   const ranked = rankPassages(
     [
-      ...entries.map(({ kind, refs, relevance }) => ({ refs, weight: WEIGHTS[kind] * relevance ** 2 })),
-      ...verses.map(({ ref, relevance }) => ({ refs: [ref], weight: WEIGHTS.verse * relevance ** 2 })),
+      ...entries.map(({ kind, refs, relevance }) => ({ refs, weight: weigh(kind, relevance) })),
+      ...verses.map(({ ref, relevance }) => ({ refs: [ref], weight: weigh('verse', relevance) })),
       ...(await crossRefsOf(library, given.flatMap(openingOf))),
     ],
     given,

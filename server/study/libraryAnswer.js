@@ -1,4 +1,5 @@
-import { nameOf, say, shorten } from './wording.js';
+import { shorten } from '../../src/rules/shorten.js';
+import { nameOf, say } from './wording.js';
 
 const MOST_EXCERPTS = 3;
 const QUOTED_PASSAGES = 2;

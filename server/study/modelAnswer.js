@@ -1,8 +1,8 @@
 import { STUDY_LIMITS } from '../../src/constants/study.js';
 import { tidyText } from '../../src/rules/bible/readCitation.js';
 import { foldWord, splitWords } from '../../src/rules/search/words.js';
+import { shorten } from '../../src/rules/shorten.js';
 import { locateCitations, withoutCitations } from './citations.js';
-import { shorten } from './wording.js';
 
 const MOST_REFERENCES = 12;
 const SHORTEST_QUOTATION = 4;

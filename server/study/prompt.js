@@ -1,6 +1,7 @@
 import { LANGUAGES } from '../../src/constants/languages.js';
+import { shorten } from '../../src/rules/shorten.js';
 import { ASSISTANTS } from './personas.js';
-import { nameOf, shorten } from './wording.js';
+import { nameOf } from './wording.js';
 
 const PASSAGE_CHARACTERS = 1200;
 

@@ -18,10 +18,12 @@ export const rankPassages = (witnesses, taken, renownOf) => {
     }
   }
 
-  const scored = Array.from(candidates, ([ref, share]) => ({
-    ref,
-    score: 2 * share + Math.max(...versesIn(ref).map(verse => support.get(verse) * renownOf(verse))),
-  })).sort((a, b) => b.score - a.score);
+  // A passage is as good as its best verse, less a little for its length.
+  const scoreOf = (verses, share) =>
+    Math.max(...verses.map(verse => (share + support.get(verse)) * renownOf(verse))) / verses.length ** 0.15;
+  const scored = Array.from(candidates, ([ref, share]) => ({ ref, score: scoreOf(versesIn(ref), share) })).sort(
+    (a, b) => b.score - a.score,
+  );
 
   const byChapter = new Map();
   for (const { ref, score } of scored) {

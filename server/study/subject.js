@@ -5,7 +5,7 @@ import { keywordsOf } from './terms.js';
 export const MOST_WORDS = 16;
 const LONGEST_WORD = 40;
 const MOST_PASSAGES = 3;
-const POINTS_BACK = /\b(?:he|she|it|they|him|her|them|his|their|that|this|those|more)\b/i;
+const POINTS_BACK = /\b(?:he|she|(?<!is )it(?! mean)|they|him|her|them|his|their|that|this|those|more)\b/i;
 
 const readQuestion = (typed, language) => {
   const text = tidyText(typed);

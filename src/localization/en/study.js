@@ -2,6 +2,7 @@ export default {
   title: 'AI Study',
   purpose: 'Help that points back to Scripture',
   caution: 'An answer can be wrong. Open the passages and weigh it against them.',
+  privacy: 'Your server can read what you ask. Your prayers and journal are never sent with it.',
   choose: 'Choose an assistant',
   assistant: 'Assistant',
   personas: {

@@ -2,6 +2,7 @@ export default {
   title: 'Estudio con IA',
   purpose: 'Ayuda que te lleva a la Escritura',
   caution: 'Una respuesta puede estar equivocada. Abre los pasajes y compárala con ellos.',
+  privacy: 'Tu servidor puede leer lo que preguntas. Tus oraciones y tu diario nunca se envían con ello.',
   choose: 'Elige un asistente',
   assistant: 'Asistente',
   personas: {

@@ -2,6 +2,7 @@ export default {
   title: 'AI-studium',
   purpose: 'Hjälp som pekar tillbaka på Skriften',
   caution: 'Ett svar kan vara fel. Öppna bibelställena och pröva svaret mot dem.',
+  privacy: 'Din server kan läsa det du frågar. Dina böner och din dagbok skickas aldrig med.',
   choose: 'Välj en assistent',
   assistant: 'Assistent',
   personas: {

@@ -5,10 +5,12 @@ import { refExists } from '../bible/references.js';
 
 const passage = z.string().refine(refExists, 'No such passage');
 
+export const questionField = z.string().trim().min(1).max(STUDY_LIMITS.questionCharacters);
+
 const message = z.discriminatedUnion('role', [
   z.object({
     role: z.literal('user'),
-    text: z.string().trim().min(1).max(STUDY_LIMITS.questionCharacters),
+    text: questionField,
   }),
   z.object({
     role: z.literal('assistant'),

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Card from '../../../components/common/Card';
+import Chip from '../../../components/common/Chip';
+import Text from '../../../components/common/Text';
+import { usePush } from '../../../components/scripture/usePush.js';
+import { ROUTES } from '../../../constants/routes.js';
+import { useFormat } from '../../../context/useFormat.js';
+import { useLayout } from '../../../context/useLayout.js';
+import CitedPassage from './CitedPassage';
+
+/** An answer, led by its best passage other than the one that the thread is `about`. */
+const Answer = ({ answer: { from, text, excerpts, references }, about }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const push = usePush();
+  const { isTablet } = useLayout();
+  const best = references.find(ref => ref !== about);
+
+  return (
+    <Card className={`gap-4 self-start rounded-bl ${isTablet ? 'w-3/4' : 'w-11/12'}`}>
+      <Text variant="caption" tone="inkSoft">
+        {t(`study.from.${from}`)}
+      </Text>
+      {best && (
+        <View className="border-l-[3px] border-leaf pl-3">
+          <CitedPassage passage={best} />
+        </View>
+      )}
+      {(from === 'model' || references.length === 0) && <Text selectable>{text}</Text>}
+      {excerpts.map(excerpt => (
+        <View key={excerpt.source} className="gap-1">
+          <Text variant="label" tone="leaf">
+            {excerpt.source}
+          </Text>
+          <Text selectable lang="en">
+            {excerpt.text}
+          </Text>
+        </View>
+      ))}
+      {references.length > 0 && (
+        <View className="-mb-2">
+          <Text variant="overline" tone="inkSoft">
+            {t('study.readOn')}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            {references.map(passage => (
+              <Chip key={passage} tone="leaf" label={format.ref(passage)} onPress={() => push(ROUTES.passage, { passage })} />
+            ))}
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+};
+
+export default Answer;
