@@ -8,5 +8,6 @@ export { mediaRoutes } from './media/routes.js';
 export { narrationRoutes } from './narration/routes.js';
 export { packRoutes } from './packs/routes.js';
 export { planRoutes } from './plans/routes.js';
+export { studyRoutes } from './study/routes.js';
 export { syncRoutes } from './sync/routes.js';
 export { vaultRoutes } from './vault/routes.js';

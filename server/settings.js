@@ -64,6 +64,12 @@ const schema = z.object({
     'https://key@sentry.example.org/1',
   ).optional(),
   BOOK_CATALOG_URL: address(/^https?$/, 'https://books.example.org').optional(),
+  STUDY_MODEL_URL: address(/^https?$/, 'http://127.0.0.1:8080/v1')
+    .transform(url => url.replace(/\/chat\/completions\/?$/, ''))
+    .optional(),
+  STUDY_MODEL: z.string().optional(),
+  STUDY_MODEL_KEY: z.string().optional(),
+  STUDY_PER_HOUR: z.coerce.number().int().positive().default(120),
   MEDIA_QUOTA_MB: z.coerce.number().positive().default(1024),
   CONTENT_MIRROR: z
     .string()

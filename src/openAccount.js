@@ -26,6 +26,7 @@ import { createRecordingsStore } from './stores/recordings.js';
 import { createRemindersStore } from './stores/reminders.js';
 import { createReadingsStore } from './stores/readings.js';
 import { createSharedPlansStore } from './stores/sharedPlans.js';
+import { createStudyStore } from './stores/study.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
 
@@ -70,6 +71,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.groups = createGroupsStore(account);
   account.plans = createPlansStore(account);
   account.sharedPlans = createSharedPlansStore(account);
+  account.study = createStudyStore(account);
   account.narration = createNarrationStore(account);
   account.recordings = createRecordingsStore(account);
   account.player = createPlayerStore(account);

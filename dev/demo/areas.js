@@ -6,3 +6,4 @@ export { journal } from './journal.js';
 export { memory } from './memory.js';
 export { plans } from './plans.js';
 export { prayer } from './prayer.js';
+export { study } from './study.js';

@@ -1,5 +1,8 @@
 const THREADS = [
-  [{ persona: 'guide', passageRef: 'PSA.1.3' }, 'Why a tree by streams of water?'],
+  [
+    { persona: 'guide', passageRef: 'PSA.1.3' },
+    'Why a tree by streams of water?',
+  ],
   [{ persona: 'teacher' }, 'What is providence?'],
 ];
 

@@ -8,13 +8,22 @@ const WORD_START = /(?<![\p{L}\d])[\p{L}\d]/gu;
  * Isaiah, so a citation needs a number, and a verse or a name of some length.
  */
 export const locateCitations = (text, language) => {
-  const styles = [...new Set([language, 'en'])].map(each => styleOf(text, each));
+  const styles = [...new Set([language, 'en'])].map(each =>
+    styleOf(text, each),
+  );
   const found = [];
   for (const { index: start } of text.matchAll(WORD_START)) {
     const citation =
       start >= (found.at(-1)?.end ?? 0) &&
-      styles.map(style => readCitation(text, start, style)).find(each => each && !each.isBare);
-    if (citation && !/^\p{Ll}{1,3} [^:]*$|^(Is|Am) [^:]*$/u.test(text.slice(start, citation.end))) {
+      styles
+        .map(style => readCitation(text, start, style))
+        .find(each => each && !each.isBare);
+    if (
+      citation &&
+      !/^\p{Ll}{1,3} [^:]*$|^(Is|Am) [^:]*$/u.test(
+        text.slice(start, citation.end),
+      )
+    ) {
       found.push({ start, end: citation.end, refs: citation.refs });
     }
   }
@@ -22,4 +31,7 @@ export const locateCitations = (text, language) => {
 };
 
 export const withoutCitations = (text, citations) =>
-  citations.reduceRight((rest, { start, end }) => rest.slice(0, start) + rest.slice(end), text);
+  citations.reduceRight(
+    (rest, { start, end }) => rest.slice(0, start) + rest.slice(end),
+    text,
+  );

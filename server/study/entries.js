@@ -1,7 +1,10 @@
 import { setImmediate as pause } from 'node:timers/promises';
 import { CHAPTERS } from '../../src/rules/bible/references.js';
 import { listCreeds, readCreed } from '../../src/rules/creeds/readCreeds.js';
-import { isNumberedUnit, parseUnitRef } from '../../src/rules/creeds/unitRefs.js';
+import {
+  isNumberedUnit,
+  parseUnitRef,
+} from '../../src/rules/creeds/unitRefs.js';
 
 // An entry is a piece of the library that points to Scripture:
 //   {kind, title?, text?, refs?, source?}
@@ -18,11 +21,16 @@ async function* sections({ id }, library) {
     const found = [];
     for (const { kind, spans } of await library.readChapter(id, chapter)) {
       if (kind === 'heading') {
-        found.push({ title: spans.map(span => span.text).join(''), verses: [] });
+        found.push({
+          title: spans.map(span => span.text).join(''),
+          verses: [],
+        });
       }
       found.at(-1)?.verses.push(...spans.flatMap(span => span.verse ?? []));
     }
-    for (const { title, verses } of found.filter(each => each.verses.length > 0)) {
+    for (const { title, verses } of found.filter(
+      each => each.verses.length > 0,
+    )) {
       const ends = new Set([verses[0], verses.at(-1)]);
       const ref = Array.from(ends, verse => `${chapter}.${verse}`).join('-');
       yield { kind: 'section', title, refs: [ref] };
@@ -32,14 +40,26 @@ async function* sections({ id }, library) {
 
 async function* readings({ id, title: source }, library) {
   const pack = await library.open(id);
-  const reading = (title, text, refs) => ({ kind: 'reading', source, title, text, refs });
+  const reading = (title, text, refs) => ({
+    kind: 'reading',
+    source,
+    title,
+    text,
+    refs,
+  });
   for (const { ref, study } of await readParts(pack, 'verses/')) {
     yield reading(undefined, study, [ref]);
   }
-  for (const { word, meaning, note, ref } of await readParts(pack, 'vocabulary/')) {
+  for (const { word, meaning, note, ref } of await readParts(
+    pack,
+    'vocabulary/',
+  )) {
     yield reading(word, `${word}: ${meaning} ${note}`, [ref]);
   }
-  for (const { title, paragraphs, passages } of await readParts(pack, 'attributes/')) {
+  for (const { title, paragraphs, passages } of await readParts(
+    pack,
+    'attributes/',
+  )) {
     yield reading(title, paragraphs.join(' '), passages);
   }
 }
@@ -51,7 +71,9 @@ async function* creeds(_, library) {
     for (const unit of units.filter(({ isRejected }) => !isRejected)) {
       yield {
         kind: 'creed',
-        source: isNumberedUnit(unit.ref) ? `${title} ${parseUnitRef(unit.ref).number}` : title,
+        source: isNumberedUnit(unit.ref)
+          ? `${title} ${parseUnitRef(unit.ref).number}`
+          : title,
         title: unit.question ?? unit.title ?? unit.chapter,
         text: [unit.question, unit.text].join(' ').trim(),
         refs: unit.proofs.flatMap(proof => proof.refs),
@@ -65,21 +87,37 @@ const readArticles = async (id, library) =>
 
 async function* dictionary({ id, title }, library) {
   for (const { term, paragraphs } of await readArticles(id, library)) {
-    const text = paragraphs.slice(0, DICTIONARY_PARAGRAPHS).map(each => each.text).join(' ');
-    yield { kind: 'dictionary', source: `${title}, “${term}”`, title: term.split(',')[0], text };
+    const text = paragraphs
+      .slice(0, DICTIONARY_PARAGRAPHS)
+      .map(each => each.text)
+      .join(' ');
+    yield {
+      kind: 'dictionary',
+      source: `${title}, “${term}”`,
+      title: term.split(',')[0],
+      text,
+    };
   }
 }
 
 async function* topics({ id, title }, library) {
   for (const { term, paragraphs } of await readArticles(id, library)) {
     const source = `${title}, “${term}”`;
-    for (const { text, refs } of paragraphs.filter(each => each.refs.length > 0)) {
+    for (const { text, refs } of paragraphs.filter(
+      each => each.refs.length > 0,
+    )) {
       yield { kind: 'topic', source, title: term, text, refs };
     }
   }
 }
 
-export const ENTRY_READERS = { bible: sections, readings, creeds, dictionary, topics };
+export const ENTRY_READERS = {
+  bible: sections,
+  readings,
+  creeds,
+  dictionary,
+  topics,
+};
 
 const ENTRIES_BETWEEN_PAUSES = 100;
 

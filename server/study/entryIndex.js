@@ -3,15 +3,23 @@ import { firstVerseOf, refsOverlap } from '../../src/rules/bible/selection.js';
 import { readEntries } from './entries.js';
 import { keywordsOf, termOf } from './terms.js';
 
-const MOST_OF_A_KIND = { section: 5, reading: 5, creed: 8, dictionary: 2, topic: 25 };
+const MOST_OF_A_KIND = {
+  section: 5,
+  reading: 5,
+  creed: 8,
+  dictionary: 2,
+  topic: 25,
+};
 // How much a citation by each kind of entry says of a verse's renown.
 const RENOWN = { reading: 8, creed: 1, topic: 1 };
 const USUAL_TERMS = 25;
 
 // As in BM25: a word counts for more as it repeats, and for less in a long text.
-const strengthIn = (terms, count) => (0.85 * count) / (count + 0.3 + (0.4 * terms.length) / USUAL_TERMS);
+const strengthIn = (terms, count) =>
+  (0.85 * count) / (count + 0.3 + (0.4 * terms.length) / USUAL_TERMS);
 
-const tally = (counts, key, amount = 1) => counts.set(key, amount + (counts.get(key) ?? 0));
+const tally = (counts, key, amount = 1) =>
+  counts.set(key, amount + (counts.get(key) ?? 0));
 
 /** Indexes the entries of some packs for ranked search, which the packs' own indexes lack. */
 export const indexEntries = async (packs, library) => {
@@ -20,7 +28,9 @@ export const indexEntries = async (packs, library) => {
   const citations = new Map();
   const known = new Map();
   const termsIn = (text = '') =>
-    keywordsOf(text).map(word => known.get(word) ?? known.set(word, termOf(word)).get(word));
+    keywordsOf(text).map(
+      word => known.get(word) ?? known.set(word, termOf(word)).get(word),
+    );
 
   for await (const entry of readEntries(packs, library)) {
     const [title, text] = [termsIn(entry.title), termsIn(entry.text)];
@@ -34,7 +44,9 @@ export const indexEntries = async (packs, library) => {
     }
     entries.push({ ...entry, titleTerms: title });
     if (RENOWN[entry.kind]) {
-      entry.refs.forEach(ref => tally(citations, firstVerseOf(ref), RENOWN[entry.kind]));
+      entry.refs.forEach(ref =>
+        tally(citations, firstVerseOf(ref), RENOWN[entry.kind]),
+      );
     }
   }
   const readings = entries.filter(({ kind }) => kind === 'reading');
@@ -45,14 +57,22 @@ export const indexEntries = async (packs, library) => {
     let whole = 0;
     for (const term of terms) {
       const { ids = [], strengths } = postings.get(term) ?? {};
-      const rarity = Math.log(entries.length / (ids.length + entries.length / 500));
+      const rarity = Math.log(
+        entries.length / (ids.length + entries.length / 500),
+      );
       whole += rarity;
       ids.forEach((id, at) => tally(scores, id, rarity * strengths[at]));
     }
     return Array.from(scores, ([id, score]) => {
       const { titleTerms } = entries[id];
-      const fit = titleTerms.filter(term => terms.has(term)).length / titleTerms.length;
-      return { id, fit, relevance: (score / whole) * (0.6 + 0.4 * (titleTerms.length > 0 ? fit : 0.5)) };
+      const fit =
+        titleTerms.filter(term => terms.has(term)).length / titleTerms.length;
+      return {
+        id,
+        fit,
+        relevance:
+          (score / whole) * (0.6 + 0.4 * (titleTerms.length > 0 ? fit : 0.5)),
+      };
     }).sort((a, b) => b.relevance - a.relevance);
   };
 
@@ -70,7 +90,9 @@ export const indexEntries = async (packs, library) => {
         .filter(({ id }) => room[entries[id].kind]-- > 0)
         .map(({ id, relevance }) => ({
           ...entries[id],
-          refs: entries[id].refs ?? findRefs(entries[id].text).filter(ref => /\.\d+\./.test(ref)),
+          refs:
+            entries[id].refs ??
+            findRefs(entries[id].text).filter(ref => /\.\d+\./.test(ref)),
           relevance,
         })),
     ];

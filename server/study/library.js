@@ -38,7 +38,10 @@ export const createLibrary = shelves => {
   return async () => {
     installed = Object.fromEntries(
       shelves.flatMap(({ list, folder }) =>
-        list().map(entry => [entry.id, { ...entry, file: path.join(folder, entry.file) }]),
+        list().map(entry => [
+          entry.id,
+          { ...entry, file: path.join(folder, entry.file) },
+        ]),
       ),
     );
     return { ...reader, installed, ...(await openEntryIndex()) };

@@ -6,18 +6,32 @@ const MOST_REPLY_BYTES = 256 * 1024;
 const REASONING = /<think>[^]*?(?:<\/think>|$)/g;
 
 const completion = z.object({
-  choices: z.array(z.object({ message: z.object({ content: z.string() }) })).min(1),
+  choices: z
+    .array(z.object({ message: z.object({ content: z.string() }) }))
+    .min(1),
 });
 
 /** Asks the chat-completions server in the settings. A failure's message never holds the conversation. */
-export const askModel = async ({ STUDY_MODEL_URL, STUDY_MODEL, STUDY_MODEL_KEY }, messages, signal) => {
+export const askModel = async (
+  { STUDY_MODEL_URL, STUDY_MODEL, STUDY_MODEL_KEY },
+  messages,
+  signal,
+) => {
   const { data } = await axios
     .post(
       'chat/completions',
-      { model: STUDY_MODEL, messages, max_tokens: MOST_TOKENS, temperature: 0.2, stream: false },
+      {
+        model: STUDY_MODEL,
+        messages,
+        max_tokens: MOST_TOKENS,
+        temperature: 0.2,
+        stream: false,
+      },
       {
         baseURL: STUDY_MODEL_URL,
-        headers: STUDY_MODEL_KEY && { authorization: `Bearer ${STUDY_MODEL_KEY}` },
+        headers: STUDY_MODEL_KEY && {
+          authorization: `Bearer ${STUDY_MODEL_KEY}`,
+        },
         maxContentLength: MOST_REPLY_BYTES,
         // Questions go to the named host and to no other.
         maxRedirects: 0,

@@ -17,16 +17,23 @@ const TURN_MARKER = /<(?=[|｜/\w<])|\[(?=\/?[A-Z_]+\])/g;
 const asText = text => text.replace(TURN_MARKER, '$& ');
 
 /** Chat messages for a model. Nothing that the user typed enters the system message. */
-export const promptFor = ({ persona, passageRef, language, messages }, { passages, excerpts }) => [
+export const promptFor = (
+  { persona, passageRef, language, messages },
+  { passages, excerpts },
+) => [
   {
     role: 'system',
     content: [
       ASSISTANTS[persona].manner,
       RULES,
       `Answer in this language: ${LANGUAGES[language]}.`,
-      passageRef && `The reader is asking about ${nameOf(passageRef, language)}.`,
+      passageRef &&
+        `The reader is asking about ${nameOf(passageRef, language)}.`,
       'Sources:',
-      ...passages.map(({ ref, text }) => `${nameOf(ref, language)}\n${shorten(text, PASSAGE_CHARACTERS)}`),
+      ...passages.map(
+        ({ ref, text }) =>
+          `${nameOf(ref, language)}\n${shorten(text, PASSAGE_CHARACTERS)}`,
+      ),
       ...excerpts.map(({ source, text }) => `${source}\n${text}`),
     ]
       .filter(Boolean)

@@ -14,7 +14,9 @@ export const studyRoutes = async server => {
   server.post(
     '/study',
     {
-      config: { rateLimit: { max: settings.STUDY_PER_HOUR, timeWindow: '1 hour' } },
+      config: {
+        rateLimit: { max: settings.STUDY_PER_HOUR, timeWindow: '1 hour' },
+      },
       schema: { body: studyBody, response: { 200: studyReply } },
     },
     async ({ body, log }) => {
@@ -22,10 +24,16 @@ export const studyRoutes = async server => {
       const gathered = await gather(await openLibrary(), body);
       if (settings.STUDY_MODEL_URL && !gathered.citesNoSuchPassage) {
         try {
-          const written = await askModel(settings, promptFor(body, gathered), deadline);
+          const written = await askModel(
+            settings,
+            promptFor(body, gathered),
+            deadline,
+          );
           return await modelAnswer(written, gathered, body.language);
         } catch (error) {
-          log.warn(`The study model failed, so the library answered. ${error.message}`);
+          log.warn(
+            `The study model failed, so the library answered. ${error.message}`,
+          );
         }
       }
       return libraryAnswer(gathered, body.language);

@@ -11,7 +11,9 @@ const NEARBY_STEPS = [-2, -1, 1, 2];
 
 const neighboursOf = ref => {
   const cut = ref.lastIndexOf('.') + 1;
-  return NEARBY_STEPS.map(step => ref.slice(0, cut) + (Number(ref.slice(cut)) + step));
+  return NEARBY_STEPS.map(
+    step => ref.slice(0, cut) + (Number(ref.slice(cut)) + step),
+  );
 };
 
 const findAny = async (library, id, queries) => {
@@ -28,7 +30,10 @@ const findClues = async (library, { id, language }, words) => {
   const add = async (queries, share) => {
     const verses = await findAny(library, id, queries);
     if (verses.size > 0) {
-      clues.push({ verses, weight: share * Math.log(VERSES_IN_A_BIBLE / verses.size) });
+      clues.push({
+        verses,
+        weight: share * Math.log(VERSES_IN_A_BIBLE / verses.size),
+      });
     }
   };
   const toQuery = word => withAnyEnding(word, language);
@@ -53,19 +58,30 @@ export const searchVerses = async (library, bible, words) => {
   );
   const best = (list, count) =>
     list
-      .map(verse => ({ ...verse, rank: verse.score ** 2 * library.renownOf(verse.ref) }))
+      .map(verse => ({
+        ...verse,
+        rank: verse.score ** 2 * library.renownOf(verse.ref),
+      }))
       .sort((a, b) => b.rank - a.rank)
       .slice(0, count);
   const withContext = ({ ref, score }) => {
     const neighbours = neighboursOf(ref);
-    const nearby = clues.filter(({ verses }) => neighbours.some(other => verses.has(other)));
-    const gain = ({ verses, weight }) => weight * (verses.has(ref) ? REPEATED : NEARBY);
-    return { ref, score: nearby.reduce((sum, clue) => sum + gain(clue), score) };
+    const nearby = clues.filter(({ verses }) =>
+      neighbours.some(other => verses.has(other)),
+    );
+    const gain = ({ verses, weight }) =>
+      weight * (verses.has(ref) ? REPEATED : NEARBY);
+    return {
+      ref,
+      score: nearby.reduce((sum, clue) => sum + gain(clue), score),
+    };
   };
 
   const candidates = Array.from(scores, ([ref, score]) => ({ ref, score }));
-  return best(best(candidates, CANDIDATES).map(withContext), MOST_VERSES).map(({ ref, score }) => ({
-    ref: toEnglish(ref),
-    relevance: score / whole,
-  }));
+  return best(best(candidates, CANDIDATES).map(withContext), MOST_VERSES).map(
+    ({ ref, score }) => ({
+      ref: toEnglish(ref),
+      relevance: score / whole,
+    }),
+  );
 };

@@ -5,7 +5,8 @@ import { keywordsOf } from './terms.js';
 export const MOST_WORDS = 16;
 const LONGEST_WORD = 40;
 const MOST_PASSAGES = 3;
-const POINTS_BACK = /\b(?:he|she|(?<!is )it(?! mean)|they|him|her|them|his|their|that|this|those|more)\b/i;
+const POINTS_BACK =
+  /\b(?:he|she|(?<!is )it(?! mean)|they|him|her|them|his|their|that|this|those|more)\b/i;
 
 const readQuestion = (typed, language) => {
   const text = tidyText(typed);
@@ -14,24 +15,32 @@ const readQuestion = (typed, language) => {
   const words = keywordsOf(withoutCitations(text, citations), language).filter(
     word => word.length <= LONGEST_WORD,
   );
-  const isFollowUp = refs.length === 0 && words.length <= (POINTS_BACK.test(text) ? 1 : 0);
+  const isFollowUp =
+    refs.length === 0 && words.length <= (POINTS_BACK.test(text) ? 1 : 0);
   return { refs, words, isFollowUp };
 };
 
 /** What the last question is about. One such as "Where did he live?" adds to the one before. */
 export const subjectOf = ({ messages, passageRef, language }) => {
   const questions = [];
-  for (const { text } of messages.filter(({ role }) => role === 'user').reverse()) {
+  for (const { text } of messages
+    .filter(({ role }) => role === 'user')
+    .reverse()) {
     questions.push(readQuestion(text, language));
     if (!questions.at(-1).isFollowUp) {
       break;
     }
   }
-  const passages = [...questions.flatMap(({ refs }) => refs), passageRef].filter(Boolean);
+  const passages = [
+    ...questions.flatMap(({ refs }) => refs),
+    passageRef,
+  ].filter(Boolean);
   return {
     passages: [...new Set(passages)].slice(0, MOST_PASSAGES),
     // A long message tends to end with its question.
-    words: [...new Set(questions.flatMap(({ words }) => words))].slice(-MOST_WORDS),
+    words: [...new Set(questions.flatMap(({ words }) => words))].slice(
+      -MOST_WORDS,
+    ),
     citesNoSuchPassage: questions[0].refs.includes(null),
   };
 };

@@ -16,7 +16,10 @@ const STOP_WORDS = {
     om på ska som säger till vad var varför vem vers versen vi vilka vilken är`,
 };
 const STOPS = Object.fromEntries(
-  Object.entries(STOP_WORDS).map(([language, words]) => [language, new Set(words.split(/\s+/))]),
+  Object.entries(STOP_WORDS).map(([language, words]) => [
+    language,
+    new Set(words.split(/\s+/)),
+  ]),
 );
 
 // Words that frame a question and are not its subject.
@@ -26,8 +29,11 @@ const FRAMING =
 const stemOf = word => stem(word.replace(/(?<=\w{3})our(?=s?$)/, 'or'));
 
 // "Believer" would otherwise bring "believe" into the family of saints.
-const keyOf = word => (/ers?$/.test(word) ? word.replace(/s$/, '') : stemOf(word));
-const FAMILIES = new Map(WORD_FAMILIES.flatMap(family => family.map(word => [keyOf(word), family])));
+const keyOf = word =>
+  /ers?$/.test(word) ? word.replace(/s$/, '') : stemOf(word);
+const FAMILIES = new Map(
+  WORD_FAMILIES.flatMap(family => family.map(word => [keyOf(word), family])),
+);
 
 /** The words of a text that say what it is about. */
 export const keywordsOf = (text, language = 'en') =>

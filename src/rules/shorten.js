@@ -8,5 +8,7 @@ export const shorten = (text, most = EXCERPT_CHARACTERS) => {
   }
   const start = line.slice(0, most);
   const [sentences = ''] = /^.*[.!?][”’]?(?= [\p{Lu}“])/u.exec(start) ?? [];
-  return sentences.length > most / 2 ? sentences : `${start.replace(/ \S*$/, '')}…`;
+  return sentences.length > most / 2
+    ? sentences
+    : `${start.replace(/ \S*$/, '')}…`;
 };

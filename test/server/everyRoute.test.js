@@ -99,6 +99,7 @@ const bodyWith = text => {
       newPassword: TEST_LOGIN.password,
       code: '123456',
     },
+    messages: [{ role: 'user', text }],
     changes: [{ changeId: id, id, baseRev: 0, data: text }],
   };
 };

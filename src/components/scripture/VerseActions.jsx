@@ -2,6 +2,7 @@ import {
   faBookOpen,
   faBrain,
   faCommentDots,
+  faComments,
   faCopy,
   faPen,
   faShareNodes,
@@ -17,6 +18,7 @@ import { useRecords } from '../../context/useRecords.js';
 import { copyText } from '../../device/clipboard';
 import { citePassage, joinVerses } from '../../rules/bible/quotation.js';
 import { versesIn } from '../../rules/bible/references.js';
+import Button from '../common/Button';
 import Grid from '../common/Grid';
 import { useShareText } from '../useShareText.js';
 import ActionTile from './ActionTile';
@@ -102,6 +104,14 @@ const VerseActions = ({ translation, passage, onStudy, onDone }) => {
           lacksText,
         )}
       </Grid>
+      <Button
+        compact
+        kind="quiet"
+        icon={faComments}
+        label={t('study.askAbout')}
+        onPress={closing(() => push(ROUTES.studyThread, { passage }))}
+        className="-my-2"
+      />
       <NoteRows passage={passage} lines={2} onOpen={onDone} />
     </>
   );

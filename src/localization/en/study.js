@@ -1,8 +1,10 @@
 export default {
   title: 'AI Study',
   purpose: 'Help that points back to Scripture',
-  caution: 'An answer can be wrong. Open the passages and weigh it against them.',
-  privacy: 'Your server can read what you ask. Your prayers and journal are never sent with it.',
+  caution:
+    'An answer can be wrong. Open the passages and weigh it against them.',
+  privacy:
+    'Your server can read what you ask. Your prayers and journal are never sent with it.',
   choose: 'Choose an assistant',
   assistant: 'Assistant',
   personas: {
@@ -29,7 +31,8 @@ export default {
   askAbout: 'Ask about this',
   suggestions: 'Try asking',
   threads: 'Your conversations',
-  noThreads: 'Conversations are saved here, so you can read them again offline.',
+  noThreads:
+    'Conversations are saved here, so you can read them again offline.',
   remove: 'Delete “{{title}}”',
   removed: 'Conversation deleted',
   question: 'Your question',
@@ -44,6 +47,8 @@ export default {
     model: 'Written by an AI model, which can be wrong',
   },
   readOn: 'Read it in context',
-  nothingFound: 'The library has nothing on that. Try other words, or name a passage.',
-  noSuchPassage: 'The Bible has no such passage. Check the chapter and verse, and ask again.',
+  nothingFound:
+    'The library has nothing on that. Try other words, or name a passage.',
+  noSuchPassage:
+    'The Bible has no such passage. Check the chapter and verse, and ask again.',
 };

@@ -1,8 +1,10 @@
 export default {
   title: 'Estudio con IA',
   purpose: 'Ayuda que te lleva a la Escritura',
-  caution: 'Una respuesta puede estar equivocada. Abre los pasajes y compárala con ellos.',
-  privacy: 'Tu servidor puede leer lo que preguntas. Tus oraciones y tu diario nunca se envían con ello.',
+  caution:
+    'Una respuesta puede estar equivocada. Abre los pasajes y compárala con ellos.',
+  privacy:
+    'Tu servidor puede leer lo que preguntas. Tus oraciones y tu diario nunca se envían con ello.',
   choose: 'Elige un asistente',
   assistant: 'Asistente',
   personas: {
@@ -29,7 +31,8 @@ export default {
   askAbout: 'Preguntar sobre esto',
   suggestions: 'Prueba a preguntar',
   threads: 'Tus conversaciones',
-  noThreads: 'Las conversaciones se guardan aquí para que puedas releerlas sin conexión.',
+  noThreads:
+    'Las conversaciones se guardan aquí para que puedas releerlas sin conexión.',
   remove: 'Eliminar «{{title}}»',
   removed: 'Conversación eliminada',
   question: 'Tu pregunta',
@@ -44,6 +47,8 @@ export default {
     model: 'Escrito por un modelo de IA, que puede equivocarse',
   },
   readOn: 'Léelo en su contexto',
-  nothingFound: 'La biblioteca no tiene nada sobre eso. Prueba con otras palabras o indica un pasaje.',
-  noSuchPassage: 'Ese pasaje no está en la Biblia. Revisa el capítulo y el versículo, y vuelve a preguntar.',
+  nothingFound:
+    'La biblioteca no tiene nada sobre eso. Prueba con otras palabras o indica un pasaje.',
+  noSuchPassage:
+    'Ese pasaje no está en la Biblia. Revisa el capítulo y el versículo, y vuelve a preguntar.',
 };

@@ -1,8 +1,10 @@
 export default {
   title: 'AI-studium',
   purpose: 'Hjälp som pekar tillbaka på Skriften',
-  caution: 'Ett svar kan vara fel. Öppna bibelställena och pröva svaret mot dem.',
-  privacy: 'Din server kan läsa det du frågar. Dina böner och din dagbok skickas aldrig med.',
+  caution:
+    'Ett svar kan vara fel. Öppna bibelställena och pröva svaret mot dem.',
+  privacy:
+    'Din server kan läsa det du frågar. Dina böner och din dagbok skickas aldrig med.',
   choose: 'Välj en assistent',
   assistant: 'Assistent',
   personas: {
@@ -29,7 +31,8 @@ export default {
   askAbout: 'Fråga om detta',
   suggestions: 'Pröva att fråga',
   threads: 'Dina samtal',
-  noThreads: 'Samtalen sparas här, så att du kan läsa dem igen utan uppkoppling.',
+  noThreads:
+    'Samtalen sparas här, så att du kan läsa dem igen utan uppkoppling.',
   remove: 'Radera ”{{title}}”',
   removed: 'Samtalet har raderats',
   question: 'Din fråga',
@@ -44,6 +47,8 @@ export default {
     model: 'Skrivet av en AI-modell, som kan ha fel',
   },
   readOn: 'Läs i sitt sammanhang',
-  nothingFound: 'Biblioteket har inget om det. Pröva andra ord eller ange ett bibelställe.',
-  noSuchPassage: 'Det stället finns inte i Bibeln. Kontrollera kapitel och vers och fråga igen.',
+  nothingFound:
+    'Biblioteket har inget om det. Pröva andra ord eller ange ett bibelställe.',
+  noSuchPassage:
+    'Det stället finns inte i Bibeln. Kontrollera kapitel och vers och fråga igen.',
 };

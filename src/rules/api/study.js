@@ -5,7 +5,11 @@ import { refExists } from '../bible/references.js';
 
 const passage = z.string().refine(refExists, 'No such passage');
 
-export const questionField = z.string().trim().min(1).max(STUDY_LIMITS.questionCharacters);
+export const questionField = z
+  .string()
+  .trim()
+  .min(1)
+  .max(STUDY_LIMITS.questionCharacters);
 
 const message = z.discriminatedUnion('role', [
   z.object({
@@ -25,7 +29,10 @@ export const studyBody = z.object({
   messages: z
     .array(message)
     .max(STUDY_LIMITS.messages)
-    .refine(all => all.at(-1)?.role === 'user', 'The last message must be a question'),
+    .refine(
+      all => all.at(-1)?.role === 'user',
+      'The last message must be a question',
+    ),
 });
 
 // A library answer's `text` is its `excerpts` written out, for a client that shows only text.

@@ -9,9 +9,20 @@ export const studyThreads = {
   schema: z.looseObject({
     persona: z.enum(PERSONAS),
     passageRef: refField.nullable(),
-    turns: z.array(z.looseObject({ question: z.string(), answer: studyReply, at: momentField })),
+    turns: z.array(
+      z.looseObject({
+        question: z.string(),
+        answer: studyReply,
+        at: momentField,
+      }),
+    ),
     question: z.string().nullable(),
     updatedAt: momentField,
   }),
-  defaults: { persona: PERSONAS[0], passageRef: null, turns: [], question: null },
+  defaults: {
+    persona: PERSONAS[0],
+    passageRef: null,
+    turns: [],
+    question: null,
+  },
 };

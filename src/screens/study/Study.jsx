@@ -26,27 +26,45 @@ const Study = () => {
 
   const assistants = (
     <View className="gap-3 pb-3">
-      <Banner tone="leaf" icon={faBookOpen} title={t('study.purpose')} text={t('study.caution')} />
+      <Banner
+        tone="leaf"
+        icon={faBookOpen}
+        title={t('study.purpose')}
+        text={t('study.caution')}
+      />
       <SectionTitle title={t('study.choose')} />
       <Grid columns={1}>
         {PERSONAS.map(persona => (
-          <PersonaCard key={persona} persona={persona} onPress={() => push(ROUTES.studyThread, { persona })} />
+          <PersonaCard
+            key={persona}
+            persona={persona}
+            onPress={() => push(ROUTES.studyThread, { persona })}
+          />
         ))}
       </Grid>
       <SectionTitle title={t('study.threads')} />
-      {threads?.length === 0 && <Text tone="inkSoft">{t('study.noThreads')}</Text>}
+      {threads?.length === 0 && (
+        <Text tone="inkSoft">{t('study.noThreads')}</Text>
+      )}
     </View>
   );
 
   return (
-    <Screen column="list" scrolls={false} header={<Header title={t('study.title')} />}>
+    <Screen
+      column="list"
+      scrolls={false}
+      header={<Header title={t('study.title')} />}
+    >
       <LongList
         data={[...(threads ?? [])].sort(newestFirst)}
         keyExtractor={({ id }) => id}
         contentContainerStyle={content}
         ListHeaderComponent={assistants}
         renderItem={({ item }) => (
-          <ThreadCard thread={item} onPress={() => push(ROUTES.studyThread, { id: item.id })} />
+          <ThreadCard
+            thread={item}
+            onPress={() => push(ROUTES.studyThread, { id: item.id })}
+          />
         )}
       />
     </Screen>

@@ -32,13 +32,27 @@ const StudyThread = ({ route }) => {
       column="list"
       scrolls={!thread}
       header={
-        <Header overline={t('study.title')} title={t(`study.personas.${(thread ?? unsaved).persona}.name`)} />
+        <Header
+          overline={t('study.title')}
+          title={t(`study.personas.${(thread ?? unsaved).persona}.name`)}
+        />
       }
-      footer={<Composer key={id} threadId={id} isWaiting={thread === undefined || Boolean(thread?.question)} onAsk={ask} />}
+      footer={
+        <Composer
+          key={id}
+          threadId={id}
+          isWaiting={thread === undefined || Boolean(thread?.question)}
+          onAsk={ask}
+        />
+      }
     >
       {thread && <Conversation thread={thread} />}
       {thread === null && (
-        <Opening {...unsaved} onChoose={chosen => navigation.setParams({ persona: chosen })} onAsk={ask} />
+        <Opening
+          {...unsaved}
+          onChoose={chosen => navigation.setParams({ persona: chosen })}
+          onAsk={ask}
+        />
       )}
     </Screen>
   );

@@ -1,8 +1,19 @@
-import { button, checkScreen, expect, field, openTab, press, shown, test } from '../support/fixtures.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  openTab,
+  press,
+  shown,
+  test,
+} from '../support/fixtures.js';
 
 const QUESTION = 'Who was <b>Melchizedek</b>?';
 
-test('a question asked offline is kept, and Retry brings an answer that opens the Reader', async ({ openApp }) => {
+test('a question asked offline is kept, and Retry brings an answer that opens the Reader', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await openTab(page, 'More');
   await press(page, 'AI Study');
@@ -22,6 +33,8 @@ test('a question asked offline is kept, and Retry brings an answer that opens th
   await expect(shown(page, 'From the library, not from a model')).toBeVisible();
   await page.reload();
   await expect(field(page, 'Your question')).toHaveValue('');
-  await button(page, /^Genesis 14:18/).last().click();
+  await button(page, /^Genesis 14:18/)
+    .last()
+    .click();
   await expect(button(page, /^Passage: Genesis 14/)).toBeVisible();
 });

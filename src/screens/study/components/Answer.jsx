@@ -18,7 +18,9 @@ const Answer = ({ answer: { from, text, excerpts, references }, about }) => {
   const best = references.find(ref => ref !== about);
 
   return (
-    <Card className={`gap-4 self-start rounded-bl ${isTablet ? 'w-3/4' : 'w-11/12'}`}>
+    <Card
+      className={`gap-4 self-start rounded-bl ${isTablet ? 'w-3/4' : 'w-11/12'}`}
+    >
       <Text variant="caption" tone="inkSoft">
         {t(`study.from.${from}`)}
       </Text>
@@ -27,7 +29,9 @@ const Answer = ({ answer: { from, text, excerpts, references }, about }) => {
           <CitedPassage passage={best} />
         </View>
       )}
-      {(from === 'model' || references.length === 0) && <Text selectable>{text}</Text>}
+      {(from === 'model' || references.length === 0) && (
+        <Text selectable>{text}</Text>
+      )}
       {excerpts.map(excerpt => (
         <View key={excerpt.source} className="gap-1">
           <Text variant="label" tone="leaf">
@@ -45,7 +49,12 @@ const Answer = ({ answer: { from, text, excerpts, references }, about }) => {
           </Text>
           <View className="flex-row flex-wrap gap-x-2">
             {references.map(passage => (
-              <Chip key={passage} tone="leaf" label={format.ref(passage)} onPress={() => push(ROUTES.passage, { passage })} />
+              <Chip
+                key={passage}
+                tone="leaf"
+                label={format.ref(passage)}
+                onPress={() => push(ROUTES.passage, { passage })}
+              />
             ))}
           </View>
         </View>

@@ -7,7 +7,12 @@ const CitedPassage = ({ passage }) => {
   const push = usePush();
 
   return (
-    <Scripture passage={passage} variant="scripture" numberOfLines={5} onPress={() => push(ROUTES.passage, { passage })} />
+    <Scripture
+      passage={passage}
+      variant="scripture"
+      numberOfLines={5}
+      onPress={() => push(ROUTES.passage, { passage })}
+    />
   );
 };
 

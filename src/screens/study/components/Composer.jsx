@@ -31,7 +31,8 @@ const Composer = ({ threadId = 'new', isWaiting, onAsk }) => {
   const draft = useDraft(`study/${threadId}`, form);
   const { value, onChangeText } = form.field('question');
   const isTooLong = value.trim().length > STUDY_LIMITS.questionCharacters;
-  const canSend = Boolean(value.trim()) && !isTooLong && !isWaiting && !form.isSubmitting;
+  const canSend =
+    Boolean(value.trim()) && !isTooLong && !isWaiting && !form.isSubmitting;
   const send = () => canSend && form.submitForm();
 
   // Only a browser reports Shift. There Enter sends, and Shift+Enter starts a line.
@@ -54,7 +55,10 @@ const Composer = ({ threadId = 'new', isWaiting, onAsk }) => {
       <View className="flex-row items-end rounded-[26px] border border-edge bg-paper p-px pl-5 web:focus-within:border-leaf">
         <TextInput
           multiline
-          rows={Math.min(1 + Math.floor(value.length / CHARACTERS_IN_A_LINE), MOST_LINES)}
+          rows={Math.min(
+            1 + Math.floor(value.length / CHARACTERS_IN_A_LINE),
+            MOST_LINES,
+          )}
           aria-label={t('study.question')}
           placeholder={t('study.question')}
           placeholderTextColor={colors.inkFaint}
@@ -65,7 +69,13 @@ const Composer = ({ threadId = 'new', isWaiting, onAsk }) => {
           onChangeText={onChangeText}
           onKeyPress={sendOnEnter}
         />
-        <IconButton kind="leaf" icon={faArrowUp} label={t('study.send')} disabled={!canSend} onPress={send} />
+        <IconButton
+          kind="leaf"
+          icon={faArrowUp}
+          label={t('study.send')}
+          disabled={!canSend}
+          onPress={send}
+        />
       </View>
     </>
   );

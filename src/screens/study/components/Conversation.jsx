@@ -11,7 +11,9 @@ const Conversation = ({ thread }) => {
   const scroller = useRef();
   const shownHeight = useRef();
   const { question: waiting, passageRef } = thread;
-  const turns = waiting ? [...thread.turns, { question: waiting }] : thread.turns;
+  const turns = waiting
+    ? [...thread.turns, { question: waiting }]
+    : thread.turns;
 
   // A long answer is read from its start. Coming back from the Reader moves nothing.
   const showNewest = ({ nativeEvent: { layout } }) => {
@@ -26,13 +28,21 @@ const Conversation = ({ thread }) => {
       <View role="log" aria-live="polite" className="gap-4 py-2" style={sides}>
         <PassageCard passage={passageRef} />
         {turns.map(({ question, answer }, at) => (
-          <View key={at} className="gap-3" onLayout={at === turns.length - 1 ? showNewest : undefined}>
+          <View
+            key={at}
+            className="gap-3"
+            onLayout={at === turns.length - 1 ? showNewest : undefined}
+          >
             <View className="max-w-[75%] self-end rounded-2xl rounded-br bg-leaf px-4 py-3">
               <Text tone="onFill" selectable>
                 {question}
               </Text>
             </View>
-            {answer ? <Answer answer={answer} about={passageRef} /> : <Waiting thread={thread} />}
+            {answer ? (
+              <Answer answer={answer} about={passageRef} />
+            ) : (
+              <Waiting thread={thread} />
+            )}
           </View>
         ))}
       </View>

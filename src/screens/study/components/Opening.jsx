@@ -14,13 +14,18 @@ const Opening = ({ persona, passageRef, onChoose, onAsk }) => {
   const { t } = useTranslation();
   const toast = useToast();
   const own = key => t(`study.personas.${persona}.${key}`);
-  const suggestions = passageRef ? [t('study.explain')] : [own('first'), own('second')];
+  const suggestions = passageRef
+    ? [t('study.explain')]
+    : [own('first'), own('second')];
 
   return (
     <>
       <ChipGroup
         label={t('study.assistant')}
-        options={PERSONAS.map(value => ({ value, label: t(`study.personas.${value}.name`) }))}
+        options={PERSONAS.map(value => ({
+          value,
+          label: t(`study.personas.${value}.name`),
+        }))}
         value={persona}
         onChange={onChoose}
       />
@@ -40,7 +45,12 @@ const Opening = ({ persona, passageRef, onChoose, onAsk }) => {
         </Text>
         <View className="flex-row flex-wrap gap-x-2">
           {suggestions.map(question => (
-            <Chip key={question} tone="leaf" label={question} onPress={() => onAsk(question).catch(toast.error)} />
+            <Chip
+              key={question}
+              tone="leaf"
+              label={question}
+              onPress={() => onAsk(question).catch(toast.error)}
+            />
           ))}
         </View>
       </View>

@@ -15,9 +15,14 @@ const ThreadCard = ({ thread, onPress }) => {
   const format = useFormat();
   const toast = useToast();
   const { study } = useApp();
-  const title = shorten(thread.turns[0]?.question ?? thread.question ?? '', TITLE_CHARACTERS);
+  const title = shorten(
+    thread.turns[0]?.question ?? thread.question ?? '',
+    TITLE_CHARACTERS,
+  );
   const remove = () =>
-    study.remove(thread.id).then(undo => toast.undoable(t('study.removed'), undo), toast.error);
+    study
+      .remove(thread.id)
+      .then(undo => toast.undoable(t('study.removed'), undo), toast.error);
 
   return (
     <View className="pb-2">
@@ -31,7 +36,14 @@ const ThreadCard = ({ thread, onPress }) => {
           .filter(Boolean)
           .join(' · ')}
         onPress={onPress}
-        action={<IconButton kind="bare" icon={faTrashCan} label={t('study.remove', { title })} onPress={remove} />}
+        action={
+          <IconButton
+            kind="bare"
+            icon={faTrashCan}
+            label={t('study.remove', { title })}
+            onPress={remove}
+          />
+        }
       />
     </View>
   );

@@ -23,7 +23,14 @@ const Waiting = ({ thread }) => {
     <Banner
       title={t('study.needsConnection')}
       text={t(error.status === 429 ? 'study.overLimit' : 'study.kept')}
-      action={<Button compact kind="amber" label={t('common.retry')} onPress={refetch} />}
+      action={
+        <Button
+          compact
+          kind="amber"
+          label={t('common.retry')}
+          onPress={refetch}
+        />
+      }
     />
   ) : (
     <Card className="max-w-full flex-row items-center gap-3 self-start rounded-bl">
