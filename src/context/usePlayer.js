@@ -5,6 +5,9 @@ import { isActive } from '../stores/player.js';
 import { useApp } from './AppContext';
 import { useInstalledPacks, usePackQuery } from './useLibrary.js';
 
+// The screen itself gets the processor first.
+const WARM_UP_AFTER_MS = 400;
+
 /** A part of the player's state. The position changes many times a second, so select little. */
 export const usePlayer = select => useStore(useApp().player, select);
 
@@ -24,6 +27,19 @@ export const useSpokenVerse = () => {
     library => library.readNumbering(translation),
   );
   return verse && numbering ? numbering.toEnglish(verse) : null;
+};
+
+/** Readies the player on a screen from which it may be started. */
+export const useWarmPlayer = () => {
+  const { player } = useApp();
+  useEffect(() => {
+    // What fails here fails again on the tap, which reports it.
+    const timer = setTimeout(
+      () => player.warmUp().catch(() => {}),
+      WARM_UP_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [player]);
 };
 
 /** The narrations that can be played; undefined while they are looked up. */

@@ -25,7 +25,7 @@ queuePlayer.onState(state => showNowPlaying(state, prefs));
 export const player = {
   ...queuePlayer,
   setPrefs: next => {
-    // Prefs come just before a queue, which leaves time to fetch the code.
+    // Prefs come before any queue, which leaves time to fetch the code.
     loadSound().catch(() => {});
     prefs = next;
     offerControls(queuePlayer, prefs);

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
 import { markAt } from '../rules/listening/items.js';
+import { createHeadStart } from '../services/player/headStart.js';
 import { logFinished } from '../services/player/logFinished.js';
 import { createQueueLoader } from '../services/player/queueLoader.js';
 import { readPrefs } from '../services/records/readPrefs.js';
@@ -139,7 +140,8 @@ export const createPlayerStore = account => {
     await device.player.stop();
   };
 
-  const stopHearing = device.player.onState(hear);
+  const headStart = createHeadStart(hear);
+  const stopHearing = device.player.onState(headStart.report);
   account.onClose(() => {
     stopHearing();
     stop();
@@ -160,7 +162,9 @@ export const createPlayerStore = account => {
   return {
     ...store,
     /** Plays a programme, such as `{kind: 'bible', translation}`, from a place in it. */
-    start,
+    start: (programme, place) => headStart.run(() => start(programme, place)),
+    /** Loads what a first tap would have to wait for. */
+    warmUp: () => Promise.all([sendPrefs(), loader.warmUp()]),
     /** A programme's parts and items, without playing it. */
     open: loader.open,
     restore,

@@ -6,9 +6,9 @@ import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../context/useFormat.js';
 import {
-  useNarrations,
   usePlayer,
   useSpokenVerse,
+  useWarmPlayer,
 } from '../../context/usePlayer.js';
 import { chapterOf } from '../../rules/bible/references.js';
 import { isActive } from '../../stores/player.js';
@@ -30,8 +30,7 @@ const AudioBar = ({ translation, passage }) => {
   );
   const isInView =
     Boolean(spoken) && isSameText && chapterOf(spoken) === chapterOf(passage);
-  // Looked up now, so that the first tap need not wait for the server.
-  useNarrations();
+  useWarmPlayer();
 
   return (
     <View pointerEvents="box-none" className="gap-2">

@@ -2,6 +2,19 @@ import { chaptersIn, compareRefs } from '../bible/references.js';
 import { isDue } from '../memory/scheduler.js';
 import { lengthOf, pauseItem, voiceLanguage } from './items.js';
 
+// A list of records stays the same until one changes, so it is sorted once.
+const sorted = new WeakMap();
+
+const inBibleOrder = verses => {
+  if (!sorted.has(verses)) {
+    sorted.set(
+      verses,
+      [...verses].sort((a, b) => compareRefs(a.ref, b.ref)),
+    );
+  }
+  return sorted.get(verses);
+};
+
 /** The verses that Verse Radio plays, in the Bible's order. */
 export const playlistOf = (verses, { playlist, collection }, today) => {
   const isListed = {
@@ -9,7 +22,7 @@ export const playlistOf = (verses, { playlist, collection }, today) => {
     due: verse => isDue(verse, today),
     collection: verse => verse.collections.includes(collection),
   }[playlist];
-  return verses.filter(isListed).sort((a, b) => compareRefs(a.ref, b.ref));
+  return inBibleOrder(verses).filter(isListed);
 };
 
 /** The chosen voice while it is on offer; otherwise a narration of these verses, or the device's. */

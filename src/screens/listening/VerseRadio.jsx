@@ -8,7 +8,11 @@ import Screen from '../../components/common/Screen';
 import Skeleton from '../../components/common/Skeleton';
 import PlayerPill from '../../components/listening/PlayerPill';
 import { ROUTES } from '../../constants/routes.js';
-import { useNarrations, usePlayer } from '../../context/usePlayer.js';
+import {
+  useNarrations,
+  usePlayer,
+  useWarmPlayer,
+} from '../../context/usePlayer.js';
 import { usePrefs, useRecords } from '../../context/useRecords.js';
 import { isActive } from '../../stores/player.js';
 import RadioSetup from './components/RadioSetup';
@@ -21,6 +25,7 @@ const VerseRadio = () => {
   const narrations = useNarrations();
   const isOn = usePlayer(isActive);
   const isLoaded = Boolean(verses && prefs && narrations);
+  useWarmPlayer();
 
   return (
     <Screen

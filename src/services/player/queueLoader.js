@@ -1,5 +1,7 @@
 import { Refusal } from '../../rules/Refusal.js';
 
+const loadProgrammes = () => import('./programmes/index.js');
+
 export const itemsOfAll = async (source, parts = source.parts) => {
   const items = [];
   for (const part of parts) {
@@ -28,11 +30,15 @@ export const createQueueLoader = account => {
   let growing = null;
 
   const open = async (programme, failedParts) =>
-    (await import('./programmes/index.js')).openProgramme(
-      account,
-      programme,
-      failedParts,
-    );
+    (await loadProgrammes()).openProgramme(account, programme, failedParts);
+
+  const warmUp = async () => {
+    const narrations = await account.narration.list();
+    await Promise.all([
+      loadProgrammes(),
+      ...narrations.map(({ id }) => account.library.open(id)),
+    ]);
+  };
 
   const whenStarted = () =>
     new Promise(resolve => {
@@ -89,6 +95,7 @@ export const createQueueLoader = account => {
   };
 
   return {
+    warmUp,
     open,
     load,
     whenWhole: () => growing,
