@@ -11,6 +11,7 @@ import { createArchiveStore } from './stores/archive.js';
 import { createBibleStore } from './stores/bible.js';
 import { createBooksStore } from './stores/books.js';
 import { createDraftsStore } from './stores/drafts.js';
+import { createFastingStore } from './stores/fasting.js';
 import { openFocusStore } from './stores/focus.js';
 import { createGroupsStore } from './stores/groups.js';
 import { openHabitsStore } from './stores/habits.js';
@@ -29,6 +30,7 @@ import { createSharedPlansStore } from './stores/sharedPlans.js';
 import { createStudyStore } from './stores/study.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
+import { createWorshipStore } from './stores/worship.js';
 
 /**
  * Assembles one signed-in user's services and stores. Each takes what it needs
@@ -68,6 +70,8 @@ export const openAccount = async (app, { user, backend }) => {
   account.prayer = createPrayerStore(account);
   account.prayerImport = createPrayerImportStore(account);
   account.journal = createJournalStore(account);
+  account.fasting = createFastingStore(account);
+  account.worship = createWorshipStore(account);
   account.groups = createGroupsStore(account);
   account.plans = createPlansStore(account);
   account.sharedPlans = createSharedPlansStore(account);

@@ -48,6 +48,14 @@ const COUNTERS = {
       .flatMap(([, page]) => Object.keys(page)).length,
   }),
 
+  songs: parts => ({
+    songs: new Set(
+      parts
+        .get('contents')
+        .map(({ title }) => title.replace(/, part \d+$/, '')),
+    ).size,
+  }),
+
   dictionary: parts => ({ terms: parts.get('terms').length }),
   topics: parts => ({ terms: parts.get('terms').length }),
 };

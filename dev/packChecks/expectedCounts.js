@@ -30,6 +30,8 @@ export const EXPECTED_COUNTS = {
     entries: entries('lexicon-strongs-greek') - 101,
   },
   hebrew: { entries: entries('lexicon-strongs-hebrew') },
+  hymns: { songs: entries('hymns') },
+  psalter: { songs: entries('psalter-scottish-1650') },
   // A term that comes twice has its articles joined.
   easton: { terms: entries('dictionary-easton') - 2 },
   torrey: { terms: entries('topics-torrey') - 1 },

@@ -85,6 +85,7 @@ export const ROUTES = {
   fastEditor: 'FastEditor',
   fast: 'Fast',
   familyWorship: 'FamilyWorship',
+  worshipHistory: 'WorshipHistory',
   worshipSession: 'WorshipSession',
   stats: 'Stats',
   study: 'Study',

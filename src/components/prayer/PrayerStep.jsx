@@ -6,8 +6,8 @@ import Text from '../common/Text';
 import Scripture from '../scripture/Scripture';
 import CardMark from './CardMark';
 
-/** One card as it is prayed: its words, then Scripture to pray. */
-const PrayerStep = ({ card }) => {
+/** One card as it is prayed: its words, then Scripture to pray. `variant` sets both in one type. */
+const PrayerStep = ({ card, variant }) => {
   const today = useToday();
 
   return (
@@ -18,10 +18,14 @@ const PrayerStep = ({ card }) => {
           {card.title}
         </Text>
       </View>
-      {Boolean(card.body) && <Text selectable>{card.body}</Text>}
+      {Boolean(card.body) && (
+        <Text selectable variant={variant}>
+          {card.body}
+        </Text>
+      )}
       <View className="gap-4 border-t border-line pt-4">
         {passagesFor(card, today).map(passage => (
-          <Scripture key={passage} passage={passage} />
+          <Scripture key={passage} passage={passage} variant={variant} />
         ))}
       </View>
     </Card>

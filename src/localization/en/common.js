@@ -16,6 +16,8 @@ export default {
   delete: 'Delete',
   share: 'Share',
   search: 'Search',
+  noMatch: 'Nothing has those words.',
+  searchForMore: 'Search to find the others.',
   clear: 'Clear',
   copy: 'Copy',
   copied: 'Copied',

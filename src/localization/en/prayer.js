@@ -16,6 +16,11 @@ export default {
     person: 'Person',
     topic: 'Topic',
   },
+  linked: {
+    title: 'Prayer cards',
+    choose: 'Choose who and what to pray for',
+    none: 'You have no cards to choose from. Write one on the Pray tab.',
+  },
   cards_one: '{{count}} card',
   cards_other: '{{count}} cards',
   begin: 'Begin guided prayer',

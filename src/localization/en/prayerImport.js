@@ -15,8 +15,6 @@ export default {
   include: 'Import {{title}}',
   addTo: 'Add to {{title}}',
   findCard: 'Search cards',
-  noCard: 'No card has those words.',
-  moreCards: 'Search to find the other cards.',
   import_one: 'Import {{count}} item',
   import_other: 'Import {{count}} items',
   imported_one: '{{count}} item imported',

@@ -16,6 +16,8 @@ export default {
   delete: 'Eliminar',
   share: 'Compartir',
   search: 'Buscar',
+  noMatch: 'No hay nada con esas palabras.',
+  searchForMore: 'Busca para encontrar el resto.',
   clear: 'Borrar',
   copy: 'Copiar',
   copied: 'Copiado',

@@ -16,6 +16,11 @@ export default {
     person: 'Persona',
     topic: 'Tema',
   },
+  linked: {
+    title: 'Tarjetas de oración',
+    choose: 'Elige por quién y por qué orar',
+    none: 'No tienes tarjetas para elegir. Escribe una en la pestaña Orar.',
+  },
   cards_one: '{{count}} tarjeta',
   cards_other: '{{count}} tarjetas',
   begin: 'Iniciar oración guiada',

@@ -17,8 +17,6 @@ export default {
   include: 'Importar {{title}}',
   addTo: 'Añadir a {{title}}',
   findCard: 'Buscar tarjetas',
-  noCard: 'Ninguna tarjeta tiene esas palabras.',
-  moreCards: 'Busca para encontrar las demás tarjetas.',
   import_one: 'Importar {{count}} elemento',
   import_other: 'Importar {{count}} elementos',
   imported_one: '{{count}} elemento importado',

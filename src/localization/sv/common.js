@@ -16,6 +16,8 @@ export default {
   delete: 'Radera',
   share: 'Dela',
   search: 'Sök',
+  noMatch: 'Inget innehåller de orden.',
+  searchForMore: 'Sök för att hitta resten.',
   clear: 'Rensa',
   copy: 'Kopiera',
   copied: 'Kopierat',

@@ -16,6 +16,11 @@ export default {
     person: 'Person',
     topic: 'Ämne',
   },
+  linked: {
+    title: 'Bönekort',
+    choose: 'Välj vem och vad du vill be för',
+    none: 'Du har inga kort att välja bland. Skriv ett under fliken Be.',
+  },
   cards_one: '{{count}} kort',
   cards_other: '{{count}} kort',
   begin: 'Börja guidad bön',

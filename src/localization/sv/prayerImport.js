@@ -16,8 +16,6 @@ export default {
   include: 'Importera {{title}}',
   addTo: 'Lägg till i {{title}}',
   findCard: 'Sök bland korten',
-  noCard: 'Inget kort har de orden.',
-  moreCards: 'Sök för att hitta de övriga korten.',
   import_one: 'Importera {{count}} böneämne',
   import_other: 'Importera {{count}} böneämnen',
   imported_one: '{{count}} böneämne importerades',

@@ -7,6 +7,8 @@ import {
   faHighlighter,
   faScroll,
   faLock,
+  faHourglassHalf,
+  faPeopleRoof,
 } from '@fortawesome/free-solid-svg-icons';
 import { ROUTES } from '../../constants/routes.js';
 
@@ -23,5 +25,11 @@ export const MODULES = [
   { route: ROUTES.study, icon: faComments, titleKey: 'study.title' },
   { route: ROUTES.books, icon: faBookmark, titleKey: 'books.title' },
   { route: ROUTES.stats, icon: faChartSimple, titleKey: 'stats.title' },
+  { route: ROUTES.fasting, icon: faHourglassHalf, titleKey: 'fasting.title' },
+  {
+    route: ROUTES.familyWorship,
+    icon: faPeopleRoof,
+    titleKey: 'worship.title',
+  },
   { route: ROUTES.focus, icon: faLock, titleKey: 'focus.title' },
 ];
