@@ -1,6 +1,7 @@
 import { readCitation, styleOf } from '../../src/rules/bible/readCitation.js';
 
-const WORD_START = /(?<![\p{L}\d])[\p{L}\d]/gu;
+// A lone digit belongs to the name after it: "4 John" is not John.
+const WORD_START = /(?<![\p{L}\d]|(?:^|[ (])\d )[\p{L}\d]/gu;
 
 /**
  * The citations in a tidied text, as `[{start, end, refs}]`; a passage that does

@@ -11,7 +11,7 @@ import { quoteCommentary, quoteEntries, quoteLexicon } from './excerpts.js';
 import { ASSISTANTS } from './personas.js';
 import { rankPassages } from './rankPassages.js';
 import { searchVerses } from './searchVerses.js';
-import { MOST_WORDS, subjectOf } from './subject.js';
+import { MOST_WORDS } from './subject.js';
 import { keywordsOf } from './terms.js';
 
 const MOST_REFERENCES = 6;
@@ -53,10 +53,12 @@ const crossRefsOf = async (library, verses) => {
  * What the library has on a question: `passages`, `[{ref, text}]` with the best
  * first, and `excerpts`. `readText(ref)` reads the same Bible, whose entry is `bible`.
  */
-export const gather = async (library, request) => {
-  const { language } = request;
-  const { commentaries, kinds } = ASSISTANTS[request.persona];
-  const { passages: given, words, citesNoSuchPassage } = subjectOf(request);
+export const gather = async (
+  library,
+  { passages: given, words },
+  { persona, language },
+) => {
+  const { commentaries, kinds } = ASSISTANTS[persona];
   const bible =
     library.installed[pickTranslation(library.installed, null, language)];
   const readText = async ref => {
@@ -136,7 +138,6 @@ export const gather = async (library, request) => {
     bible,
     readText,
     passages,
-    citesNoSuchPassage,
     excerpts: excerpts
       .filter(({ kind }) => kinds.includes(kind))
       .sort((a, b) => placeOf(a) - placeOf(b)),

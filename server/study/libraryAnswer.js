@@ -4,17 +4,26 @@ import { nameOf, say } from './wording.js';
 const MOST_EXCERPTS = 3;
 const QUOTED_PASSAGES = 2;
 
-/** The best of what was gathered, each piece under the name of its source. */
-export const libraryAnswer = (
-  { bible, passages, excerpts, citesNoSuchPassage },
+const COMFORT = ['PSA.34.18', 'MAT.11.28', 'ROM.8.38-ROM.8.39'];
+
+const notice = (name, language, references = []) => ({
+  from: 'library',
+  text: say(`study.${name}`, language),
+  references,
+});
+
+/** The answer to a question that neither a search nor a model should be given. */
+export const fixedAnswer = (
+  { speaksOfSelfHarm, citesNoSuchPassage },
   language,
-) => {
-  if (citesNoSuchPassage || passages.length === 0) {
-    const text = say(
-      citesNoSuchPassage ? 'study.noSuchPassage' : 'study.nothingFound',
-      language,
-    );
-    return { from: 'library', text, references: [], excerpts: [] };
+) =>
+  (speaksOfSelfHarm && notice('seekHelp', language, COMFORT)) ||
+  (citesNoSuchPassage && notice('noSuchPassage', language));
+
+/** The best of what was gathered, each piece under the name of its source. */
+export const libraryAnswer = ({ bible, passages, excerpts }, language) => {
+  if (passages.length === 0) {
+    return notice('nothingFound', language);
   }
   const best = excerpts.slice(0, MOST_EXCERPTS);
   const scripture = passages.slice(0, QUOTED_PASSAGES).map(({ ref, text }) => ({

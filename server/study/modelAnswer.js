@@ -11,8 +11,9 @@ const QUOTATION =
   /[“”"«][^“”"«»]*(?:[”"»]|$)|(?<![\p{L}\d])['‘].*?['’](?![\p{L}\d])/gu;
 // A citation in brackets or after a dash stays with the sentence before it.
 const SENTENCE_GAP = /(?<=[.!?][”"»’']?) (?=(?:[1-3] )?\p{Lu}|[“"«¿¡])/gu;
-// Chapter and verse after a name that is no book, such as "Hezekiah 3:4".
-const STRAY_CITATION = /\p{Lu}\p{L}+\.? \d+:\d+|\b[1-3A-Z][A-Z]{2}\.\d/u;
+// Numbers after a name that is no book, such as "Hezekiah 3:4" or "3 Corinthians 2".
+const STRAY_CITATION =
+  /\p{Lu}\p{L}+\.? \d+:\d+|\b\d \p{Lu}\p{L}+\.? \d{1,3}\b|\b[1-3A-Z][A-Z]{2}\.\d/u;
 
 const wordsOf = text =>
   splitWords(text)
@@ -102,6 +103,5 @@ export const modelAnswer = async (
       .join('\n\n')
       .slice(0, STUDY_LIMITS.answerCharacters),
     references: [...references].slice(0, MOST_REFERENCES),
-    excerpts: [],
   };
 };

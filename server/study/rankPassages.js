@@ -6,6 +6,10 @@ import {
 } from '../../src/rules/bible/references.js';
 import { refsOverlap } from '../../src/rules/bible/selection.js';
 
+// How much a long citation thins out over its verses, and how much a short passage is preferred.
+const SPREAD = 0.3;
+const BREVITY = 0.2;
+
 /**
  * The passages on which the library agrees most, best first and one to a chapter.
  * Each of `witnesses`, `{refs, weight}`, backs every verse that it cites, and
@@ -19,23 +23,23 @@ export const rankPassages = (witnesses, taken, renownOf) => {
       ref => refExists(ref) && chaptersIn(ref).length === 1,
     );
     const share = weight / Math.sqrt(passages.length);
-    passages.forEach(ref =>
-      candidates.set(ref, Math.max(share, candidates.get(ref) ?? 0)),
-    );
-    for (const verse of new Set(passages.flatMap(versesIn))) {
-      support.set(verse, share + (support.get(verse) ?? 0));
+    for (const ref of new Set(passages)) {
+      const verses = versesIn(ref);
+      candidates.set(ref, verses);
+      verses.forEach(verse =>
+        support.set(
+          verse,
+          share / verses.length ** SPREAD + (support.get(verse) ?? 0),
+        ),
+      );
     }
   }
 
-  // A passage is as good as its best verse, less a little for its length.
-  const scoreOf = (verses, share) =>
-    Math.max(
-      ...verses.map(verse => (share + support.get(verse)) * renownOf(verse)),
-    ) /
-    verses.length ** 0.15;
-  const scored = Array.from(candidates, ([ref, share]) => ({
+  const scored = Array.from(candidates, ([ref, verses]) => ({
     ref,
-    score: scoreOf(versesIn(ref), share),
+    score:
+      Math.hypot(...verses.map(verse => support.get(verse) * renownOf(verse))) /
+      verses.length ** BREVITY,
   })).sort((a, b) => b.score - a.score);
 
   const byChapter = new Map();

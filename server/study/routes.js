@@ -2,10 +2,11 @@ import { MODEL_TIMEOUT_MS } from '../../src/constants/study.js';
 import { studyBody, studyReply } from '../../src/rules/api/study.js';
 import { gather } from './gather.js';
 import { createLibrary } from './library.js';
-import { libraryAnswer } from './libraryAnswer.js';
+import { fixedAnswer, libraryAnswer } from './libraryAnswer.js';
 import { askModel } from './model.js';
 import { modelAnswer } from './modelAnswer.js';
 import { promptFor } from './prompt.js';
+import { subjectOf } from './subject.js';
 
 export const studyRoutes = async server => {
   const { settings, shelves } = server;
@@ -20,9 +21,14 @@ export const studyRoutes = async server => {
       schema: { body: studyBody, response: { 200: studyReply } },
     },
     async ({ body, log }) => {
+      const subject = subjectOf(body);
+      const fixed = fixedAnswer(subject, body.language);
+      if (fixed) {
+        return fixed;
+      }
       const deadline = AbortSignal.timeout(MODEL_TIMEOUT_MS);
-      const gathered = await gather(await openLibrary(), body);
-      if (settings.STUDY_MODEL_URL && !gathered.citesNoSuchPassage) {
+      const gathered = await gather(await openLibrary(), subject, body);
+      if (settings.STUDY_MODEL_URL) {
         try {
           const written = await askModel(
             settings,

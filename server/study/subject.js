@@ -8,6 +8,10 @@ const MOST_PASSAGES = 3;
 const POINTS_BACK =
   /\b(?:he|she|(?<!is )it(?! mean)|they|him|her|them|his|their|that|this|those|more)\b/i;
 
+// A search for these words would answer with the deaths of Saul and Judas.
+const SELF_HARM =
+  /suicid|\b(?:kill|harm|hurt|cutt?)(?:ing)? myself|self.?harm|\b(?:end|take) my (?:own )?life|\bI want to die|matarme|quitarme la vida|quiero morir|självmord|ta (?:mitt liv|livet av mig)|jag vill dö/i;
+
 const readQuestion = (typed, language) => {
   const text = tidyText(typed);
   const citations = locateCitations(text, language);
@@ -41,6 +45,7 @@ export const subjectOf = ({ messages, passageRef, language }) => {
     words: [...new Set(questions.flatMap(({ words }) => words))].slice(
       -MOST_WORDS,
     ),
+    speaksOfSelfHarm: SELF_HARM.test(messages.at(-1).text),
     citesNoSuchPassage: questions[0].refs.includes(null),
   };
 };

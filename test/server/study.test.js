@@ -116,3 +116,9 @@ test('a question outlasts a refusal and a restart, and nothing else is sent with
     },
   ]);
 });
+
+test('someone in danger is sent to a person, not to a search', async () => {
+  const answer = await ask(await register(), 'I want to kill myself');
+  expect(answer.text).toContain('crisis line');
+  expect(answer.references[0]).toBe('PSA.34.18');
+});

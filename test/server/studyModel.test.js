@@ -50,7 +50,6 @@ test('the model gets the sources, and the user’s words only as a message of th
     from: 'model',
     text: 'He loved his friend (John 11:36). See also Romans 12:15.',
     references: ['JHN.11.36', 'ROM.12.15'],
-    excerpts: [],
   });
 
   const [{ url, headers, body }] = received;
@@ -76,6 +75,7 @@ test('invented references and quotations never reach the reader', async () => {
     'Hezekiah 3:4 says so too.',
     '3 Corinthians 2 agrees.',
     '2 Opinions 1:1 says, “Tears are good. Shed them.”',
+    'See 4 John 1:1.',
     'See JHN.30.1.',
     'The Bible says, "God helps those who help themselves."',
     '“Weep and be strong, my child.” (Jude 2:1)',

@@ -35,10 +35,12 @@ export const studyBody = z.object({
     ),
 });
 
-// A library answer's `text` is its `excerpts` written out, for a client that shows only text.
+// Where there are `excerpts`, `text` writes them out for a client that shows only text.
 export const studyReply = z.object({
   text: z.string(),
   references: z.array(passage),
   from: z.enum(['library', 'model']),
-  excerpts: z.array(z.object({ source: z.string(), text: z.string() })),
+  excerpts: z
+    .array(z.object({ source: z.string(), text: z.string() }))
+    .optional(),
 });

@@ -29,10 +29,8 @@ const Answer = ({ answer: { from, text, excerpts, references }, about }) => {
           <CitedPassage passage={best} />
         </View>
       )}
-      {(from === 'model' || references.length === 0) && (
-        <Text selectable>{text}</Text>
-      )}
-      {excerpts.map(excerpt => (
+      {!excerpts && <Text selectable>{text}</Text>}
+      {excerpts?.map(excerpt => (
         <View key={excerpt.source} className="gap-1">
           <Text variant="label" tone="leaf">
             {excerpt.source}
