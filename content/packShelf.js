@@ -85,10 +85,13 @@ export const openShelf = (folder, isWanted = () => true) => {
     return entry;
   };
 
+  const readRange = (file, offset, length) =>
+    readFileRange(path.join(folder, file), offset, length);
+
   const open = id => {
-    const file = path.join(folder, find(id).file);
-    return openPack((offset, length) => readFileRange(file, offset, length));
+    const { file } = find(id);
+    return openPack((offset, length) => readRange(file, offset, length));
   };
 
-  return { folder, list, find, isCurrent, build, open };
+  return { folder, list, find, isCurrent, build, readRange, open };
 };

@@ -18,6 +18,7 @@ const readParts = (pack, prefix) =>
 
 async function* sections({ id }, library) {
   for (const chapter of CHAPTERS) {
+    await pause();
     const found = [];
     for (const { kind, spans } of await library.readChapter(id, chapter)) {
       if (kind === 'heading') {

@@ -1,5 +1,3 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
 import { pickTranslation } from '../../src/rules/bible/translations.js';
 import { createPackReader } from '../../src/rules/packs/packReader.js';
 import { ENTRY_READERS } from './entries.js';
@@ -7,18 +5,15 @@ import { indexEntries } from './entryIndex.js';
 
 /** Gives a function that opens the library as it now stands, since packs arrive while a server runs. */
 export const createLibrary = shelves => {
+  const shelfOf = new Map();
   let installed;
   let indexed;
 
   const reader = createPackReader({
     findEntry: id => installed[id],
     packFiles: {
-      readRange: async (file, position, length) => {
-        const handle = await fs.open(file);
-        const bytes = new Uint8Array(length);
-        await handle.read(bytes, { position }).finally(() => handle.close());
-        return bytes;
-      },
+      readRange: (file, ...range) =>
+        shelfOf.get(file).readRange(file, ...range),
     },
   });
 
@@ -36,14 +31,13 @@ export const createLibrary = shelves => {
   };
 
   return async () => {
-    installed = Object.fromEntries(
-      shelves.flatMap(({ list, folder }) =>
-        list().map(entry => [
-          entry.id,
-          { ...entry, file: path.join(folder, entry.file) },
-        ]),
-      ),
-    );
+    installed = {};
+    for (const shelf of shelves) {
+      for (const entry of shelf.list()) {
+        installed[entry.id] = entry;
+        shelfOf.set(entry.file, shelf);
+      }
+    }
     return { ...reader, installed, ...(await openEntryIndex()) };
   };
 };
