@@ -62,20 +62,14 @@ export const bookForm = z
       : refuse(context, 'books.errors.headStart', ['headStart']),
   );
 
-/** Where the reader was at the end of `date`, leaving out the session being edited. */
-export const placeOn = ({ book, sessions }, date, edited) =>
-  book.headStart +
-  sumOf(
-    sessions.filter(
-      session => session.date <= date && session.id !== edited?.id,
-    ),
-  );
+/** Where the reader is, leaving out the session being edited. */
+export const placeWithout = ({ book, sessions }, edited) =>
+  book.headStart + sumOf(sessions) - (edited?.amount ?? 0);
 
 /** Reads a `number` as an amount or as a place, as `mode` says, and gives `{amount, date}`. */
 export const sessionForm = (reading, edited) => {
-  const { book, sessions } = reading;
-  const own = edited?.amount ?? 0;
-  const room = Math.max(book.total - book.headStart - sumOf(sessions), 0) + own;
+  const place = placeWithout(reading, edited);
+  const room = Math.max(reading.book.total - place, edited?.amount ?? 0);
   return z
     .object({
       mode: z.enum(['amount', 'place']),
@@ -83,8 +77,7 @@ export const sessionForm = (reading, edited) => {
       date: dayField,
     })
     .transform(({ mode, number, date }, context) => {
-      const amount =
-        mode === 'place' ? number - placeOn(reading, date, edited) : number;
+      const amount = mode === 'place' ? number - place : number;
       if (amount < 1) {
         return refuse(context, 'books.errors.notFurther', ['number']);
       }

@@ -36,7 +36,7 @@ const PeriodProgress = ({ reading }) => {
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {isDue(reading) ? (
+        {isDue(reading) && period.last > today && (
           <Chip
             label={
               leftToday > 0
@@ -44,7 +44,8 @@ const PeriodProgress = ({ reading }) => {
                 : t('books.onPace')
             }
           />
-        ) : (
+        )}
+        {!isDue(reading) && (
           <Chip
             tone="leaf"
             icon={faCheck}

@@ -12,7 +12,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useToday } from '../../../context/useCalendar.js';
 import { useForm } from '../../../context/useForm.js';
 import { useFormat } from '../../../context/useFormat.js';
-import { placeOn, sessionForm } from '../../../rules/books/forms.js';
+import { placeWithout, sessionForm } from '../../../rules/books/forms.js';
 import { isWithin } from '../../../rules/spans.js';
 
 /** Logs reading as an amount or as the place reached, or edits a `session`. */
@@ -79,7 +79,7 @@ const SessionSheet = ({ reading, session, date, onClose }) => {
         label={t(`books.fields.${mode}.${book.unit}`)}
         hint={t('books.soFar', {
           progress: t(`books.progress.${book.unit}`, {
-            done: placeOn(reading, day, session),
+            done: placeWithout(reading, session),
             count: book.total,
           }),
         })}

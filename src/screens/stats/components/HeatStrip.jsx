@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 
-// A fuller day is larger as well as darker, so that colour is not the only sign.
+// A fuller day is also larger, so that colour is not the only sign.
 const MARKS = {
-  none: { tone: 'line', side: 0.5 },
-  some: { tone: 'sprout', side: 2 },
+  none: { tone: 'line', side: 1.5 },
+  some: { tone: 'sprout', side: 2.5 },
   most: { tone: 'sprout', side: 4 },
   all: { tone: 'leaf', side: 5.5 },
 };
