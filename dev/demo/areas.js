@@ -9,3 +9,4 @@ export { plans } from './plans.js';
 export { prayer } from './prayer.js';
 export { study } from './study.js';
 export { worship } from './worship.js';
+export { stats } from './stats.js';
