@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import './global.css';
+import GestureRoot from './src/components/common/GestureRoot';
 import ToastHost from './src/components/common/ToastHost';
 import { AppProvider } from './src/context/AppContext';
 import * as device from './src/device';
@@ -22,7 +22,7 @@ const App = () => {
   useEffect(launch, []);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         {error && (
           <LaunchFailed
@@ -38,7 +38,7 @@ const App = () => {
           </AppProvider>
         )}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
 

@@ -64,3 +64,8 @@ textarea:focus-visible {
   src: url('../assets/fonts/RedditSans-SemiBold.ttf');
   font-display: swap;
 }
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition: none !important;
+  }
+}

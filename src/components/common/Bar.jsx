@@ -1,10 +1,9 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useFill } from './useFill.js';
+import { MOTION_MS } from '../../constants/tokens.js';
+import Eased from './Eased';
 
 const Bar = ({ progress, label, thick, className = '' }) => {
-  const fill = useFill(progress);
-  const width = useAnimatedStyle(() => ({ width: `${fill.value * 100}%` }));
+  const percent = Math.min(progress || 0, 1) * 100;
 
   return (
     <View
@@ -13,12 +12,16 @@ const Bar = ({ progress, label, thick, className = '' }) => {
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(Math.min(progress || 0, 1) * 100)}
+      aria-valuenow={Math.round(percent)}
       className={`overflow-hidden rounded bg-line ${className}`}
     >
-      <Animated.View style={width}>
+      <Eased
+        property="width"
+        ms={MOTION_MS.fill}
+        style={{ width: `${percent}%` }}
+      >
         <View className={`rounded bg-leaf ${thick ? 'h-2' : 'h-1.5'}`} />
-      </Animated.View>
+      </Eased>
     </View>
   );
 };

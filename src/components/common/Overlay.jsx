@@ -1,31 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { MOTION_MS } from '../../constants/tokens.js';
 import { ThemeScope } from '../../context/ThemeContext';
+import Eased from './Eased';
 
 const RISE = 32;
 const PANEL = { width: '100%', maxHeight: '85%' };
 
 /** The scrim and rising panel under Sheet and Dialog. Mount it to open it. */
 const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
-  const offset = useSharedValue(RISE);
-  const rise = useAnimatedStyle(() => ({
-    transform: [{ translateY: offset.value }],
-  }));
+  const [translateY, setTranslateY] = useState(RISE);
   useEffect(() => {
-    offset.set(
-      withTiming(0, {
-        duration: MOTION_MS.enter,
-        easing: Easing.out(Easing.cubic),
-      }),
-    );
-  }, [offset]);
+    const frame = requestAnimationFrame(() => setTranslateY(0));
+    return () => cancelAnimationFrame(frame);
+  }, []);
 
   return (
     <Modal
@@ -52,9 +40,13 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
             pointerEvents="box-none"
             className={`flex-1 items-center ${centred ? 'justify-center px-4' : 'justify-end'}`}
           >
-            <Animated.View style={[PANEL, { maxWidth }, rise]}>
+            <Eased
+              property="transform"
+              ms={MOTION_MS.enter}
+              style={[PANEL, { maxWidth, transform: [{ translateY }] }]}
+            >
               {children}
-            </Animated.View>
+            </Eased>
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>

@@ -1,10 +1,6 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { useFill } from './useFill.js';
-
-const Arc = Animated.createAnimatedComponent(Circle);
+import Arc from './Arc';
 
 const STROKES = { 48: 3, 64: 8, 120: 11, 180: 20 };
 
@@ -27,10 +23,7 @@ const Ring = ({
     fill: 'none',
   };
   const length = 2 * Math.PI * circle.r;
-  const fill = useFill(progress);
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: length * (1 - fill.value),
-  }));
+  const share = Math.min(progress || 0, 1);
 
   return (
     <View
@@ -38,18 +31,17 @@ const Ring = ({
       style={{ width: size, height: size }}
     >
       <View aria-hidden className="absolute inset-0 -rotate-90">
-        <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors[track]} />
-          {progress > 0 && (
-            <Arc
-              {...circle}
-              stroke={colors[tone]}
-              strokeLinecap="round"
-              strokeDasharray={length}
-              animatedProps={animatedProps}
-            />
-          )}
-        </Svg>
+        <Arc
+          size={size}
+          track={{ ...circle, stroke: colors[track] }}
+          arc={{
+            ...circle,
+            stroke: share > 0 ? colors[tone] : 'none',
+            strokeLinecap: 'round',
+            strokeDasharray: length,
+          }}
+          gap={length * (1 - share)}
+        />
       </View>
       {children}
     </View>

@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
+import LongList from '../common/LongList';
 import { useColumn } from '../common/useColumn.js';
 import { useOpenAtRow } from '../common/useOpenAtRow.js';
 import CreedUnit from './CreedUnit';
 
 /** A scrolling run of units. The rest of its props go to the list. */
 const CreedUnits = ({ units, hidesAnswers, opensAt, ...props }) => (
-  <FlashList
+  <LongList
     data={units}
     extraData={hidesAnswers}
     keyExtractor={unit => unit.ref}

@@ -22,13 +22,14 @@ import { scriptProps } from './scripts.js';
 /**
  * A passage's text and reference, in the reader's translation unless one is given.
  * A long press opens the verse menu, and so does a tap unless `onPress` takes it.
- * `onGrove` is for a feature card.
+ * `byVerse` sets each verse apart, and `onGrove` is for a feature card.
  */
 const Scripture = ({
   passage,
   translation: given,
   variant = 'reading',
   numberOfLines,
+  byVerse,
   onGrove,
   onPress,
 }) => {
@@ -82,7 +83,9 @@ const Scripture = ({
             TYPE_SIZES[variant] ?? TYPE_SIZES.body,
           )}
         >
-          {joinVerses(verses)}
+          {byVerse
+            ? verses.map(verse => verse.text).join('\n\n')
+            : joinVerses(verses)}
         </Text>
         {omitted.length > 0 && (
           <Text variant="small" tone={softTone} numberOfLines={2}>

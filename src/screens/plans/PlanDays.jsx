@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import LongList from '../../components/common/LongList';
 import Header from '../../components/common/Header';
 import ListCard from '../../components/common/ListCard';
 import Screen from '../../components/common/Screen';
@@ -68,7 +68,7 @@ const PlanDays = ({ route: { params } }) => {
         <Header title={plan.title} overline={t('plans.detail.allDays')} />
       }
     >
-      <FlashList
+      <LongList
         data={days}
         keyExtractor={day => day.id}
         renderItem={renderDay}

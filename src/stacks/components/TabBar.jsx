@@ -6,6 +6,7 @@ import { useLayout } from '../../context/useLayout.js';
 import TabButton from './TabButton';
 import { useIsKeyboardShown } from './useIsKeyboardShown.js';
 import { useReminderTaps } from './useReminderTaps.js';
+import { useTabPreload } from './useTabPreload.js';
 
 const PILL = {
   width: '100%',
@@ -22,6 +23,7 @@ const TabBar = ({ state, descriptors, navigation }) => {
   const isTucked =
     !isWide && descriptors[state.routes[state.index].key].options.isTucked;
   useReminderTaps(navigation);
+  useTabPreload(navigation);
 
   // The chosen tab's stack answers the event by returning to its root.
   const press = route => {

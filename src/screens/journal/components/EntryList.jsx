@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
+import LongList from '../../../components/common/LongList';
 import EntryCard from './EntryCard';
-
-const STAY_PUT = { disabled: true };
 
 /** Draws only the entries in view, so that only their photos are fetched and opened. */
 const EntryList = ({ entries, padding, header, footer, ...card }) => (
-  <FlashList
+  <LongList
     data={entries}
     keyExtractor={entry => entry.id}
     renderItem={({ item }) => (
@@ -16,7 +14,6 @@ const EntryList = ({ entries, padding, header, footer, ...card }) => (
     )}
     contentContainerStyle={padding}
     keyboardShouldPersistTaps="handled"
-    maintainVisibleContentPosition={STAY_PUT}
     ListHeaderComponent={<View className="gap-3 pb-2">{header}</View>}
     ListFooterComponent={<View className="gap-3 pt-1">{footer}</View>}
   />

@@ -1,8 +1,8 @@
 import { faMagnifyingGlass, faPen } from '@fortawesome/free-solid-svg-icons';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import LongList from '../../../components/common/LongList';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
@@ -88,7 +88,7 @@ const ImportPreview = ({ found, onChange, onEditText, onStarted }) => {
         </>
       }
     >
-      <FlashList
+      <LongList
         data={rows}
         renderItem={renderRow}
         getItemType={row => row.kind}

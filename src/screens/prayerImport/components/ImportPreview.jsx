@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import LongList from '../../../components/common/LongList';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import StepScreen from '../../../components/common/StepScreen';
@@ -66,7 +66,7 @@ const ImportPreview = ({ list: { items, unusedColumns }, onBack, onAdded }) => {
         />
       }
     >
-      <FlashList
+      <LongList
         data={rows}
         contentContainerStyle={sides}
         renderItem={({ item, index }) => (

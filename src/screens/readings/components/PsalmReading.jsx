@@ -14,7 +14,7 @@ const PsalmReading = ({ date, part }) => {
       <Text variant="title" level={2}>
         {t(`readings.psalmFor.${part}`)}
       </Text>
-      <Scripture passage={psalmFor(date, part)} />
+      <Scripture passage={psalmFor(date, part)} byVerse />
       <FinishButton habit={part} />
       <Text variant="small" tone="inkSoft" className="mt-4">
         {t('readings.withoutSpurgeon')}

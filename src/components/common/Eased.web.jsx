@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+
+// A browser eases styles by itself, which keeps Reanimated out of the first script.
+const Eased = ({ property, ms, style, ...props }) => (
+  <View
+    className="ease-out"
+    style={[
+      { transitionProperty: property, transitionDuration: `${ms}ms` },
+      style,
+    ]}
+    {...props}
+  />
+);
+
+export default Eased;
