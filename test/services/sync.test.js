@@ -152,3 +152,54 @@ test('Undo keeps what another device wrote meanwhile', async () => {
   await undo();
   expect(await bodies(first)).toEqual(['start\nsecond']);
 });
+
+test('what was deleted or taken back after a backup stays so after its restore', async () => {
+  const [phone, tablet] = [await world.addPhone(), await world.addPhone()];
+  const { bible, habits } = phone.account;
+  const [cut, deleted] = [
+    await write(phone, 'kept\nregretted'),
+    await write(phone, 'gone'),
+  ];
+  await habits.setWeekStart(3);
+  await syncAll(phone, tablet);
+  const restore = await world.backend.backUp();
+  await write(phone, 'kept', cut);
+  await bible.removeNote(deleted.id);
+  await habits.setWeekStart(null);
+  await syncAll(phone, tablet);
+
+  await restore();
+  await syncAll(phone, tablet);
+  for (const each of [phone, tablet, await world.addPhone()]) {
+    expect(await bodies(each)).toEqual(['kept']);
+    expect(await each.account.records.list('calendarPrefs')).toMatchObject([
+      { weekStart: null },
+    ]);
+  }
+});
+
+test('what another device wrote since a restore is merged, not replaced', async () => {
+  const phone = await world.addPhone();
+  const note = await write(phone, 'first');
+  await syncAll(phone);
+  const restore = await world.backend.backUp();
+  await write(phone, 'first\nbefore', note);
+  await syncAll(phone);
+
+  await restore();
+  const tablet = await world.addPhone();
+  await write(tablet, 'first\nafter', note);
+  await syncAll(tablet, phone);
+  expect(await bodies(tablet)).toEqual(['first\nafter\nbefore']);
+});
+
+test('adding a verse on an offline device keeps the schedule that it has on another', async () => {
+  const [phone, tablet] = [await world.addPhone(), await world.addPhone()];
+  const { id } = await phone.account.memory.add('web', 'JHN.3.16');
+  await phone.account.memory.grade(id, { mode: 'full', accuracy: 100 });
+  await tablet.account.memory.add('web', 'JHN.3.16');
+  await syncAll(phone, tablet);
+  expect(await phone.account.records.list('memoryVerses')).toMatchObject([
+    { interval: 1, ease: 2.6, dueDate: '2027-01-08' },
+  ]);
+});

@@ -40,6 +40,8 @@ const mergeField = (isProse, base, ours, theirs) => {
     : ours;
 };
 
+const same = (a, b, fields) => fields.every(name => dequal(a[name], b[name]));
+
 /**
  * Three-way merge of one record's data, where null means deleted. `base` is what
  * our side started from, or null when it started from nothing.
@@ -58,11 +60,15 @@ export const mergeRecord = (
   const merged = {};
   for (const field of Object.keys({ ...theirs, ...ours })) {
     const group = together.find(fields => fields.includes(field)) ?? [field];
-    const same = (a, b) => group.every(name => dequal(a[name], b[name]));
+    // A new verse is due the day it is added, yet its schedule is untouched.
+    const telling =
+      base || !group.some(name => name in defaults)
+        ? group
+        : group.filter(name => name in defaults);
     let value;
-    if (same(ours, origin) || same(ours, theirs)) {
+    if (same(ours, origin, telling) || same(ours, theirs, group)) {
       value = theirs[field];
-    } else if (same(theirs, origin)) {
+    } else if (same(theirs, origin, telling)) {
       value = ours[field];
     } else {
       value = mergeField(

@@ -1,5 +1,5 @@
 import {
-  afterEdit,
+  afterRestore,
   afterRetry,
   newestData,
 } from '../../rules/records/queueEntry.js';
@@ -17,14 +17,15 @@ export const requeueLost = async (ledger, collection, keptRev) => {
     .list()
     .filter(({ id, rev }) => rev > keptRev && !queue.has(id));
   for (const [id, entry] of queue) {
-    if ((entry.sent ?? entry.waiting).baseRev > keptRev) {
+    const { baseRev, outdates = baseRev } = entry.sent ?? entry.waiting;
+    if (outdates > keptRev) {
       lost.push({ id, data: newestData(entry) });
     }
   }
   await collection.setEntries(
     lost.map(({ id, data }) => [
       id,
-      afterEdit(null, { data, order: ledger.nextOrder() }),
+      afterRestore({ data, order: ledger.nextOrder(), keptRev }),
     ]),
   );
   await copies.dropAfter(keptRev);
