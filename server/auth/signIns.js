@@ -87,6 +87,14 @@ export const rotateSignIn = async (db, refreshToken) => {
       .where('signInId', '=', token.signInId)
       .where('generation', '<', token.generation - KEPT_GENERATIONS)
       .execute();
+    // A token that was used twice has two successors, and only one may live on.
+    await trx
+      .updateTable('refreshTokens')
+      .set({ generation: token.generation - 1 })
+      .where('signInId', '=', token.signInId)
+      .where('generation', '=', token.generation)
+      .where('hash', '!=', token.hash)
+      .execute();
     const user = await trx
       .selectFrom('users')
       .selectAll()

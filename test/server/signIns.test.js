@@ -71,6 +71,14 @@ test('a refresh token is good until its successor is used, and then ends the sig
   expect((await post('/auth/refresh', third)).status).toBe(401);
 });
 
+test('a copied refresh token cannot start a second chain beside the first', async () => {
+  const first = await register();
+  const copied = await post('/auth/refresh', first);
+  const own = await post('/auth/refresh', first);
+  expect((await post('/auth/refresh', own)).status).toBe(200);
+  expect((await post('/auth/refresh', copied)).status).toBe(401);
+});
+
 test('changing the password needs the old one, and keeps only this device', async () => {
   const [phone, other] = [await world.addPhone(), await world.addPhone()];
   const change = password =>
