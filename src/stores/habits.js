@@ -95,6 +95,13 @@ export const openHabitsStore = async ({ storage, records, clock, onClose }) => {
         .filter(kind => !habits.some(habit => habit.kind === kind))
         .map(kind => ({ kind, enabled: false })),
     ];
+    // After a flight west or a wrong clock, a later-dated switch would undo this choice.
+    await records.removeMany(
+      'habitSwitches',
+      (await records.list('habitSwitches'))
+        .filter(({ date }) => date > clock.today())
+        .map(({ id }) => id),
+    );
     await records.saveMany(
       'habitSwitches',
       configs

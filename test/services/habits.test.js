@@ -1,3 +1,4 @@
+import { setTimeZone } from '../support/timeZone.js';
 import { setUpWorld, syncAll } from '../support/world.js';
 
 const world = setUpWorld();
@@ -88,4 +89,47 @@ test('start-up reads only the months that Today shows', async () => {
   );
   expect(phone.account.records.peek('habitLogs', ['2027-01'])).toEqual([]);
   expect(phone.account.records.peek('habitLogs', ['2026-03'])).toBeUndefined();
+});
+
+test.each([
+  ['2027-03-13', '2027-03-14', '2027-03-15'],
+  ['2027-11-06', '2027-11-07', '2027-11-08'],
+])('a streak from %s runs through the clock change', async (...days) => {
+  setTimeZone('America/New_York');
+  const phone = await withPrayerOn(days.slice(0, 2));
+  phone.device.setTime(`${days[2]}T00:30`);
+  await phone.account.habits.complete('prayer');
+  expect(streakOf(phone).current).toBe(3);
+});
+
+describe('a day finished just after midnight in Stockholm', () => {
+  const openInLosAngeles = async time => {
+    setTimeZone('Europe/Stockholm');
+    const phone = await withPrayerOn(['2027-06-08', '2027-06-09']);
+    const { habits } = phone.account;
+    phone.device.setTime('2027-06-10T00:30');
+    await habits.choose([{ kind: 'prayer' }, { kind: 'verse' }]);
+    await habits.complete('prayer');
+    await habits.complete('verse');
+    setTimeZone('America/Los_Angeles');
+    phone.device.setTime(time);
+    return world.restart(phone);
+  };
+
+  test('is still done that evening in Los Angeles', async () => {
+    const { account } = await openInLosAngeles('2027-06-10T18:00');
+    expect(account.habits.getState()).toMatchObject({
+      pending: [],
+      streak: { current: 3 },
+    });
+  });
+
+  test('does not undo a choice of habits made afterwards, on the day before', async () => {
+    const phone = await openInLosAngeles('2027-06-09T23:00');
+    await phone.account.habits.choose([{ kind: 'prayer' }]);
+    const { account } = await goTo(phone, '2027-06-10');
+    expect(account.habits.getState().chosen).toMatchObject([
+      { kind: 'prayer' },
+    ]);
+  });
 });
