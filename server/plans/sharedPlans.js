@@ -140,7 +140,8 @@ export const reportProgress = (db, copy, progress) =>
 export const removeMember = async (db, copy, userId) => {
   const shared = await findByCopy(db, copy);
   if (userId !== copy.userId) {
-    demandOwner(shared, copy);
+    // Or the removed member could come straight back by the link.
+    await revokeLink(db, copy);
   }
   const removal =
     userId === shared.ownerId

@@ -8,6 +8,7 @@ import {
 } from '../rules/api/plans.js';
 import { progressOf } from '../rules/plans/portion.js';
 
+const REPORTS = 'planReports/';
 const NO_LINK = { shareCode: null, shareUrl: null };
 
 const unlessEnded = error =>
@@ -21,10 +22,11 @@ export const createSharedPlansStore = ({
   records,
   plans,
   sync,
+  syncEngine,
   inBackground,
 }) => {
   const inOrder = pLimit(1);
-  const reportKey = id => `planReports/${id}`;
+  const reportKey = id => REPORTS + id;
 
   const measure = async plan =>
     plan.finishedOn
@@ -56,11 +58,22 @@ export const createSharedPlansStore = ({
     }),
   );
 
-  const removeMember = (plan, userId) =>
+  // A backup may show progress that has been made private since.
+  syncEngine.onRestore(async () =>
+    storage.setMany(
+      (await storage.list(REPORTS)).map(([id]) => [reportKey(id), null]),
+    ),
+  );
+
+  const dropMember = (plan, userId) =>
     backend.call('delete', `/plans/${plan.id}/members/${userId}`);
 
   return {
-    removeMember,
+    /** The link closes too, since the member has it. */
+    removeMember: async (plan, userId) => {
+      await dropMember(plan, userId);
+      await plans.change(plan.id, NO_LINK);
+    },
 
     /** Makes the plan's invite link. */
     share: async (plan, showsProgress) => {
@@ -109,7 +122,7 @@ export const createSharedPlansStore = ({
 
     /** Goes on alone with the same progress. For the owner, this ends the sharing. */
     leave: async plan => {
-      await removeMember(plan, user.id).catch(unlessEnded);
+      await dropMember(plan, user.id).catch(unlessEnded);
       await plans.change(plan.id, { ...NO_LINK, role: null });
     },
 

@@ -179,6 +179,9 @@ test('an invite previews without an account and outlasts sign-up', async ({
   await habit.click();
   await press(guest, 'Continue');
   await press(guest, 'Start today');
+  const showing = guest.getByRole('switch', { name: /see my progress/ });
+  await expect(showing).not.toBeChecked();
+  await showing.click();
   await press(guest, 'Join this plan');
   await guest.getByRole('checkbox', { name: 'Mark day 1 as read' }).click();
   await expect(shown(guest, 'Read today')).toBeVisible();

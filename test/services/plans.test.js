@@ -173,6 +173,26 @@ describe('reading together', () => {
     }
   });
 
+  test('a removed member cannot come back by the link that they hold', async () => {
+    const { sharedPlans, records } = owner.account;
+    await sharedPlans.removeMember(plan, member.account.user.id);
+    await expect(join(member)).rejects.toThrow('planLinkClosed');
+    expect((await records.get('plans', plan.id)).shareUrl).toBeNull();
+  });
+
+  test('progress that was made private is hidden again after a restore', async () => {
+    const { plans, sharedPlans, sync } = member.account;
+    const report = () =>
+      sync.run().then(() => sharedPlans.listMembers(copy.id));
+    await report();
+    const restore = await world.backend.backUp();
+    await plans.change(copy.id, { showsProgress: false });
+    await report();
+    await restore();
+    await report();
+    expect((await seenByOwner()).progress).toBeNull();
+  });
+
   test('after the owner stops, a member keeps the plan and can share it anew', async () => {
     const { sharedPlans } = member.account;
     await owner.account.sharedPlans.leave(plan);

@@ -151,7 +151,7 @@ export default {
     hidden: 'Progress is private',
     remove: 'Remove {{name}}',
     removeText:
-      'They keep their own copy. Revoke the link as well if they should not join again.',
+      'They keep their own copy. The invite link stops working, and you can make a new one.',
     confirmRemove: 'Remove',
     leave: 'Go on alone',
     leaveText: {

@@ -152,7 +152,7 @@ export default {
     hidden: 'Progreso privado',
     remove: 'Quitar a {{name}}',
     removeText:
-      'Conservará su copia. Anula también el enlace si no debe volver a unirse.',
+      'Conservará su copia. El enlace de invitación dejará de funcionar y podrás crear otro.',
     confirmRemove: 'Quitar',
     leave: 'Seguir por mi cuenta',
     leaveText: {

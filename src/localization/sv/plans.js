@@ -151,7 +151,7 @@ export default {
     hidden: 'Framstegen är privata',
     remove: 'Ta bort {{name}}',
     removeText:
-      'Personen behåller sin kopia. Återkalla också länken om hen inte ska kunna gå med igen.',
+      'Personen behåller sin kopia. Inbjudningslänken slutar fungera, och du kan skapa en ny.',
     confirmRemove: 'Ta bort',
     leave: 'Fortsätt på egen hand',
     leaveText: {

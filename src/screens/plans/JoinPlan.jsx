@@ -23,7 +23,7 @@ const JoinPlan = () => {
   const today = useToday();
   const { connect, user, sharedPlans } = useApp();
   const invite = useInvite('plan');
-  const [showsProgress, setShowsProgress] = useState(true);
+  const [showsProgress, setShowsProgress] = useState(false);
   const [startsToday, setStartsToday] = useState(true);
 
   const {

@@ -20,7 +20,7 @@ const ShareSheet = ({ plan, onClose }) => {
   const send = useShareText();
   const { sharedPlans } = useApp();
   const [showsProgress, setShowsProgress] = useState(
-    !plan.role || plan.showsProgress,
+    Boolean(plan.role) && plan.showsProgress,
   );
   const { title, shareUrl: url } = plan;
 
