@@ -12,7 +12,7 @@ import { useForm } from '../../../context/useForm.js';
 import { questionField } from '../../../rules/api/study.js';
 
 const schema = z.object({ question: questionField });
-const CHARACTERS_IN_A_LINE = 32;
+const CHARACTERS_IN_A_LINE = 26;
 const MOST_LINES = 4;
 
 /** The field for the next question, which cannot be sent while one `isWaiting`. */
