@@ -1,7 +1,7 @@
 import { KOTLIN, OBJECTIVE_C, SWIFT, readSources } from './support/sources.js';
 import { findKind, parseSource } from './support/syntaxTree.js';
 
-// Modules and methods that JavaScript calls on one platform alone.
+// Modules, methods and events that JavaScript uses on one platform alone.
 const ONLY_ON = {
   'StreamsideFocus.listApps': 'android',
   'StreamsideFocus.pickTargets': 'ios',
@@ -9,9 +9,13 @@ const ONLY_ON = {
   'StreamsideVoice.isMicrophoneDenied': 'ios',
   'StreamsideSpeech.downloadLanguage': 'android',
   'StreamsideSpeech.requestPermission': 'ios',
+  onFocusPermission: 'ios',
+  onFold: 'android',
 };
 
-const CALLS = readSources('src/device', '.js')
+const DEVICE = readSources('src/device', '.js');
+
+const CALLS = DEVICE
   .flatMap(source => findKind(parseSource(source), 'call_expression'))
   .map(call => ({
     name: call.field('function').text(),
@@ -29,6 +33,11 @@ const callsOn = platform =>
       (ONLY_ON[module] ?? ONLY_ON[`${module}.${method}`] ?? platform) ===
       platform,
   );
+
+const eventsOn = platform =>
+  DEVICE.flatMap(({ text }) => [...text.matchAll(/addListener\(\s*'(on\w+)'/g)])
+    .map(([, event]) => event)
+    .filter(event => (ONLY_ON[event] ?? platform) === platform);
 
 const functionsNamed = (source, name) =>
   findKind(parseSource(source), 'function_declaration').filter(node =>
@@ -95,3 +104,18 @@ test.each(callsOn('ios'))(
     ).toContain(labels.join(''));
   },
 );
+
+test.each(eventsOn('android'))('Kotlin emits %s', event => {
+  expect(KOTLIN.map(({ text }) => text).join()).toContain(
+    `emitDeviceEvent("${event}",`,
+  );
+});
+
+test.each(eventsOn('ios'))('Swift declares and sends %s', event => {
+  const emitter = SWIFT.find(({ text }) =>
+    new RegExp(`func supportedEvents.*"${event}"`).test(text),
+  );
+  expect(emitter?.text).toMatch(
+    new RegExp(`(sendEvent\\(withName: |emit\\()"${event}",`),
+  );
+});
