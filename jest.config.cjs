@@ -51,6 +51,8 @@ module.exports = {
       transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
       moduleNameMapper: {
         '\\.(svg|css)$': '<rootDir>/test/support/assetStub.cjs',
+        // The stand-in backend needs Node's build, which a phone's resolver passes over.
+        '^yaml$': require.resolve('yaml'),
       },
       transformIgnorePatterns: allBut([
         ...NEED_BABEL,

@@ -16,7 +16,16 @@ jest.mock('react-native-video', () => 'Video');
 jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({}));
+jest.mock('react-native-vision-camera', () => ({
+  useCameraDevice: () => ({}),
+  useCameraPermission: () => ({ hasPermission: true }),
+}));
 // Nothing is measured under Jest, and FlashList draws only what it has measured.
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
+
+Object.assign(require('react-native').NativeModules, {
+  StreamsideSpeech: { getSupport: async () => 'ready' },
+  StreamsideVoice: { isMicrophoneDenied: async () => false },
+});
