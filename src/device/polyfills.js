@@ -2,7 +2,5 @@
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import clone from '@ungap/structured-clone';
 
-globalThis.structuredClone ??= clone;
 globalThis.TextDecoder ??= TextDecoder;

@@ -4,7 +4,14 @@ import { AppState } from 'react-native';
 
 export const serverUrl = API_URL ?? '';
 
-export const getLocale = () => Intl.DateTimeFormat().resolvedOptions().locale;
+// Every row of a list may ask, and Hermes is slow to build a formatter.
+let locale;
+AppState.addEventListener('change', () => {
+  locale = undefined;
+});
+
+export const getLocale = () =>
+  (locale ??= Intl.DateTimeFormat().resolvedOptions().locale);
 
 /** Calls back when the app returns to the foreground or the network comes back. */
 export const onWake = listener => {

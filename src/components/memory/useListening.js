@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
+import { useApp } from '../../context/AppContext';
 import { listenOnce, requestPermission } from '../../device/recognition';
 import { Refusal } from '../../rules/Refusal.js';
 import { keepListening } from '../../rules/memory/listening.js';
 
 /** The microphone, from `start()` until `stop()` resolves the transcript or the screen closes. */
 export const useListening = ({ locale, recheck }) => {
+  const { player } = useApp();
   const [isListening, setIsListening] = useState(false);
   const [heard, setHeard] = useState('');
   const [error, setError] = useState(null);
@@ -26,6 +28,8 @@ export const useListening = ({ locale, recheck }) => {
   }, [isListening, locale, recheck]);
 
   const start = async () => {
+    // The microphone would hear it, and on iOS each takes over the audio session.
+    await player.pause();
     const isAllowed = await requestPermission();
     setHeard('');
     setError(isAllowed ? null : new Refusal('memory.speech.denied'));

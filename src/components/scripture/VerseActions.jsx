@@ -97,12 +97,13 @@ const VerseActions = ({ translation, passage, onStudy, onDone }) => {
           () => report(copyText(quote()), t('common.copied')),
           lacksText,
         )}
-        {tile(
-          'common.share',
-          faShareNodes,
-          () => shareText(quote()),
-          lacksText,
-        )}
+        <ActionTile
+          icon={faShareNodes}
+          label={t('common.share')}
+          disabled={lacksText}
+          // iOS freezes if a sheet closes while the share sheet is over it.
+          onPress={() => shareText(quote()).then(() => onDone())}
+        />
       </Grid>
       <Button
         compact
