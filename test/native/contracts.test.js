@@ -15,8 +15,9 @@ const ONLY_ON = {
 
 const DEVICE = readSources('src/device', '.js');
 
-const CALLS = DEVICE
-  .flatMap(source => findKind(parseSource(source), 'call_expression'))
+const CALLS = DEVICE.flatMap(source =>
+  findKind(parseSource(source), 'call_expression'),
+)
   .map(call => ({
     name: call.field('function').text(),
     count: call

@@ -13,7 +13,12 @@ const COMPILE_MS = 600000;
 export const setUpScreens = () => {
   const css = execFileSync(
     process.execPath,
-    [require.resolve('tailwindcss/lib/cli.js'), '--no-autoprefixer', '--input', 'global.css'],
+    [
+      require.resolve('tailwindcss/lib/cli.js'),
+      '--no-autoprefixer',
+      '--input',
+      'global.css',
+    ],
     { env: { NATIVEWIND_OS: 'ios' }, stdio: 'pipe', encoding: 'utf8' },
   );
   setupAllComponents();

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/useFormat.js';
 import Banner from '../common/Banner';
 import Text from '../common/Text';
+import { STEADY_DIGITS } from '../common/steadyDigits.js';
 import { useSecondsUntil } from './useSecondsUntil.js';
-
-const STEADY_DIGITS = { fontVariant: ['tabular-nums'] };
 
 const BreakBanner = ({ grant }) => {
   const { t } = useTranslation();

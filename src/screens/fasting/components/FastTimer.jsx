@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
+import { STEADY_DIGITS } from '../../../components/common/steadyDigits.js';
 import {
   describeCountdown,
   describeLength,
@@ -20,11 +21,7 @@ const FastTimer = ({ fast }) => {
         aria-label={`${t('fasting.timeLeft')}: ${describeLength(left, t)}`}
         className="items-center"
       >
-        <Text
-          variant="title"
-          maxFontSizeMultiplier={1.1}
-          className="tabular-nums"
-        >
+        <Text variant="title" maxFontSizeMultiplier={1.1} style={STEADY_DIGITS}>
           {describeCountdown(left, t)}
         </Text>
         <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.3}>

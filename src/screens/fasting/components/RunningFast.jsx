@@ -6,6 +6,7 @@ import FeatureCard from '../../../components/common/FeatureCard';
 import Icon from '../../../components/common/Icon';
 import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
+import { STEADY_DIGITS } from '../../../components/common/steadyDigits.js';
 import { ROUTES } from '../../../constants/routes.js';
 import { describeCountdown } from '../../../rules/fasting/describeLength.js';
 import { FAST_ICONS } from './icons.js';
@@ -29,7 +30,7 @@ const RunningFast = ({ fast }) => {
             role="timer"
             variant="display"
             tone="white"
-            className="tabular-nums"
+            style={STEADY_DIGITS}
           >
             {describeCountdown(left, t)}
           </Text>
