@@ -9,7 +9,6 @@ import Button from '../../../components/common/Button';
 import ChipGroup from '../../../components/common/ChipGroup';
 import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
-import Grid from '../../../components/common/Grid';
 import Header from '../../../components/common/Header';
 import Screen from '../../../components/common/Screen';
 import { BOOK_UNITS, RHYTHMS } from '../../../constants/books.js';
@@ -107,19 +106,17 @@ const BookForm = ({ reading, found, isUnknown }) => {
         value={unit}
         onChange={value => form.setFieldValue('unit', value)}
       />
-      <Grid columns={2} gap={12}>
-        <Field
-          label={t('books.total')}
-          inputMode="numeric"
-          {...form.field('total')}
-        />
-        <Field
-          label={t('books.headStart')}
-          placeholder="0"
-          inputMode="numeric"
-          {...form.field('headStart')}
-        />
-      </Grid>
+      <Field
+        label={t('books.total')}
+        inputMode="numeric"
+        {...form.field('total')}
+      />
+      <Field
+        label={t('books.headStart')}
+        placeholder="0"
+        inputMode="numeric"
+        {...form.field('headStart')}
+      />
       <ChipGroup
         label={t('books.rhythm')}
         options={RHYTHMS.map(value => ({

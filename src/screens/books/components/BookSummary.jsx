@@ -20,7 +20,7 @@ const BookSummary = ({
       <View className="flex-row items-center gap-4">
         <Cover title={book.title} width={72} />
         <View className="flex-1 gap-0.5">
-          <Text variant="title" level={1}>
+          <Text variant="title" maxFontSizeMultiplier={1.4} level={1}>
             {book.title}
           </Text>
           {Boolean(book.author) && <Text tone="inkSoft">{book.author}</Text>}

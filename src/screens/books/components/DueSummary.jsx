@@ -15,7 +15,7 @@ const DueSummary = ({ schedule, children }) => {
     <FeatureCard className="gap-2">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="title" tone="white">
+          <Text variant="title" maxFontSizeMultiplier={1.3} tone="white">
             {due.length > 0
               ? t('books.due', { count: due.length })
               : t('books.allMet')}

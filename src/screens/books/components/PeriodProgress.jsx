@@ -53,11 +53,15 @@ const PeriodProgress = ({ reading }) => {
           />
         )}
         {streak.count > 0 && (
-          <Chip
-            tone="amber"
-            icon={faFire}
-            label={t(`books.streak.${streak.rhythm}`, { count: streak.count })}
-          />
+          <View className="max-w-full">
+            <Chip
+              tone="amber"
+              icon={faFire}
+              label={t(`books.streak.${streak.rhythm}`, {
+                count: streak.count,
+              })}
+            />
+          </View>
         )}
       </View>
     </View>

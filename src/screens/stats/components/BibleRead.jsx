@@ -11,16 +11,17 @@ import {
   shareOf,
 } from '../../../rules/stats/counts.js';
 import ChartCard from './ChartCard';
+import { useTallyWords } from './useTallyWords.js';
 
 const BibleRead = ({ range, onAllTime }) => {
   const { t } = useTranslation();
+  const inWords = useTallyWords();
   const reads = useRecords('chapterReads', range.months);
   if (!reads) {
     return <Skeleton rows={1} />;
   }
   const { whole, ...testaments } = countChapters(reads, range.span);
-  const chaptersOf = ({ done, possible }) =>
-    t('stats.bible.chapters', { done, possible });
+  const chaptersOf = tally => inWords('stats.bible.chapters', tally);
 
   return (
     <ChartCard

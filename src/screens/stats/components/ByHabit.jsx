@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import LabelledBar from '../../../components/common/LabelledBar';
 import { shareOf } from '../../../rules/stats/counts.js';
 import ChartCard from './ChartCard';
+import { useTallyWords } from './useTallyWords.js';
 
 const ByHabit = ({ habits: { byHabit } }) => {
   const { t } = useTranslation();
+  const inWords = useTallyWords();
 
   return (
     <ChartCard
@@ -19,7 +21,7 @@ const ByHabit = ({ habits: { byHabit } }) => {
         <LabelledBar
           key={habit.kind}
           label={t(`habits.names.${habit.kind}`)}
-          value={t('stats.daysOf', { done: habit.done, count: habit.possible })}
+          value={inWords('stats.daysOf', habit)}
           progress={shareOf(habit)}
         />
       ))}

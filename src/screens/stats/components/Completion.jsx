@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
 import { percentOf, shareOf } from '../../../rules/stats/counts.js';
+import { useTallyWords } from './useTallyWords.js';
 
 /** The share of the range's habits that were done. The ring holds its place while `habits` load. */
 const Completion = ({ habits }) => {
   const { t } = useTranslation();
+  const inWords = useTallyWords();
 
   return (
     <View className="min-h-[256px] items-center gap-3 py-2">
@@ -21,10 +23,7 @@ const Completion = ({ habits }) => {
         <View>
           <Text variant="item" className="text-center">
             {habits.done > 0
-              ? t('stats.habitsDone', {
-                  done: habits.done,
-                  count: habits.possible,
-                })
+              ? inWords('stats.habitsDone', habits)
               : t('stats.emptyTitle')}
           </Text>
           <Text variant="small" tone="inkSoft" className="text-center">

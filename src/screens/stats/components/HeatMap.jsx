@@ -9,10 +9,12 @@ import { countMonths, percentOf } from '../../../rules/stats/counts.js';
 import ChartCard from './ChartCard';
 import HeatStrip from './HeatStrip';
 import { useJudgedDays } from './useJudgedDays.js';
+import { useTallyWords } from './useTallyWords.js';
 
 /** The twelve months up to `last`, a row for each. */
 const HeatMap = ({ last }) => {
   const { t } = useTranslation();
+  const inWords = useTallyWords();
   const format = useFormat();
   const days = useJudgedDays(`${shiftMonth(monthOf(last), -11)}-01`, last);
   if (!days) {
@@ -36,7 +38,7 @@ const HeatMap = ({ last }) => {
             key={row.month}
             accessible
             role="listitem"
-            aria-label={`${format.day(`${row.month}-01`, 'month')}: ${t('stats.habitsDone', { done: row.done, count: row.possible })}, ${t('stats.completeDays', { count: row.completeDays })}`}
+            aria-label={`${format.day(`${row.month}-01`, 'month')}: ${inWords('stats.habitsDone', row)}, ${t('stats.completeDays', { count: row.completeDays })}`}
             className="flex-row items-center"
           >
             <Text
