@@ -14,5 +14,5 @@ export const openLibraryShelf = (settings = {}) =>
 export const openShelves = async settings => [
   await buildCore(settings),
   openLibraryShelf(settings),
-  openShelf(placesFor(settings).licensed),
+  { ...openShelf(placesFor(settings).licensed), isLicensed: true },
 ];

@@ -6,6 +6,7 @@ import { createQueuePlayer } from '../../src/device/sound/queuePlayer.js';
  */
 export const player = ({ voices = ['en'], time, hasCar = false }) => {
   const brokenAudio = new Set();
+  const isBroken = uri => brokenAudio.has(uri?.split('?')[0]);
   const files = new Set();
   const dashboard = { catalog: null, queues: new Map() };
   let now = new Date(time ?? Date.now()).getTime();
@@ -25,7 +26,7 @@ export const player = ({ voices = ['en'], time, hasCar = false }) => {
       const leftMs = (item.durationMs - current.ms) / rate;
       if (item.kind === 'speech' && !voices.includes(item.language)) {
         onFail('noVoice');
-      } else if (brokenAudio.has(item.uri)) {
+      } else if (isBroken(item.uri)) {
         onFail('unplayable');
       } else if (now + leftMs <= until) {
         now += leftMs;
@@ -53,7 +54,7 @@ export const player = ({ voices = ['en'], time, hasCar = false }) => {
           .filter(file => file.startsWith(`${id}/`))
           .map(file => file.slice(id.length + 1)),
       download: async ({ uri, file }) => {
-        if (brokenAudio.has(uri)) {
+        if (isBroken(uri)) {
           throw new Error('The download is not whole');
         }
         files.add(file);

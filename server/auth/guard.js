@@ -8,6 +8,12 @@ import { signInEnded } from '../errors.js';
 /** Route options for the few routes that answer without a token. */
 export const PUBLIC = { config: { isPublic: true } };
 
+/** As `PUBLIC`, but a token is checked if one is sent. */
+export const TOKEN_OPTIONAL = { config: { isPublic: true, readsToken: true } };
+
+const isAnonymous = ({ routeOptions: { config }, headers }) =>
+  config.isPublic && !(config.readsToken && headers.authorization);
+
 /** Makes every route demand a token unless it is public, and sets `request.userId`. */
 export const guardRoutes = async server => {
   await server.register(jwt, {
@@ -28,7 +34,7 @@ export const guardRoutes = async server => {
 
   server.addHook('onRequest', async (request, reply) => {
     reply.header(EPOCH_HEADER, epoch);
-    if (request.is404 || request.routeOptions.config.isPublic) {
+    if (request.is404 || isAnonymous(request)) {
       return;
     }
     const claims = await request.jwtVerify().catch(() => null);

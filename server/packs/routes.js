@@ -1,16 +1,22 @@
 import * as z from 'zod';
-import { packsReply } from '../../src/rules/api/packs.js';
-import { PUBLIC } from '../auth/guard.js';
+import { packsReply, withOptionalPass } from '../../src/rules/api/packs.js';
+import { PUBLIC, TOKEN_OPTIONAL } from '../auth/guard.js';
 import { HttpError } from '../errors.js';
+import { guardLicensed } from './licensed.js';
 
 export const packRoutes = async server => {
   const { shelves, packProgress } = server;
+  const { shelvesFor, passFor, demandPass } = await guardLicensed(server);
 
   server.get(
     '/packs',
-    { ...PUBLIC, schema: { response: { 200: packsReply } } },
-    async () => ({
-      packs: shelves.flatMap(shelf => shelf.list()),
+    { ...TOKEN_OPTIONAL, schema: { response: { 200: packsReply } } },
+    async request => ({
+      packs: shelvesFor(request).flatMap(shelf =>
+        shelf
+          .list()
+          .map(entry => ({ ...entry, pass: passFor(request, shelf) })),
+      ),
       building: packProgress.waiting,
       missing: packProgress.failed,
     }),
@@ -18,7 +24,13 @@ export const packRoutes = async server => {
 
   server.get(
     '/packs/:file',
-    { ...PUBLIC, schema: { params: z.object({ file: z.string() }) } },
+    {
+      ...PUBLIC,
+      schema: {
+        params: z.object({ file: z.string() }),
+        querystring: withOptionalPass,
+      },
+    },
     async (request, reply) => {
       const { file } = request.params;
       const shelf = shelves.find(({ list }) =>
@@ -27,6 +39,7 @@ export const packRoutes = async server => {
       if (!shelf) {
         throw new HttpError(404, 'notFound', 'There is no such pack');
       }
+      await demandPass(request, shelf);
       // The app keeps its own copy, and a cached one that is damaged would fail every retry.
       return reply
         .header('cache-control', 'no-store')

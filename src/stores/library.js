@@ -16,7 +16,10 @@ export const openLibraryStore = async app => {
     isUnpacking: false,
   }));
   const installer = createInstaller({ store, packFiles, deviceStorage });
-  const getServer = () => connect(app.session.getState().serverUrl);
+  const getServer = () => {
+    const { account, serverUrl } = app.session.getState();
+    return account?.backend ?? connect(serverUrl);
+  };
 
   const findEntry = async id => {
     const entry = await installer.waitFor(id);

@@ -6,6 +6,7 @@ import {
   chapterOfFile,
   listNarrations,
 } from '../rules/listening/narrations.js';
+import { withPass } from '../rules/packs/withPass.js';
 
 const LIST_TIMEOUT_MS = 4000;
 const DOWNLOADS_AT_ONCE = 3;
@@ -21,11 +22,12 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
     downloading: [],
   }));
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
+  let passes = {};
   let loading = null;
   let refreshing = null;
 
   const sourceOf = (id, name) => ({
-    uri: `${backend.serverUrl}/narration/${id}/${name}`,
+    uri: withPass(`${backend.serverUrl}/narration/${id}/${name}`, passes[id]),
     file: `${id}/${name}`,
   });
 
@@ -36,9 +38,12 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
     }));
   };
 
-  const adopt = async offered => {
-    await Promise.all(Object.keys(offered).map(readDownloaded));
-    store.setState({ offered });
+  const adopt = async narrations => {
+    const byId = field =>
+      Object.fromEntries(narrations.map(each => [each.id, each[field]]));
+    await Promise.all(narrations.map(({ id }) => readDownloaded(id)));
+    passes = byId('pass');
+    store.setState({ offered: byId('files') });
   };
 
   /** Asks the server what it has, and fetches the timings for the Bibles on this device. */
@@ -47,11 +52,8 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
       reply: narrationReply,
       timeout: LIST_TIMEOUT_MS,
     });
-    const offered = Object.fromEntries(
-      narrations.map(({ id, files }) => [id, files]),
-    );
-    await adopt(offered);
-    await storage.set('narrations', offered);
+    await adopt(narrations);
+    await storage.set('narrations', narrations);
     for (const { id, translation } of narrations) {
       const { installed } = library.getState();
       if (installed[translation] && !installed[id]) {
@@ -62,7 +64,7 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
 
   const loadSaved = async () => {
     const saved = await storage.get('narrations');
-    await adopt(saved ?? {});
+    await adopt(saved ?? []);
     return saved;
   };
 

@@ -42,7 +42,7 @@ test('a download is cancelled, retried, updated, read offline and removed', asyn
   await openTab(page, 'More');
   await press(page, 'Downloads');
 
-  await page.route('**/own-*.pack', () => {}, { times: 1 });
+  await page.route('**/own-*.pack*', () => {}, { times: 1 });
   await Promise.all([
     page.waitForRequest(/own-/),
     press(page, 'Download Our Own Bible'),
@@ -53,9 +53,13 @@ test('a download is cancelled, retried, updated, read offline and removed', asyn
   await checkScreen(page, 'downloads-moving');
   await press(page, 'Cancel downloading Our Own Bible');
 
-  await page.route('**/own-*.pack', route => route.fulfill({ body: 'noise' }), {
-    times: 1,
-  });
+  await page.route(
+    '**/own-*.pack*',
+    route => route.fulfill({ body: 'noise' }),
+    {
+      times: 1,
+    },
+  );
   await press(page, 'Download Our Own Bible');
   await expect(shown(page, /arrived damaged/)).toBeVisible();
   await press(page, 'Download Our Own Bible');

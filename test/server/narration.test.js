@@ -3,10 +3,12 @@ import path from 'node:path';
 import Fastify from 'fastify';
 import { addNarration } from '../../cli/narration.js';
 import { readTimings } from '../../content/narration/readTimings.js';
+import { TEST_LOGIN } from '../../dev/testLogin.js';
 import { startThrowAwayServer } from '../../dev/throwAwayServer.js';
 import { timingFile } from '../../dev/toneNarration.js';
 
 let server;
+let phone;
 let host;
 let hostUrl;
 let from;
@@ -15,6 +17,7 @@ const troubles = new Map();
 
 beforeAll(async () => {
   server = await startThrowAwayServer();
+  phone = await server.addAccount(TEST_LOGIN);
   host = Fastify();
   host.get('/:name', (request, reply) => {
     const { name } = request.params;
@@ -42,10 +45,9 @@ const add = options =>
     { from, translation: 'KJV', narrator: 'Test tone', ...options },
   );
 
-const offered = async () => {
-  const { narrations } = await (await fetch(`${server.url}/narration`)).json();
-  return Object.keys(narrations[0].files);
-};
+const narrationFor = async ({ account }) =>
+  (await account.backend.call('get', '/narration')).narrations[0];
+const offered = async () => Object.keys((await narrationFor(phone)).files);
 
 test('a run that fails part-way serves only whole files, and the next fetches only the rest', async () => {
   troubles.set('PSA.2.mp3', reply => {
@@ -68,15 +70,49 @@ test('a run that fails part-way serves only whole files, and the next fetches on
   expect(await offered()).toHaveLength(4);
 });
 
-test('a recording needs no token and answers ranges; nothing else is served', async () => {
+test('a recording answers ranges; nothing else is served', async () => {
   await add();
+  const { pass } = await narrationFor(phone);
   const get = (address, headers) =>
-    fetch(`${server.url}/narration/${address}`, { headers });
+    fetch(`${server.url}/narration/${address}?pass=${pass}`, { headers });
   const part = await get('kjv-audio/PSA.1.mp3', { range: 'bytes=0-4' });
   expect([part.status, await part.text()]).toEqual([206, 'sound']);
   expect((await get('kjv-audio/PSA.9.mp3')).status).toBe(404);
   expect((await get('kjv-audio/PSA.1.mp3.draft')).status).toBe(400);
   expect((await get('..%2Fpacks/PSA.1.mp3')).status).toBe(400);
+});
+
+test('licensed packs and recordings are only for those with an account', async () => {
+  const login = { ...TEST_LOGIN, email: 'member@example.org' };
+  const member = await server.addAccount(login, null, { shelves: [] });
+  await add();
+  await member.library.download('kjv-audio');
+  const { file } = member.library.getState().installed['kjv-audio'];
+  const { pass } = await narrationFor(member);
+  const statusesWith = query =>
+    Promise.all(
+      [`/packs/${file}`, '/narration/kjv-audio/PSA.1.mp3'].map(
+        async address => (await fetch(server.url + address + query)).status,
+      ),
+    );
+
+  for (const list of ['/packs', '/narration']) {
+    expect(await (await fetch(server.url + list)).text()).not.toMatch(
+      'kjv-audio',
+    );
+  }
+  expect(await statusesWith('')).toEqual([403, 403]);
+  expect(await statusesWith(`?pass=${member.account.user.id}_0`)).toEqual([
+    403, 403,
+  ]);
+  expect(await statusesWith(`?pass=${pass}`)).toEqual([200, 200]);
+  const { narration } = member.account;
+  await narration.refresh();
+  expect(
+    (await fetch(narration.sourceOf('kjv-audio', 'PSA.1.mp3').uri)).ok,
+  ).toBe(true);
+  await member.session.deleteAccount(login);
+  expect(await statusesWith(`?pass=${pass}`)).toEqual([403, 403]);
 });
 
 test.each([

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { AUDIO_FILE } from '../../constants/listening.js';
+import { withOptionalPass } from './packs.js';
 
 const narrationId = z.string().regex(/^[\w-]+$/);
 const audioFile = z.string().regex(AUDIO_FILE);
 
 export const narrationReply = z.object({
   narrations: z.array(
-    z.object({
+    withOptionalPass.extend({
       id: narrationId,
       translation: z.string(),
       // The size in bytes of each chapter's file.

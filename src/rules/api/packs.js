@@ -2,10 +2,18 @@ import * as z from 'zod';
 
 const named = { id: z.string(), kind: z.string(), title: z.string() };
 
+export const withOptionalPass = z.object({
+  pass: z
+    .string()
+    .regex(/^[\w-]{1,200}$/)
+    .optional(),
+});
+
 export const packsReply = z.object({
   packs: z.array(
     z.looseObject({
       ...named,
+      ...withOptionalPass.shape,
       version: z.string(),
       sha256: z.string(),
       bytes: z.int(),

@@ -1,5 +1,6 @@
 import { Refusal } from '../../rules/Refusal.js';
 import { packsReply } from '../../rules/api/packs.js';
+import { withPass } from '../../rules/packs/withPass.js';
 
 /** Downloads packs from the server. `transfers` holds each one's `progress` or `error`. */
 export const createDownloader = ({
@@ -19,12 +20,13 @@ export const createDownloader = ({
     getServer().call('get', '/packs', { reply: packsReply, signal });
 
   const transfer = async (id, signal) => {
-    const entry = (await readCatalog(signal)).packs.find(
+    const offer = (await readCatalog(signal)).packs.find(
       pack => pack.id === id,
     );
-    if (!entry) {
+    if (!offer) {
       throw new Refusal('library.notOffered');
     }
+    const { pass, ...entry } = offer;
     const isInstalled = () =>
       store.getState().installed[id]?.file === entry.file;
     if (isInstalled()) {
@@ -32,7 +34,7 @@ export const createDownloader = ({
     }
     try {
       const sha256 = await packFiles.download(entry.file, {
-        url: `${getServer().serverUrl}/packs/${entry.file}`,
+        url: withPass(`${getServer().serverUrl}/packs/${entry.file}`, pass),
         signal,
         onProgress: bytes =>
           running.has(id) && report(id, { progress: bytes / entry.bytes }),
