@@ -5,6 +5,7 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import ToastHost from '../../src/components/common/ToastHost';
 import { AppProvider } from '../../src/context/AppContext';
 import Navigation from '../../src/stacks/Navigation';
+import { preloadScreens } from '../../src/stacks/lazyScreen';
 
 // Every screen's first import is compiled on the spot.
 const COMPILE_MS = 600000;
