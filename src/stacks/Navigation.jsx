@@ -34,7 +34,8 @@ const STAGES = Object.fromEntries(
 
 const Navigation = () => {
   const { isDark, colors } = useTheme();
-  const { Root, linking } = STAGES[useStage()];
+  const stage = useStage();
+  const { Root, linking } = STAGES[stage];
   const navigator = useNavigationContainerRef();
   const openInvite = useInviteOpener(navigator);
   const theme = useMemo(
@@ -55,9 +56,11 @@ const Navigation = () => {
 
   useUpdateOffer();
   useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    if (stage === 'ready') {
+      const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [stage]);
 
   return (
     <Root
