@@ -82,4 +82,14 @@ test('a whole fast, and a weekly one that ends early', async ({ openApp }) => {
   await press(page, /24 hours.*Jan 7/);
   await expect(shown(page, 'He gave me peace.')).toBeVisible();
   await checkScreen(page, 'fast-finished');
+
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: 'Fasts' }).click();
+  await press(page, /Media fast/);
+  await field(page, 'Giving up').fill('The news');
+  await press(page, 'Close');
+  await page.clock.setSystemTime(new Date('2027-01-10T09:30'));
+  await press(page, /Media fast/);
+  await expect(field(page, 'Giving up')).toHaveValue('The news');
+  await expect(button(page, 'Starts: Sun Jan 10')).toBeVisible();
 });

@@ -35,7 +35,7 @@ describe('on a phone with only the core library', () => {
     expect(readings.flatMap(versesIn).join()).toBe(
       CHAPTERS.flatMap(versesIn).join(),
     );
-    expect(readings.filter(ref => versesIn(ref).length > 24)).toEqual([]);
+    expect(readings.filter(ref => versesIn(ref).length > 22)).toEqual([]);
     const keys = new Set(readings.flatMap(questionsOn).map(({ key }) => key));
     expect([...keys].filter(key => !i18n.t(key).endsWith('?'))).toEqual([]);
   });

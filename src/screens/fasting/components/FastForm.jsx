@@ -1,6 +1,6 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import ErrorBanner from '../../../components/common/ErrorBanner';
@@ -37,6 +37,7 @@ const FastForm = ({ fast, kind }) => {
   const navigation = useNavigation();
   const toast = useToast();
   const { fasting, clock, reminders } = useApp();
+  const isNew = !fast;
   const [initialValues] = useState(() =>
     toValues(
       fast
@@ -57,9 +58,25 @@ const FastForm = ({ fast, kind }) => {
       navigation.popTo(ROUTES.fast, { id });
     },
   });
-  const draft = useDraft(`fast/${fast?.id ?? kind}`, form, fast);
-  const { values } = form;
-  const change = fields => form.setValues({ ...values, ...fields });
+  const { values, setValues } = form;
+  // A new fast's draft keeps its words, but not times that have since gone by.
+  const restore = useCallback(
+    kept => {
+      const { startsAt, endsAt } = initialValues;
+      setValues(
+        isNew && kept.startsAt < startsAt
+          ? { ...kept, startsAt, endsAt }
+          : kept,
+      );
+    },
+    [isNew, initialValues, setValues],
+  );
+  const draft = useDraft(
+    `fast/${fast?.id ?? kind}`,
+    { ...form, setValues: restore },
+    fast,
+  );
+  const change = fields => setValues({ ...values, ...fields });
 
   return (
     <Screen

@@ -1,6 +1,7 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Banner from '../../../components/common/Banner';
 import FeatureCard from '../../../components/common/FeatureCard';
 import Grid from '../../../components/common/Grid';
@@ -23,7 +24,7 @@ const FastPlans = ({ open }) => {
   const running = open.find(fast => fast.phase === 'running');
 
   return (
-    <>
+    <View className="gap-3">
       <UnreadableBanner />
       {running ? (
         <RunningFast fast={running} />
@@ -50,7 +51,7 @@ const FastPlans = ({ open }) => {
         ))}
       </Grid>
       <Banner tone="leaf" icon={faLock} text={t('fasting.private')} />
-    </>
+    </View>
   );
 };
 

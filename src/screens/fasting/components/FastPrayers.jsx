@@ -1,6 +1,7 @@
 import { faHandsPraying } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Button from '../../../components/common/Button';
 import ListCard from '../../../components/common/ListCard';
 import SectionTitle from '../../../components/common/SectionTitle';
@@ -16,7 +17,7 @@ const FastPrayers = ({ ids }) => {
 
   return (
     cards.length > 0 && (
-      <>
+      <View className="gap-3">
         <SectionTitle title={t('prayer.linked.title')}>
           {active.length > 0 && (
             <Button
@@ -46,7 +47,7 @@ const FastPrayers = ({ ids }) => {
             }
           />
         ))}
-      </>
+      </View>
     )
   );
 };

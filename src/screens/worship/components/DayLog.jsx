@@ -1,6 +1,7 @@
 import { faPeopleRoof } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import IconDisc from '../../../components/common/IconDisc';
 import ListCard from '../../../components/common/ListCard';
 import SectionTitle from '../../../components/common/SectionTitle';
@@ -19,7 +20,7 @@ const DayLog = ({ day, logs }) => {
     .sort((a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt));
 
   return (
-    <>
+    <View className="gap-3">
       <SectionTitle title={format.day(day, 'full')} />
       {held.length === 0 && <Text tone="inkSoft">{t('worship.notHeld')}</Text>}
       {held.map(({ id, passage, question, song }) => (
@@ -32,7 +33,7 @@ const DayLog = ({ day, logs }) => {
           onPress={() => navigation.navigate(ROUTES.passage, { passage })}
         />
       ))}
-    </>
+    </View>
   );
 };
 

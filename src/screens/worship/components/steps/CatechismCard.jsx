@@ -15,7 +15,7 @@ const CatechismCard = ({ label, unit }) => {
   return (
     <Card large className="gap-3">
       <Text variant="overline" tone="inkSoft">
-        {label} · {describeUnits([unit.ref], t)}
+        {describeUnits([unit.ref], t)} · {label}
       </Text>
       <Text variant="title" level={2} lang="en">
         {unit.question}
