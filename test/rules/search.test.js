@@ -41,6 +41,7 @@ test.each([
   ['en', '“the fie*', [2]],
   ['en', '"kept kept"', []],
   ['en', "lord's", [1]],
+  ['en', '144000', [3]],
   ['en', 'shep', []],
   ['en', 'shep*', [3]],
   ['en', '* "" ?', []],
@@ -114,4 +115,20 @@ test('a phrase is marked only where it is whole', () => {
   expect(
     pieces.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join(''),
   ).toBe('The [end] of [the field].');
+});
+
+test('a name is found with or without the hyphen that the text gives it', async () => {
+  const texts = [
+    'thou, Beth-lehem Ephratah',
+    'born in Bethlehem',
+    'at Beth-el',
+  ];
+  const index = await indexOf(documentsOf(texts), 'en');
+  const found = await index.search('bethlehem');
+  expect(found.keys()).toEqual(['line.1', 'line.2']);
+  expect(markMatches(texts[0], found.clauses, 'en')[1]).toEqual({
+    text: 'Beth-lehem',
+    isMatch: true,
+  });
+  expect((await index.search('"at bethel"')).keys()).toEqual(['line.3']);
 });

@@ -4,6 +4,7 @@ import { addToBitmap, bitmapBytes, emptyBitmap } from './numberSets.js';
 import { foldWord, splitWords } from './words.js';
 
 const WORDS_PER_PAGE = 128;
+const COMPOUND = /\b[A-Z][a-z]+(?:-[A-Za-z]+)+|\b\d{1,3}(?:,\d{3})+/g;
 const NUMBERED_KEY = /^(.*\D)([1-9]\d{0,8})$/;
 
 const toJson = value => utf8fromString(JSON.stringify(value));
@@ -52,6 +53,18 @@ const gatherWords = (documents, language) => {
     return start;
   });
   return { byWord, starts };
+};
+
+// People type "Beth-lehem" and "144,000" as one word. Each is listed as its parts.
+const gatherCompounds = (documents, language) => {
+  const compounds = new Map();
+  for (const { text } of documents) {
+    for (const compound of text.match(COMPOUND) ?? []) {
+      const parts = splitWords(compound).map(part => foldWord(part, language));
+      compounds.set(parts.join(''), parts);
+    }
+  }
+  return [...compounds.values()];
 };
 
 const gatherKeys = documents => {
@@ -117,7 +130,13 @@ export const buildIndex = (documents, language) => {
     pageStarts.push(pages.add(toJson(page)));
   }
 
-  const directory = { language, size, firstWords, pageStarts };
+  const directory = {
+    language,
+    size,
+    firstWords,
+    pageStarts,
+    compounds: gatherCompounds(documents, language),
+  };
   return [
     [PARTS.directory, toJson({ ...directory, ...gatherGroups(documents) })],
     [PARTS.words, pages.finish()],

@@ -43,7 +43,8 @@ const keyOf = ({ stems, numbers, starts }, document) => {
 /** Opens the index in a pack that `buildIndex` gave its parts. */
 export const openIndex = async pack => {
   const reader = await openIndexReader(pack);
-  const { language, groups, groupStarts } = reader.directory;
+  const { language, groups, groupStarts, compounds = [] } = reader.directory;
+  const partsOf = new Map(compounds.map(parts => [parts.join(''), parts]));
 
   /** The numbers of the documents that match every clause, in order. */
   const match = async clauses =>
@@ -58,6 +59,25 @@ export const openIndex = async pack => {
             ),
           ),
         );
+
+  /** The clauses as typed and, if the text parts some of their words, as it writes them. */
+  const spellingsOf = clauses => {
+    const part = term =>
+      partsOf.get(term.word)?.map((word, at, { length }) => ({
+        word,
+        isPrefix: term.isPrefix && at === length - 1,
+      })) ?? term;
+    return clauses.flat().some(({ word }) => partsOf.has(word))
+      ? [clauses, clauses.map(terms => terms.flatMap(part))]
+      : [clauses];
+  };
+
+  const matchEither = async spellings => {
+    const [typed, parted] = await Promise.all(spellings.map(match));
+    return parted
+      ? Uint32Array.from(new Set([...typed, ...parted])).sort()
+      : typed;
+  };
 
   const splitByGroup = (found, within) => {
     const stretches = [];
@@ -79,9 +99,9 @@ export const openIndex = async pack => {
    * as a prefix. Gives `{count, groups: [{group, count}], clauses, keys(limit)}`.
    */
   const search = async (text, { within, isTyping } = {}) => {
-    const clauses = parseQuery(text, language);
+    const spellings = spellingsOf(parseQuery(text, language));
     const [found, runs] = await Promise.all([
-      match(clauses),
+      matchEither(spellings),
       reader.readKeys(),
     ]);
     const stretches = splitByGroup(found, within);
@@ -99,7 +119,7 @@ export const openIndex = async pack => {
       return list;
     };
     const count = stretches.reduce((sum, stretch) => sum + stretch.count, 0);
-    return { count, groups: stretches, clauses, keys };
+    return { count, groups: stretches, clauses: spellings.flat(), keys };
   };
 
   return { match, search };
