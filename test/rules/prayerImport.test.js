@@ -43,7 +43,8 @@ test.each([
   [' 9. Ida\n10. Bo', ['Ida', 'Bo']],
   ['Ida\n    visa\nBo\n    flu', ['Ida=visa', 'Bo=flu']],
   ['Home\n\t•\tIda\n\t•\tBo', ['Home/Ida', 'Home/Bo']],
-  ['• Ida - a visa for\nthe spring', ['Ida=a visa for\nthe spring']],
+  ['• Ida - a visa\nby spring', ['Ida=a visa\nby spring']],
+  ['• Ida - a visa for\nthe spring', ['Ida=a visa for the spring']],
   [
     'Bo (heart - tests)\nIda (niece) - visa',
     ['Bo=heart - tests', 'Ida (niece)=visa'],
@@ -62,6 +63,23 @@ test.each([
   ],
   ['Ida - visa\nBo:', ['Ida=visa', 'Bo']],
   ['Ida - visa\nHOMEBOUND\nBo', ['Ida=visa', 'HOMEBOUND/Bo']],
+  [
+    '1/6 - Ida - visa\n1/6 - Bo\nJan 7: Al - flu',
+    ['Ida=visa (1/6)', 'Bo=(1/6)', 'Al=flu (Jan 7)'],
+  ],
+  [
+    '[1/7/27, 9:15:02 PM] Ida: my visa\n07/01/2027, 21:20 - Bo: flu',
+    ['Ida=my visa (1/7/27, 9:15:02 PM)', 'Bo=flu (07/01/2027, 21:20)'],
+  ],
+  [
+    'Ida Berg\nShe needs a visa.\n\nBo\nHe has the flu.',
+    ['Ida Berg=She needs a visa.', 'Bo=He has the flu.'],
+  ],
+  ['1. The trip to\nMexico\n2. Bo', ['The trip to Mexico', 'Bo']],
+  [
+    'Name: Ida\nRequest: visa\nand rent\n\nName: Bo\nRequest: flu',
+    ['Ida=visa\nand rent', 'Bo=flu'],
+  ],
 ])('reads the typed list %j', (text, items) => {
   expect(read(text)).toEqual(items);
 });
@@ -70,6 +88,10 @@ test.each([
   [
     'Our list;;\n\nNAME;Prayer Request;Group\nIda;visa, rent;Home',
     ['Home/Ida=visa, rent'],
+  ],
+  [
+    'Timestamp,Your Name,Email Address,How can we pray for you?\n1/3/2027,Ida,ida@example.com,visa',
+    ['Ida=visa'],
   ],
   ['sep=;\nNamn;Böneämne\nÅsa;hälsa', ['Åsa=hälsa']],
   ['Categoría\tNombre\tPetición\nCasa\tJosé\tsalud', ['Casa/José=salud']],

@@ -3,12 +3,12 @@ import { foldText } from '../prayer/foldText.js';
 // Headings in English, Spanish and Swedish, without case, accents or spaces.
 const ROLES = Object.entries({
   surname: /^(lastname|surname|familyname|apellidos?|efternamn)$/,
-  name: /^((first|given|full|person|persons|contact|member)?names?|person|people|member|who|for|pray(er|ing)?for|nombres?|nombrecompleto|persona|quien|(for)?namn|vem)$/,
+  name: /^((your)?(first|given|full|person|persons|contact|member)?names?|person|people|member|who|for|pray(er|ing)?for|([ts]u)?nombres?|nombrecompleto|persona|quien|(ditt|for)?namn|vem)$/,
   title:
     /^((prayer|request|card)?title|subject(name)?|item|titulo|asunto|titel|rubrik)$/,
   topic: /^(topics?|tema|amne)$/,
   request:
-    /^((prayer)?(request|need|point|concern)s?|prayers?|what|(peticion|peticiones|motivos?)(deoracion)?|oracion|bon|boneamnen?)$/,
+    /^((your)?(prayer)?(request|need|point|concern)s?|(how|what)[a-z]*pray[a-z]*|(como|porque)[a-z]*or(ar|emos)[a-z]*|vad[a-z]*ber?for|prayers?|what|(peticion|peticiones|motivos?)(deoracion)?|oracion|bon|boneamnen?)$/,
   notes:
     /^((prayer|request|additional|card)?(notes?|details?|description|text)|comments?|body|content|reason|(requested|submitted)by|situation|updates?|answer|verses?|scripture|notas?|detalles?|descripcion|comentarios?|anteckning(ar)?|beskrivning|kommentar(er)?|detaljer)$/,
   list: /^((prayer)?(list|category|group)(name)?|section|folder|type|tags?|labels?|lista|categoria|grupo|kategori|grupp)$/,

@@ -1,7 +1,8 @@
+import { LIMITS } from '../../constants/limits.js';
 import { foldText } from '../prayer/foldText.js';
 import { refuseMany } from './limits.js';
 import { readLine } from './readLine.js';
-import { splitNames, splitNotes } from './splitLine.js';
+import { looksLikeName, splitNames, splitNotes } from './splitLine.js';
 
 const LONGEST_HEADING = 60;
 // With more lines than this for each item allowed, a list is refused unread.
@@ -10,6 +11,10 @@ const PAGE_TITLE =
   /\b(prayer (list|requests|points|chain)|(lista|motivos|peticiones) de oracion|bonelista|boneamnen)\b|^(my )?prayers$/;
 const USUAL_HEADING =
   /^(my |our )?(family|friends|church|work|school|missions|missionaries|world|neighbou?rs|health|healing|personal|praises?|thanksgiving|(small|home) group|in hospital|hospitali[sz]ed|homebound|shut-?ins|(the )?(sick|bereaved)|military|(nursing|care) homes|(for )?those .+|familia|amigos|iglesia|trabajo|misiones|salud|enfermos|familj(en)?|vanner|forsamling(en)?|kyrkan|jobbet|varlden|sjuka)$/;
+
+// Mail breaks long lines, and no request ends in one of these words.
+const BROKEN_OFF =
+  /\s(to|for|from|of|and|the|with|at|his|their|del?|y|con|och|till|med)$/;
 
 const isCapitals = text =>
   text === text.toUpperCase() && /\p{Lu}{3}/u.test(text);
@@ -22,7 +27,17 @@ const listLines = text => {
   let opensBlock = true;
   for (const source of text.split(/\r?\n|[\u2028\u2029\v\f]/)) {
     const line = source.trim() && readLine(source);
-    if (line.text) {
+    const above = !opensBlock && lines.at(-1);
+    if (
+      line.text &&
+      above.marker &&
+      !line.marker &&
+      !line.isMarkedHeading &&
+      above.text.length < LIMITS.titleCharacters &&
+      BROKEN_OFF.test(above.text)
+    ) {
+      above.text += ` ${line.text}`;
+    } else if (line.text) {
       refuseMany(lines.push({ ...line, opensBlock }) / LINES_PER_ITEM);
     } else if (line.isRule && !opensBlock && lines.at(-1).opensBlock) {
       lines.at(-1).isUnderlined = true;
@@ -83,6 +98,16 @@ const isUnder = (line, parent) => {
   );
 };
 
+// A paragraph that opens with a name alone, and goes on in sentences about them.
+const tellsOf = (line, parent) =>
+  parent.opensBlock &&
+  !line.opensBlock &&
+  !line.marker &&
+  looksLikeName(parent.text) &&
+  /\s\p{Ll}.*[.!]$/u.test(line.text.slice(-LIMITS.titleCharacters)) &&
+  splitNames(line.text).length === 1 &&
+  !hasNotes(line);
+
 /** Reads a list as people type it: headings, items, and notes beside or under them. */
 export const readOutline = text => {
   const lines = listLines(text);
@@ -95,7 +120,10 @@ export const readOutline = text => {
     const next = lines[index + 1];
     const isPageTitle =
       index === 0 && !line.marker && PAGE_TITLE.test(foldText(line.text));
-    if (parent && isUnder(line, parent)) {
+    if (
+      parent &&
+      (isUnder(line, parent) || (hasBlocks && tellsOf(line, parent)))
+    ) {
       items.at(-1).notes += `\n${line.text}`;
     } else if (
       next &&

@@ -3,6 +3,7 @@ import { Refusal } from '../Refusal.js';
 import { refuseLargeFile } from '../refuseLargeFile.js';
 import { refuseLongNotes, refuseMany } from './limits.js';
 import { readExport } from './readExport.js';
+import { readFields } from './readFields.js';
 import { readOutline } from './readOutline.js';
 import { readTable } from './readTable.js';
 
@@ -63,7 +64,7 @@ export const readPrayers = given => {
     .replace(WRAPPING, '');
   const { found, unusedColumns = [] } = JSON_START.test(text)
     ? readExport(text)
-    : (readTable(text) ?? { found: readOutline(text) });
+    : (readFields(text) ?? readTable(text) ?? { found: readOutline(text) });
   refuseMany(found.length);
 
   const items = found.map(toItem).filter(item => item.title);

@@ -4,13 +4,15 @@ const SEPARATOR =
   /\s(?:--?|[–−])(?:\s|$)|—|:\s|\t|[-–]\s(?!(?:and|or|och|eller)\s)/;
 const BRACKETS = /^([^(]+)\(((?:[^()]|\([^()]*\))*)\)\.?$/;
 const LONGEST_BRACKETED = 2000;
+// A diary or a copied chat puts the date, and perhaps the time, in front.
+const STAMP =
+  /^\[?((?:\d{1,4}(?:[-/.]\d{1,4}){1,2}|(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)\.? \d\d?)(?:,? \d\d?[:.]\d\d(?::\d\d)?(?:\s?[ap]m)?)?)(?:\] |: | [-–] )(?=\S)/i;
 const AND = / (?:and|&|y|och) /;
 const NAME_WORD = /^(\p{Lu}[\p{L}.'’-]*|de|del|la|van|von|der|af)$/u;
 const SUFFIX = /^(Jr|Sr|II|III)\.?$/;
 const MOST_NAME_WORDS = 5;
 
-/** Parts a line at a dash, a colon or closing brackets: `{title, notes}`. */
-export const splitNotes = text => {
+const splitUndated = text => {
   const separator = SEPARATOR.exec(text);
   const [, before, inside] =
     (text.length < LONGEST_BRACKETED && BRACKETS.exec(text)) || [];
@@ -23,6 +25,13 @@ export const splitNotes = text => {
         notes: text.slice(separator.index + separator[0].length).trim(),
       }
     : { title: text, notes: '' };
+};
+
+/** Parts a line at a dash, a colon or closing brackets: `{title, notes}`. */
+export const splitNotes = text => {
+  const [lead = '', stamp] = STAMP.exec(text) ?? [];
+  const { title, notes } = splitUndated(text.slice(lead.length));
+  return { title, notes: stamp ? `${notes} (${stamp})`.trim() : notes };
 };
 
 export const looksLikeName = text =>
