@@ -78,12 +78,54 @@ test.each([
     '1JN.1-1JN.5 2JN.1 3JN.1 | 1PE.1-1PE.5 2PE.1-2PE.3',
   ],
   ['Creation: Genesis chapters 1 to 2', 'GEN.1-GEN.2'],
+  ['Book,Chapters\nGenesis,3-Jan\nGenesis,04-jul', 'GEN.1-GEN.3 | GEN.4-GEN.7'],
+  ['Passage,Chapters,Verses\nGen 1,1,31\nGen 2-3,2,49', 'GEN.1 | GEN.2-GEN.3'],
+  ['Passage,Verses\nJohn 3,1-21', 'JHN.3.1-JHN.3.21'],
+  [
+    'Book,Start chapter,Start verse,End chapter,End verse\nGenesis,1,1,2,25',
+    'GEN.1.1-GEN.2.25',
+  ],
+  [
+    'Subject,Start Date,Start Time,End Date,All Day Event\nGen 1,1/1/2027,6:00 AM,1/1/2027,TRUE',
+    'GEN.1',
+  ],
+  [
+    'Day 1: Genesis 1-3\nDay 2: 4-7\nDay 3: 8',
+    'GEN.1-GEN.3 | GEN.4-GEN.7 | GEN.8',
+  ],
+  ['Ruth\n1-2\n3-4\nJonah\n1-2', 'RUT.1-RUT.2 | RUT.3-RUT.4 | JON.1-JON.2'],
+  ['Matthew\nDay 1: Chapters 5-7\nDay 2: Ch. 10', 'MAT.5-MAT.7 | MAT.10'],
+  ['Jan 1\tGen 1\tMatt 1\nJan 2\t2\t2', 'GEN.1 MAT.1 | GEN.2 MAT.2'],
+  [
+    '1\nGen 1\n2\nGen 2\nTue 3\nGen 3\n4-5\nGen 4',
+    'GEN.1 | GEN.2 | GEN.3 | GEN.4',
+  ],
+  ['F John 1\nSa John 2\nSu John 3', 'JHN.1 | JHN.2 | JHN.3'],
+  ['First Epistle of John 1\nThe Gospel according to John 2', '1JN.1 | JHN.2'],
 ])('%j is read whole', (text, days) => {
   const plan = importPlan(text, 'en');
   expect([brief(plan), plan.unmatched]).toEqual([days, []]);
 });
 
 test.each([
+  [
+    'es',
+    'Lun 4 Gn 1\nMar 5 Gn 2\nMié 6 Mc 3\nJue 7 Jue 4',
+    'GEN.1 | GEN.2 | MRK.3 | JDG.4',
+  ],
+  [
+    'es',
+    '2da. de Reyes 5\n1era Corintios 13\n1er Samuel 3',
+    '2KI.5 | 1CO.13 | 1SA.3',
+  ],
+  ['sv', 'Johannes evangelium 2', 'JHN.2'],
+])('in %s, %j is read whole', (language, text, days) => {
+  const plan = importPlan(text, language);
+  expect([brief(plan), plan.unmatched]).toEqual([days, []]);
+});
+
+test.each([
+  ['Day 2: 4-7', ''],
   ['Mark 23:1-12', ''],
   ['Kings 3', ''],
   ['Jo 2', ''],
@@ -105,6 +147,13 @@ test('a book as a title and junk under a heading are listed', () => {
   expect(importPlan('Romans\nDay 1\nRom 1\nfoo\nPs 1', 'en')).toEqual({
     days: [['ROM.1', 'PSA.1']],
     unmatched: ['Romans', 'foo'],
+  });
+});
+
+test('a title with a comma is not the header of a table', () => {
+  expect(importPlan('Reading plan, 2027\nGen 1, 2', 'en')).toEqual({
+    days: [['GEN.1', 'GEN.2']],
+    unmatched: ['Reading plan, 2027'],
   });
 });
 

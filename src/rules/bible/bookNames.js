@@ -6,8 +6,10 @@ const SHORTEST_START = 3;
 
 const ORDINAL =
   /^(?:(i|first|primer[ao]?|forsta)|(ii|second|segund[ao]|andra)|(iii|third|tercer[ao]?|tredje)|(fjarde)|(femte))[. ]+(?:de )?/;
+const EPISTLE =
+  /^(\d) ?(?:(?:epistle|letter|book) of|(?:carta|epistola|libro) de) /;
 const TITLE =
-  /^(?:the )?(?:(?:book|gospel) of |(?:libro|evangelio) (?:de|segun) )?(?:(?:saint|san|st?)[. ]+)?/;
+  /^(?:the )?(?:(?:book|gospel) (?:of|according to) |(?:libro|evangelio) (?:de|segun) )?(?:(?:saint|san|st?)[. ]+)?/;
 
 // Maps each name and start of a name to its book, or to null where two books share it.
 const buildNames = language => {
@@ -47,7 +49,9 @@ const fold = name =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(TITLE, '')
     .replace(ORDINAL, (_, ...ordinals) => ordinals.findIndex(Boolean) + 1)
-    .replace(/[. ]/g, '');
+    .replace(EPISTLE, '$1')
+    .replace(/[. ]/g, '')
+    .replace(/evangelium$/, 'evangeliet');
 
 /**
  * The book with this name or short name, in the language or in English. A name that

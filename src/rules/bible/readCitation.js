@@ -9,13 +9,13 @@ const LONGEST_RUN_ON = 25;
 
 const AND = `(?:and|y|e|och)${WORD_END}`;
 const THROUGH = `(?:to|through|thru|al?|hasta|till)${WORD_END}`;
-const CHAPTER = `(?:chapters?|chaps?|chs?|cap[ií]tulos?|caps?|kapitel|kap)${WORD_END}`;
+export const CHAPTER = `(?:chapters?|chaps?|chs?|cap[ií]tulos?|caps?|kapitel|kap)${WORD_END}`;
 const VERSE = `(?:verses?|vers[ií]culos?|verserna|vers|vv?|vs)${WORD_END}`;
 const WORD = `(?!${AND}|${THROUGH}|${CHAPTER}|${VERSE})${LETTER}{1,24}${WORD_END}`;
 // A number that is part of a date or counts something: "3/1", "40 days".
 const NOT_A_PLACE = String.raw`(?!\d|/\d|-\d+-\d{4}|\.\d+\.\d{4}|(?:st|nd|rd|th)${WORD_END}| ?(?:days|years|weeks|times|min(?:s|utes|utos|uter)?|d[ií]as|años|dagar|år)${WORD_END})`;
 
-const NAME = sticky`(?:([1-5])(?:st|nd|rd|:[ae]|\.?[ºª°]|(?:r[ao]|d[ao]|[ao])(?= ))?\.? ?(?:de )?)?((?:(?:i{1,3}|st?)\. ?)?${WORD}(?: ${WORD}){0,3})`;
+const NAME = sticky`(?:([1-5])(?:st|nd|rd|:[ae]|\.?[ºª°]|(?:e?r[ao]|er|d[ao]|[ao])(?=\.? \D))?\.? ?(?:de )?)?((?:(?:i{1,3}|st?)\. ?)?${WORD}(?: (?:according to|${WORD})){0,5})`;
 const BEFORE_NUMBERS = sticky`\.?(?: ?${CHAPTER}\.?)?(?:"?[,;\t]"?(?=[\d:-]+(?:[",;\t]|$))|:? ?)(?=\d)`;
 const NUMBER = sticky`(?!\d{4}-\d+-)(\d+)${NOT_A_PLACE}(?:[a-d]${WORD_END})?`;
 const VERSE_MARK = sticky` ?: ?(?=\d)|\.(?=\d)|,? ?${VERSE}\.? ?(?=\d)`;

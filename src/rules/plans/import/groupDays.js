@@ -51,11 +51,15 @@ export const groupDays = entries => {
     if (hasRefs(entry) && joins) {
       days.at(-1).refs.push(...entry.refs);
     } else if (hasRefs(entry) || entry.opensDay) {
-      days.push({ refs: [...entry.refs], number: entry.number });
+      days.push({ refs: [...entry.refs], number: entry.number, entry });
       open = entry.isLabelled ? entry : null;
     } else if (entry.closesDay) {
       open = null;
     }
+  }
+  // Numbers that head no reading were probably meant as one.
+  for (const { entry } of days.filter(day => !hasRefs(day))) {
+    entry.isUnmatched ||= entry.hasNumbers;
   }
   return days.filter(hasRefs);
 };

@@ -4,10 +4,12 @@ import { LIMITS } from '../../../constants/limits.js';
 import { Refusal } from '../../Refusal.js';
 import { refuseLargeFile } from '../../refuseLargeFile.js';
 import { MOST_READINGS } from '../limits.js';
+import { carryBooks } from './carryBooks.js';
 import { flattenTable, joinCellLines } from './flattenTable.js';
 import { groupDays } from './groupDays.js';
 import { readEntries } from './readEntries.js';
 import { repairLine } from './repairLine.js';
+import { spellWeekdays } from './spellWeekdays.js';
 import { tokenize } from './tokenize.js';
 
 // A longer line is no day's reading, and is listed without being searched.
@@ -81,13 +83,17 @@ export const importPlan = (text, language) => {
   if (sources.length > LIMITS.importItems) {
     throw new Refusal('plans.errors.tooLong');
   }
-  const rows = flattenTable(
+  const flat = flattenTable(
     sources.map(source => (source.length > LONGEST_LINE ? '' : source)),
     language,
-  ).map((row, index) => ({
-    ...row,
+  );
+  const rows = carryBooks(
+    spellWeekdays(flat.map(row => repairLine(row.text))),
+    language,
+  ).map((line, index) => ({
+    ...flat[index],
     source: sources[index],
-    text: repairLine(row.text),
+    text: line,
   }));
 
   let plan = readLines(rows, { language, hasMarch: true });

@@ -15,6 +15,7 @@ const WEEKDAY = oneOf([
   'lun(?:es)?|martes|mi[eé](?:rcoles)?|jue(?:ves)?|vie(?:rnes)?|s[aá]b(?:ado)?|dom(?:ingo)?',
   '(?:m[åa]n|tis|ons|tors?|fre|l[öo]r|s[öo]n)(?:dag)?',
 ]);
+const WEEKDAY_INITIAL = oneOf(['mo?|t[uh]?|w|fr?|s[au]']);
 const DAY = oneOf(['days?|d[ií]as?|dag']);
 const NUMBER_WORD = oneOf([
   'one|two|three|five|ten|eleven|twelve|(?:four|six|seven|nine)(?:teen)?|eight(?:een)?|(?:thir|fif)teen|twenty|thirty|forty',
@@ -42,7 +43,7 @@ const LABELS = [
   ['date', sticky`${NTH}(?:[-/]|\.? (?:of |de )?)?(${MONTH})${YEAR}`],
   ['date', sticky`(${MONTH})[ -]?${NTH}${YEAR}`],
   ['date', sticky`\d+(?:[-/.]\d+)+(?:[t ]\d+:[\d:.]+z?)?`],
-  ['weekday', sticky`${WEEKDAY}`],
+  ['weekday', sticky`${WEEKDAY}|^${WEEKDAY_INITIAL}(?=[:\s])`],
   ['week', sticky`${MONTH}(?: \d{4})?`],
   ['part', sticky`${PART}`],
 ];

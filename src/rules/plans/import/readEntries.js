@@ -38,6 +38,10 @@ const readEntry = (tokens, isRow) => {
     number: Number(tokens.find(token => token.kind === 'day')?.value),
     isUnmatched: isDoubtful || (isEmpty && (hasWords || citations.length > 0)),
     isBare: citations.every(citation => citation.isBare),
+    hasNumbers: tokens.some(
+      (token, place) =>
+        /^\d+-\d+$/.test(token.text) || (place > 0 && token.kind === 'number'),
+    ),
     isPart: first?.kind === 'part',
     opensDay: isLabelled && isHeading && !isRow && !isRest && !isDoubtful,
     closesDay: isEmpty && (isLabelled || isRest || first?.kind === 'week'),
