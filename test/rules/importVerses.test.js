@@ -43,6 +43,33 @@ test('a pasted list may have numbers, several to a line and the words after them
   ).toEqual(['JHN.3.16 kjv', 'PSA.23 -', 'ROM.8.28 -', 'ACT.1.5 -']);
 });
 
+test.each([
+  ['The Lord is my shepherd - Psalm 23:1', 'PSA.23.1'],
+  ['I press toward the mark, Phil 3:14', 'PHP.3.14'],
+  ['Week 2 John 1:1\nJan 1 John 1:9', 'JHN.1.1 JHN.1.9'],
+  ['1. John 3:16\nFor God so loved\n2. John 1:12', 'JHN.3.16 JHN.1.12'],
+  [
+    '1 John 3:16\n2 Rom 8:1\n3 John 1:12\n4 1 John 1:9',
+    'JHN.3.16 ROM.8.1 JHN.1.12 1JN.1.9',
+  ],
+  ['1 John 1:9\n2 John 6\n3 John 4', '1JN.1.9 2JN.1.6 3JN.1.4'],
+  ['Book,Chapter,Verse\r\nJohn,3,16\r\n', 'JHN.3.16'],
+  ['Verse,Times reviewed\r\nJohn 3:16,5\r\n', 'JHN.3.16'],
+])('%j is not read as another passage', (text, refs) => {
+  expect(
+    readVerseList(text, 'en')
+      .items.map(({ ref }) => ref)
+      .join(' '),
+  ).toBe(refs);
+});
+
+test('a line that is read only in part is listed too', () => {
+  expect(readVerseList('John 3:16; Mark 23:1', 'en')).toMatchObject({
+    items: [{ ref: 'JHN.3.16' }],
+    unread: ['John 3:16; Mark 23:1'],
+  });
+});
+
 test('lines that cannot be read are listed', () => {
   expect(
     readVerseList('Job interview\n\nMark 23:1\nJude 24', 'en').unread,

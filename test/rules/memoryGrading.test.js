@@ -113,6 +113,8 @@ test.each([
   ['an hundred forty and four thousand', '144,000', 100],
   ['for ever and ever', 'forever and ever', 100],
   ['mighty and strong', 'mighty strong', 67],
+  ['on the third day', 'on the 3rd day', 100],
+  ['the twenty-first day', 'the 21st day', 100],
   ['los doce', 'los 12', 100, 'es'],
   ['de tolv följde mig', 'dom 12 följde mej', 100, 'sv'],
   [PRAY, '', 0],

@@ -2,6 +2,10 @@ import Papa from 'papaparse';
 import { LIMITS } from '../../constants/limits.js';
 import { Refusal } from '../Refusal.js';
 import { findRefs } from '../bible/findRefs.js';
+import { tidyText } from '../bible/readCitation.js';
+import { flattenTable } from '../plans/import/flattenTable.js';
+import { isCitation, isWord } from '../plans/import/sortCitations.js';
+import { tokenize } from '../plans/import/tokenize.js';
 import { refuseLargeFile } from '../refuseLargeFile.js';
 import { foldLetters } from './words.js';
 
@@ -22,9 +26,9 @@ const refuseMany = count => {
 };
 
 /** The references of the first language, starting with the user's, whose reading `isGood`. */
-const readRefs = (text, language, isGood) => {
+const readRefs = (text, language, isGood, find = findRefs) => {
   for (const candidate of new Set([language, 'en', 'es', 'sv'])) {
-    const refs = findRefs(text, candidate);
+    const refs = find(text, candidate);
     if (isGood(refs)) {
       return refs;
     }
@@ -36,27 +40,49 @@ const readRefs = (text, language, isGood) => {
 export const readTypedRefs = (text, language) =>
   readRefs(text, language, refs => refs.length > 0);
 
-const readLine = (line, language) => {
+// As in a plan, "Week 2 John 1:1" and "1. John 3:16" are from the Gospel. Among a
+// verse's own words, "is" and "mark" are no books. What does not exist is null.
+const findCited = (text, options) => {
+  const tokens = tokenize(tidyText(text), options);
+  const hasWords = tokens.some(isWord);
+  return tokens
+    .filter(token => isCitation(token) && !(token.isBare && hasWords))
+    .flatMap(token => token.refs);
+};
+
+const readLine = (line, { language, isNumbered }) => {
   // An Anki note has its reference on the front and its words on the back.
   const cell =
     line.split('\t').find(text => /\p{L}\.? ?\d/u.test(text)) ?? line;
   const [references = ''] = REFERENCES.exec(cell) ?? [];
   const source = TRANSLATION.exec(cell.slice(references.length))?.[1];
-  return readTypedRefs(references, language).map(ref => ({ ref, source }));
+  return readRefs(
+    references,
+    language,
+    refs => refs.some(Boolean),
+    (text, candidate) => findCited(text, { language: candidate, isNumbered }),
+  ).map(ref => ({ ref, source }));
 };
 
-// In a numbered list, "1. John 3:16" is not from John's first letter.
-const withoutNumbering = text =>
-  /^[ \t]*1[.)] .*[\r\n]\s*2[.)] /m.test(text)
-    ? text.replace(/^[ \t]*\d+[.)] /gm, '')
-    : text;
-
-const listLines = (text, language) =>
-  withoutNumbering(text)
+const listLines = (text, language) => {
+  const lines = text
     .split(/\r\n|\r|\n/)
     .map(line => line.replace(/(<[^<>]*>|&nbsp;|[^\S\t])+/g, ' ').trim())
-    .filter(line => foldLetters(line) && !SETTING.test(line))
-    .map(line => ({ line, read: () => readLine(line, language) }));
+    .filter(line => foldLetters(line) && !SETTING.test(line));
+  refuseMany(lines.length - 1);
+  // No book has a fourth letter, so a count that gets that far numbers the lines.
+  const isNumbered = ['3', '4'].every(number =>
+    lines.some(line => line.startsWith(`${number} `) && !/^\d mos/i.test(line)),
+  );
+  return flattenTable(lines, language).flatMap((row, index) =>
+    row.text
+      ? {
+          line: lines[index],
+          read: () => readLine(row.text, { language, isNumbered }),
+        }
+      : [],
+  );
+};
 
 // A level is taken to double the time between reviews.
 const intervalAt = level =>
@@ -94,7 +120,7 @@ const listRows = (table, language) => {
 /**
  * Reads a list of references, an Anki export or a Remember Me export. Gives
  * `items`, `[{ref, source?, text?, collections?, interval?}]`, where `source`
- * names a translation, and the `unread` lines.
+ * names a translation, and the lines that are wholly or partly `unread`.
  */
 export const readVerseList = (given, language) => {
   refuseLargeFile(given.length, LIMITS.importBytes);
@@ -109,8 +135,8 @@ export const readVerseList = (given, language) => {
   const unread = [];
   for (const { line, read } of entries) {
     const found = read();
-    refuseMany(items.push(...found));
-    if (found.length === 0) {
+    refuseMany(items.push(...found.filter(item => item.ref)));
+    if (found.length === 0 || found.some(item => !item.ref)) {
       unread.push(line);
     }
   }

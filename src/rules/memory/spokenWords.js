@@ -1,4 +1,4 @@
-import { toCardinal as inEnglish } from 'n2words/en-US';
+import { toCardinal as inEnglish, toOrdinal } from 'n2words/en-US';
 import { toCardinal as inSpanish } from 'n2words/es-ES';
 import { toCardinal as inSwedish } from 'n2words/sv-SE';
 import { foldLetters } from './words.js';
@@ -53,8 +53,15 @@ export const createEar = language => {
     return (joins ? sound.replace(joins, '$1') : sound) + next;
   };
 
+  const spell = word => {
+    if (/^[1-9]\d{0,3}(st|nd|rd|th)$/i.test(word)) {
+      return toOrdinal(parseInt(word, 10));
+    }
+    return /^[\d,]{1,12}$/.test(word) ? spellNumber(foldLetters(word)) : word;
+  };
+
   const soundOf = word =>
-    (/^[\d,]{1,12}$/.test(word) ? spellNumber(foldLetters(word)) : word)
+    spell(word)
       .split(/[\s‐‑-]/)
       .map(foldLetters)
       .map(letters => usualForms.get(letters) ?? letters)
