@@ -27,7 +27,7 @@ const MAY_IMPORT = {
     'src/rules',
     'src/device',
   ],
-  server: ['src/rules', 'src/localization'],
+  server: ['src/rules'],
   content: ['src/rules'],
   cli: ['server', 'content', 'src/rules'],
 };

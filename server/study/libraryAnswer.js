@@ -1,5 +1,5 @@
 import { shorten } from '../../src/rules/shorten.js';
-import { nameOf, say } from './wording.js';
+import { NOTICES, nameOf } from './wording.js';
 
 const MOST_EXCERPTS = 3;
 const QUOTED_PASSAGES = 2;
@@ -8,7 +8,7 @@ const COMFORT = ['PSA.34.18', 'MAT.11.28', 'ROM.8.38-ROM.8.39'];
 
 const notice = (name, language, references = []) => ({
   from: 'library',
-  text: say(`study.${name}`, language),
+  text: NOTICES[language][name],
   references,
 });
 
@@ -33,7 +33,7 @@ export const libraryAnswer = ({ bible, passages, excerpts }, language) => {
   return {
     from: 'library',
     text: [
-      say('study.from.library', language),
+      NOTICES[language].fromLibrary,
       ...[...scripture, ...best].map(
         ({ source, text }) => `${source}\n${text}`,
       ),

@@ -47,10 +47,4 @@ export default {
     model: 'Written by an AI model, which can be wrong',
   },
   readOn: 'Read it in context',
-  seekHelp:
-    'If you or someone near you is thinking of suicide or self-harm, please tell a person now: call your emergency number or a crisis line, or go to someone you trust. Your life matters, and you need not carry this alone.',
-  nothingFound:
-    'The library has nothing on that. Try other words, or name a passage.',
-  noSuchPassage:
-    'The Bible has no such passage. Check the chapter and verse, and ask again.',
 };

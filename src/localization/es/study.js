@@ -47,10 +47,4 @@ export default {
     model: 'Escrito por un modelo de IA, que puede equivocarse',
   },
   readOn: 'Léelo en su contexto',
-  seekHelp:
-    'Si tú o alguien cercano piensa en el suicidio o en hacerse daño, habla ahora con una persona: llama al número de emergencias o a una línea de crisis, o acude a alguien de confianza. Tu vida importa y no tienes que cargar con esto a solas.',
-  nothingFound:
-    'La biblioteca no tiene nada sobre eso. Prueba con otras palabras o indica un pasaje.',
-  noSuchPassage:
-    'Ese pasaje no está en la Biblia. Revisa el capítulo y el versículo, y vuelve a preguntar.',
 };

@@ -47,10 +47,4 @@ export default {
     model: 'Skrivet av en AI-modell, som kan ha fel',
   },
   readOn: 'Läs i sitt sammanhang',
-  seekHelp:
-    'Om du eller någon nära dig tänker på självmord eller på att skada sig, berätta det för en människa nu: ring nödnumret eller en stödlinje, eller gå till någon du litar på. Ditt liv är viktigt, och du behöver inte bära det här ensam.',
-  nothingFound:
-    'Biblioteket har inget om det. Pröva andra ord eller ange ett bibelställe.',
-  noSuchPassage:
-    'Det stället finns inte i Bibeln. Kontrollera kapitel och vers och fråga igen.',
 };

@@ -8,14 +8,14 @@ const numbers = ({ book, chapter, verse }) => {
   return verse ? `${chapter}:${verse}` : chapter;
 };
 
-/** A reference as people write it, such as "John 3:16–18", in the language of `t`. */
-export const describeRef = (ref, t) => {
+/** A reference as people write it, such as "John 3:16–18". */
+export const writeRef = (ref, titleOf) => {
   const { start, end } = parseRef(ref);
   const oneBook = start.book === end.book;
   const oneChapter = oneBook && start.chapter === end.chapter;
   const inFull = point => {
     const onePsalm = point.book === 'PSA' && (oneChapter || !oneBook);
-    const name = t(onePsalm ? 'canon.onePsalm' : `canon.${point.book}`);
+    const name = titleOf(onePsalm ? 'onePsalm' : point.book);
     return `${name} ${numbers(point)}`.trim();
   };
 
@@ -26,3 +26,7 @@ export const describeRef = (ref, t) => {
     ? inFull(start)
     : `${inFull(start)}–${end.verse}`;
 };
+
+/** `writeRef` in the language of `t`. */
+export const describeRef = (ref, t) =>
+  writeRef(ref, book => t(`canon.${book}`));
