@@ -2,9 +2,7 @@ import { faHandsPraying } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../context/useRecords.js';
 import VaultGate from '../VaultGate';
-import EmptyState from '../common/EmptyState';
-import Header from '../common/Header';
-import Screen from '../common/Screen';
+import GoneScreen from '../common/GoneScreen';
 
 /** Draws `children(card)`, a screen about one card, or says why it cannot. */
 const CardGate = ({ id, title, children }) => {
@@ -15,13 +13,12 @@ const CardGate = ({ id, title, children }) => {
     <VaultGate title={title}>
       {card && children(card)}
       {card === null && (
-        <Screen column="form" header={<Header title={title} />}>
-          <EmptyState
-            icon={faHandsPraying}
-            title={t('prayer.goneTitle')}
-            text={t('prayer.goneText')}
-          />
-        </Screen>
+        <GoneScreen
+          heading={title}
+          icon={faHandsPraying}
+          title={t('prayer.goneTitle')}
+          text={t('prayer.goneText')}
+        />
       )}
     </VaultGate>
   );

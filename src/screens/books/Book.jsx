@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import EmptyState from '../../components/common/EmptyState';
+import GoneScreen from '../../components/common/GoneScreen';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import Skeleton from '../../components/common/Skeleton';
 import { ROUTES } from '../../constants/routes.js';
 import { useBookReading } from '../../context/useBooks.js';
 import { useLayout } from '../../context/useLayout.js';
@@ -29,17 +28,13 @@ const Book = ({ route }) => {
 
   if (!reading) {
     return (
-      <Screen column="form" header={<Header title={t('books.title')} />}>
-        {reading === null ? (
-          <EmptyState
-            icon={faBookmark}
-            title={t('books.goneTitle')}
-            text={t('books.goneText')}
-          />
-        ) : (
-          <Skeleton />
-        )}
-      </Screen>
+      <GoneScreen
+        heading={t('books.title')}
+        isLoading={reading === undefined}
+        icon={faBookmark}
+        title={t('books.goneTitle')}
+        text={t('books.goneText')}
+      />
     );
   }
   const column = isWide ? 'flex-1 gap-3' : 'gap-3';

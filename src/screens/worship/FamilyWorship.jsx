@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import WeekStrip from '../../components/WeekStrip';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
+import Pending from '../../components/common/Pending';
 import Screen from '../../components/common/Screen';
 import { ROUTES } from '../../constants/routes.js';
 import { useApp } from '../../context/AppContext';
@@ -14,7 +15,6 @@ import { usePrefs, useRecords } from '../../context/useRecords.js';
 import { listMonths, shiftDay } from '../../rules/days.js';
 import DayLog from './components/DayLog';
 import Invitation from './components/Invitation';
-import OrderPending from './components/OrderPending';
 import OrderRows from './components/OrderRows';
 import Schedule from './components/Schedule';
 import { useOrder } from './components/useOrder.js';
@@ -70,7 +70,7 @@ const FamilyWorship = () => {
           <Schedule prefs={prefs} onChoose={choose} />
         </>
       ) : (
-        <OrderPending query={query} />
+        <Pending error={query.error} onRetry={query.refetch} />
       )}
     </Screen>
   );

@@ -6,12 +6,12 @@ import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import FeatureCard from '../../components/common/FeatureCard';
 import Header from '../../components/common/Header';
+import Pending from '../../components/common/Pending';
 import Screen from '../../components/common/Screen';
 import Scripture from '../../components/scripture/Scripture';
 import { useApp } from '../../context/AppContext';
 import { useFormat } from '../../context/useFormat.js';
 import { usePrefs } from '../../context/useRecords.js';
-import OrderPending from './components/OrderPending';
 import WorshipSteps from './components/WorshipSteps';
 import { useOrder } from './components/useOrder.js';
 
@@ -63,7 +63,7 @@ const WorshipSession = () => {
           </EmptyState>
         </>
       ) : (
-        <OrderPending query={query} />
+        <Pending error={query.error} onRetry={query.refetch} />
       )}
     </Screen>
   );

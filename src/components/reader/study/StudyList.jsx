@@ -5,9 +5,8 @@ import {
   usePackQuery,
 } from '../../../context/useLibrary.js';
 import PackNeeded from '../../PackNeeded';
-import ErrorState from '../../common/ErrorState';
 import LongList from '../../common/LongList';
-import Skeleton from '../../common/Skeleton';
+import Pending from '../../common/Pending';
 import Text from '../../common/Text';
 
 const CONTENT = { paddingHorizontal: 20, paddingBottom: 20 };
@@ -40,9 +39,8 @@ const StudyList = ({
       ListEmptyComponent={
         <View className="py-3">
           <PackNeeded id={packId}>
-            {error && <ErrorState error={error} onRetry={refetch} />}
+            {(error || !data) && <Pending error={error} onRetry={refetch} />}
             {data && <Text tone="inkSoft">{emptyText}</Text>}
-            {!data && !error && <Skeleton />}
           </PackNeeded>
         </View>
       }

@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
-import ErrorState from '../../../components/common/ErrorState';
+import Pending from '../../../components/common/Pending';
 import SearchField from '../../../components/common/SearchField';
 import Sheet from '../../../components/common/Sheet';
-import Skeleton from '../../../components/common/Skeleton';
 import Text from '../../../components/common/Text';
 import { BLOCKABLE_CATEGORIES } from '../../../constants/focus.js';
 import { useApp } from '../../../context/AppContext';
@@ -64,8 +63,9 @@ const AppSheet = ({ targets, onChange, onClose }) => {
         value={search}
         onChangeText={setSearch}
       />
-      {error && <ErrorState error={error} onRetry={refetch} />}
-      {!data && !error && <Skeleton height={52} />}
+      {(error || !data) && (
+        <Pending error={error} onRetry={refetch} height={52} />
+      )}
       {data && groups.length === 0 && (
         <Text tone="inkSoft">{t('focus.noApps')}</Text>
       )}

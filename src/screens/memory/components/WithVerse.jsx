@@ -1,8 +1,6 @@
 import { faBrain } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/common/EmptyState';
-import Header from '../../../components/common/Header';
-import Screen from '../../../components/common/Screen';
+import GoneScreen from '../../../components/common/GoneScreen';
 import { useRecord } from '../../../context/useRecords.js';
 
 /** Gives `screen` the verse that `id` names, or says that it is gone. */
@@ -11,13 +9,12 @@ const WithVerse = ({ id, screen: Content }) => {
   const verse = useRecord('memoryVerses', id);
 
   return verse === null ? (
-    <Screen column="form" header={<Header title={t('memory.title')} />}>
-      <EmptyState
-        icon={faBrain}
-        title={t('memory.goneTitle')}
-        text={t('memory.goneText')}
-      />
-    </Screen>
+    <GoneScreen
+      heading={t('memory.title')}
+      icon={faBrain}
+      title={t('memory.goneTitle')}
+      text={t('memory.goneText')}
+    />
   ) : (
     verse && <Content verse={verse} />
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ErrorState from '../../../components/common/ErrorState';
 import Header from '../../../components/common/Header';
+import Pending from '../../../components/common/Pending';
 import Screen from '../../../components/common/Screen';
-import Skeleton from '../../../components/common/Skeleton';
 import { useToday } from '../../../context/useCalendar.js';
 import { useFormat } from '../../../context/useFormat.js';
 import { useDailyReading } from '../../../context/useDailyReading.js';
@@ -31,8 +30,9 @@ const DailyArticle = ({ habit, children }) => {
         </Header>
       }
     >
-      {error && <ErrorState error={error} onRetry={refetch} />}
-      {!error && !entry && <Skeleton rows={8} height={24} />}
+      {(error || !entry) && (
+        <Pending error={error} onRetry={refetch} rows={8} height={24} />
+      )}
       {entry && (
         <>
           {children(entry)}

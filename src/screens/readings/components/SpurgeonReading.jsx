@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/common/Button';
-import ErrorState from '../../../components/common/ErrorState';
 import FeatureCard from '../../../components/common/FeatureCard';
-import Skeleton from '../../../components/common/Skeleton';
+import Pending from '../../../components/common/Pending';
 import Text from '../../../components/common/Text';
 import Scripture from '../../../components/scripture/Scripture';
 import { ROUTES } from '../../../constants/routes.js';
@@ -32,11 +31,7 @@ const SpurgeonReading = ({ date, part }) => {
   );
 
   if (!reading) {
-    return error ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : (
-      <Skeleton rows={10} height={24} />
-    );
+    return <Pending error={error} onRetry={refetch} rows={10} height={24} />;
   }
   return (
     <>
