@@ -1,4 +1,5 @@
 export default {
+  qr: 'QR code of the invite link',
   title: 'Invitation',
   openInApp: 'Open in app',
   openInBrowser: 'Open in browser',

@@ -139,7 +139,6 @@ export default {
     about:
       'Anyone with the link can see the plan and your name, and join you on the same dates.',
     makeLink: 'Make an invite link',
-    qr: 'QR code of the invite link',
     message: 'Read “{{title}}” with me: {{url}}',
     send: 'Send the link',
     revoke: 'Revoke the link',

@@ -1,4 +1,5 @@
 export default {
+  qr: 'Código QR del enlace de invitación',
   title: 'Invitación',
   openInApp: 'Abrir en la app',
   openInBrowser: 'Abrir en el navegador',

@@ -140,7 +140,6 @@ export default {
     about:
       'Quien tenga el enlace puede ver el plan y tu nombre, y unirse con las mismas fechas.',
     makeLink: 'Crear un enlace de invitación',
-    qr: 'Código QR del enlace de invitación',
     message: 'Lee «{{title}}» conmigo: {{url}}',
     send: 'Enviar el enlace',
     revoke: 'Anular el enlace',

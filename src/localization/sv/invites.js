@@ -1,4 +1,5 @@
 export default {
+  qr: 'QR-kod för inbjudningslänken',
   title: 'Inbjudan',
   openInApp: 'Öppna i appen',
   openInBrowser: 'Öppna i webbläsaren',

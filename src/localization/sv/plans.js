@@ -139,7 +139,6 @@ export default {
     about:
       'Alla med länken kan se planen och ditt namn och läsa med på samma datum.',
     makeLink: 'Skapa en inbjudningslänk',
-    qr: 'QR-kod för inbjudningslänken',
     message: 'Läs ”{{title}}” med mig: {{url}}',
     send: 'Skicka länken',
     revoke: 'Återkalla länken',

@@ -5,14 +5,13 @@ import {
 } from '@fortawesome/free-solid-svg-icons';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
 import IconButton from '../../../components/common/IconButton';
 import Text from '../../../components/common/Text';
+import InviteCode from '../../../components/invites/InviteCode';
 import { useShareText } from '../../../components/useShareText.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
@@ -37,9 +36,7 @@ const InviteCard = ({ groupId }) => {
       <ErrorBanner error={invite.error} />
       {link ? (
         <>
-          <View aria-hidden className="self-center overflow-hidden rounded-2xl">
-            <QRCode value={link} size={180} quietZone={14} />
-          </View>
+          <InviteCode link={link} />
           <Field
             hideLabel
             readOnly

@@ -8,11 +8,10 @@ import ErrorBanner from '../../../components/common/ErrorBanner';
 import Sheet from '../../../components/common/Sheet';
 import SwitchRow from '../../../components/common/SwitchRow';
 import Text from '../../../components/common/Text';
+import InviteCode from '../../../components/invites/InviteCode';
 import { useShareText } from '../../../components/useShareText.js';
-import { FIXED_COLORS } from '../../../constants/tokens.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
-import QRCode from 'react-native-qrcode-svg';
 
 const ShareSheet = ({ plan, onClose }) => {
   const { t } = useTranslation();
@@ -66,19 +65,7 @@ const ShareSheet = ({ plan, onClose }) => {
       <Text tone="inkSoft">{t('plans.together.about')}</Text>
       {url ? (
         <View className="items-center gap-3">
-          <View
-            accessible
-            role="img"
-            aria-label={t('plans.together.qr')}
-            className="overflow-hidden rounded-2xl border border-line bg-white p-5"
-          >
-            <QRCode
-              value={url}
-              size={180}
-              color={FIXED_COLORS.groveDeep}
-              backgroundColor={FIXED_COLORS.white}
-            />
-          </View>
+          <InviteCode link={url} />
           <Text
             selectable
             variant="small"
