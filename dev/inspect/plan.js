@@ -1,10 +1,8 @@
 import fs from 'node:fs';
 import { Option } from 'commander';
 import { LANGUAGES } from '../../src/constants/languages.js';
-import {
-  decodePlanFile,
-  importPlan,
-} from '../../src/rules/plans/import/importPlan.js';
+import { decodeImport } from '../../src/rules/decodeImport.js';
+import { importPlan } from '../../src/rules/plans/import/importPlan.js';
 
 export const addCommand = (program, asJson) =>
   program
@@ -17,6 +15,6 @@ export const addCommand = (program, asJson) =>
     )
     .action(
       asJson((file, { language }) =>
-        importPlan(decodePlanFile(fs.readFileSync(file)), language),
+        importPlan(decodeImport(fs.readFileSync(file)), language),
       ),
     );

@@ -1,20 +1,13 @@
 import { faFileArrowUp } from '@fortawesome/free-solid-svg-icons';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { LIMITS } from '../constants/limits.js';
 import { useDraft } from '../context/useDraft.js';
-import { pickFile } from '../device/pickFile';
+import { pickText } from '../device/pickText';
 import Button from './common/Button';
 import ErrorBanner from './common/ErrorBanner';
 import Field from './common/Field';
 import StepScreen from './common/StepScreen';
 import StepTitle from './common/StepTitle';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-
-const readFile = async () => {
-  const file = await pickFile(LIMITS.importBytes);
-  return file && legacyHookDecode(file.bytes);
-};
 
 /**
  * An import in two steps. The first takes pasted text or a file, in the given
@@ -72,7 +65,7 @@ const ImportSteps = ({ draftName, words, read, Preview }) => {
         kind="secondary"
         icon={faFileArrowUp}
         label={words.chooseFile}
-        onPress={() => reading.mutate(readFile())}
+        onPress={() => reading.mutate(pickText())}
       />
     </StepScreen>
   );

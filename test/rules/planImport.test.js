@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import { refExists } from '../../src/rules/bible/references.js';
+import { decodeImport } from '../../src/rules/decodeImport.js';
 import { joinCellLines } from '../../src/rules/plans/import/flattenTable.js';
 import {
-  decodePlanFile,
   importPlan,
   importPlanInAnyLanguage,
 } from '../../src/rules/plans/import/importPlan.js';
@@ -15,7 +15,7 @@ const CASES = Object.entries(
 ).map(([file, expected]) => ({
   ...expected,
   file,
-  text: decodePlanFile(new Uint8Array(fs.readFileSync(`${FOLDER}/${file}`))),
+  text: decodeImport(new Uint8Array(fs.readFileSync(`${FOLDER}/${file}`))),
 }));
 
 const brief = ({ days }) => days.map(refs => refs.join(' ')).join(' | ');

@@ -1,4 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { LANGUAGES } from '../../../constants/languages.js';
 import { LIMITS } from '../../../constants/limits.js';
 import { Refusal } from '../../Refusal.js';
@@ -126,9 +125,4 @@ export const importPlanInAnyLanguage = (text, preferred) => {
       const gain = best.unmatched.length - other.unmatched.length;
       return gain > other.days.length / 10 ? other : best;
     }, read(preferred));
-};
-
-export const decodePlanFile = bytes => {
-  refuseLargeFile(bytes.length, LIMITS.importBytes);
-  return legacyHookDecode(bytes);
 };

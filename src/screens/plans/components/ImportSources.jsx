@@ -11,11 +11,9 @@ import Button from '../../../components/common/Button';
 import CameraButton from '../../../components/common/CameraButton';
 import ErrorBanner from '../../../components/common/ErrorBanner';
 import Text from '../../../components/common/Text';
-import { LIMITS } from '../../../constants/limits.js';
-import { pickFile } from '../../../device/pickFile';
 import { pickPhoto } from '../../../device/pickPhoto';
+import { pickText } from '../../../device/pickText';
 import { recognizeText } from '../../../device/recognizeText';
-import { decodePlanFile } from '../../../rules/plans/import/importPlan.js';
 
 /** Gets a plan's text from the camera, a picture or a file. */
 const ImportSources = ({ onText }) => {
@@ -23,10 +21,6 @@ const ImportSources = ({ onText }) => {
 
   const readPhoto = async photo =>
     photo && recognizeText(photo.uri, i18n.language).finally(photo.discard);
-  const readFile = async () => {
-    const file = await pickFile(LIMITS.importBytes);
-    return file && decodePlanFile(file.bytes);
-  };
 
   const recognition = useMutation({ mutationFn: readPhoto, gcTime: 0 });
   const { mutate: read, error } = useMutation({
@@ -68,7 +62,7 @@ const ImportSources = ({ onText }) => {
         icon={faFileLines}
         label={t('plans.import.file')}
         disabled={disabled}
-        onPress={() => read(readFile())}
+        onPress={() => read(pickText())}
       />
       <Text variant="small" tone="inkSoft" className="mt-1 text-center">
         {t('plans.import.private')}
