@@ -1,10 +1,10 @@
 import { faLockOpen } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/useFormat.js';
+import { useSecondsUntil } from '../../context/useTicking.js';
 import Banner from '../common/Banner';
 import Text from '../common/Text';
 import { STEADY_DIGITS } from '../common/steadyDigits.js';
-import { useSecondsUntil } from './useSecondsUntil.js';
 
 const BreakBanner = ({ grant }) => {
   const { t } = useTranslation();

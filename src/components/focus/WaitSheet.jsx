@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WAIT_SECONDS } from '../../constants/focus.js';
 import { useApp } from '../../context/AppContext';
+import { useSecondsUntil } from '../../context/useTicking.js';
 import Button from '../common/Button';
 import Ring from '../common/Ring';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
-import { useSecondsUntil } from './useSecondsUntil.js';
 
 /** A moment to think before blocking is lifted early. */
 const WaitSheet = ({ label, onConfirm, onClose }) => {
