@@ -73,3 +73,9 @@ export const VERSE_COUNTS = {
 export const BOOKS = Object.keys(VERSE_COUNTS);
 export const OLD_TESTAMENT = BOOKS.slice(0, BOOKS.indexOf('MAT'));
 export const NEW_TESTAMENT = BOOKS.slice(BOOKS.indexOf('MAT'));
+export const TESTAMENTS = {
+  oldTestament: OLD_TESTAMENT,
+  newTestament: NEW_TESTAMENT,
+};
+
+export const LORDS_PRAYER = 'MAT.6.9-MAT.6.13';

@@ -19,3 +19,6 @@ export const RADIO_MAX_REPEATS = 10;
 
 // The formats that iOS, Android and browsers all play.
 export const AUDIO_FILE = /^([1-3A-Z]{3}\.\d+)\.(mp3|m4a|wav)$/;
+
+// The sleep timer while it is off.
+export const AWAKE = { at: null, afterTrack: false };

@@ -1,12 +1,12 @@
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
+import { AWAKE } from '../constants/listening.js';
 import { markAt } from '../rules/listening/items.js';
 import { createHeadStart } from '../services/player/headStart.js';
 import { logFinished } from '../services/player/logFinished.js';
 import { createQueueLoader } from '../services/player/queueLoader.js';
 import { readPrefs } from '../services/records/readPrefs.js';
 
-const AWAKE = { at: null, afterTrack: false };
 const IDLE = {
   status: 'idle',
   programme: null,

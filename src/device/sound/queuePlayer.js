@@ -1,6 +1,5 @@
+import { AWAKE } from '../../constants/listening.js';
 import { moveBy, skipFrom } from '../../rules/listening/skip.js';
-
-const AWAKE = { at: null, afterTrack: false };
 
 /**
  * The Player module's work, where there is no native module. It plays one item at

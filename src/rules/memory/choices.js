@@ -4,7 +4,7 @@ const WRONG_CHOICES = 3;
 const WORDS_TO_A_BLANK = 4;
 
 /** The items, highest `score` first. */
-export const rankBy = (items, score) =>
+const rankBy = (items, score) =>
   items
     .map(item => ({ item, points: score(item) }))
     .sort((a, b) => b.points - a.points)

@@ -56,7 +56,7 @@ export const joinWords = words =>
     .join('')
     .trim();
 
-export const accuracyOf = (correct, total) =>
+const accuracyOf = (correct, total) =>
   total === 0 ? 0 : Math.round((correct * 100) / total);
 
 /** What every mode ends in: `{accuracy, missed}`, with the positions of the missed words. */

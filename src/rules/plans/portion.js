@@ -7,7 +7,7 @@ export const habitOf = plan => (plan.type === 'creed' ? 'creed' : 'plan');
 export const isRunning = (plan, today) =>
   !plan.finishedOn || plan.finishedOn >= today;
 
-export const byAge = (a, b) =>
+const byAge = (a, b) =>
   a.createdOn.localeCompare(b.createdOn) || a.title.localeCompare(b.title);
 
 /** The months of `planDays` that hold these plans' days. */

@@ -1,4 +1,4 @@
-import { NEW_TESTAMENT, OLD_TESTAMENT } from '../../constants/canon.js';
+import { TESTAMENTS } from '../../constants/canon.js';
 import { describeRef } from '../../rules/bible/describeRef.js';
 import { listDays, shiftDay } from '../../rules/days.js';
 import { playlistOf } from '../../rules/listening/radio.js';
@@ -9,8 +9,6 @@ import { itemsOfAll } from './queueLoader.js';
 
 // The car stays right for this long without the app being opened.
 const DAYS_AHEAD = 7;
-
-const TESTAMENTS = { oldTestament: OLD_TESTAMENT, newTestament: NEW_TESTAMENT };
 
 /** Stores a queue for each book, which names the book that follows, and gives the rows. */
 export const storeBible = async (account, translation) => {

@@ -2,7 +2,7 @@ import { faArrowLeft } from '@fortawesome/free-solid-svg-icons';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NEW_TESTAMENT, OLD_TESTAMENT } from '../../../constants/canon.js';
+import { TESTAMENTS } from '../../../constants/canon.js';
 import { useLayout } from '../../../context/useLayout.js';
 import Grid from '../../common/Grid';
 import IconButton from '../../common/IconButton';
@@ -10,7 +10,6 @@ import Sheet from '../../common/Sheet';
 import Text from '../../common/Text';
 import PickerCell from './PickerCell';
 
-const TESTAMENTS = { oldTestament: OLD_TESTAMENT, newTestament: NEW_TESTAMENT };
 const SQUARE = 56;
 const SHEET_PADDING = 40;
 const MOST_COLUMNS = 9;

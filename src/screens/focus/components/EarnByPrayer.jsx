@@ -6,12 +6,11 @@ import Screen from '../../../components/common/Screen';
 import Text from '../../../components/common/Text';
 import PrayerStep from '../../../components/prayer/PrayerStep';
 import Scripture from '../../../components/scripture/Scripture';
+import { LORDS_PRAYER } from '../../../constants/canon.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../context/useRecords.js';
 import { longestWaiting } from '../../../rules/prayer/rotation.js';
-
-const LORDS_PRAYER = 'MAT.6.9-MAT.6.13';
 
 /** The card that has waited longest, or the Lord's Prayer for someone with none. */
 const EarnByPrayer = ({ header, onDone }) => {

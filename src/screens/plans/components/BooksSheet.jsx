@@ -5,13 +5,7 @@ import Checkbox from '../../../components/common/Checkbox';
 import Chip from '../../../components/common/Chip';
 import SectionTitle from '../../../components/common/SectionTitle';
 import Sheet from '../../../components/common/Sheet';
-import {
-  BOOKS,
-  NEW_TESTAMENT,
-  OLD_TESTAMENT,
-} from '../../../constants/canon.js';
-
-const TESTAMENTS = { oldTestament: OLD_TESTAMENT, newTestament: NEW_TESTAMENT };
+import { BOOKS, TESTAMENTS } from '../../../constants/canon.js';
 
 const BooksSheet = ({ books, onChange, onClose }) => {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import SectionTitle from '../../../../components/common/SectionTitle';
 import PrayerStep from '../../../../components/prayer/PrayerStep';
 import { useLinkedCards } from '../../../../components/prayer/useLinkedCards.js';
 import Scripture from '../../../../components/scripture/Scripture';
+import { LORDS_PRAYER } from '../../../../constants/canon.js';
 import Prompts from './Prompts';
 import { useTableType } from './useTableType.js';
 
 const PROMPTS = ['thanks', 'sorry', 'please'];
-const LORDS_PRAYER = 'MAT.6.9-MAT.6.13';
 
 const PrayStep = ({ prefs: { cardIds } }) => {
   const { t } = useTranslation();
