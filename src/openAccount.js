@@ -30,6 +30,7 @@ import { createSharedPlansStore } from './stores/sharedPlans.js';
 import { createStudyStore } from './stores/study.js';
 import { createSyncStore } from './stores/sync.js';
 import { openVaultStore } from './stores/vault.js';
+import { createWalkStore } from './stores/walk.js';
 import { createWorshipStore } from './stores/worship.js';
 
 /**
@@ -60,6 +61,7 @@ export const openAccount = async (app, { user, backend }) => {
   account.archive = createArchiveStore(account);
   account.drafts = createDraftsStore(account);
   account.habits = await openHabitsStore(account);
+  account.walk = createWalkStore(account);
   account.focus = await openFocusStore(account);
   account.reminders = createRemindersStore(account);
   account.readings = createReadingsStore(account);

@@ -69,6 +69,7 @@ export const ROUTES = {
   dailyVerse: 'DailyVerse',
   vocabulary: 'Vocabulary',
   attribute: 'Attribute',
+  confession: 'Confession',
   devotionalListen: 'DevotionalListen',
   verseRadio: 'VerseRadio',
   radioPlayer: 'RadioPlayer',

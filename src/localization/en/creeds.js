@@ -2,6 +2,9 @@ export default {
   title: 'Creeds & Confessions',
   search: 'Search the creeds',
   inEnglish: 'These texts are in English.',
+  fromScripture: 'A confession from Scripture',
+  withoutCreeds:
+    'With the creeds and catechisms installed, this habit takes you through them day by day.',
   kinds: {
     creed: 'Creeds',
     catechism: 'Catechisms',

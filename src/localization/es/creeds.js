@@ -2,6 +2,9 @@ export default {
   title: 'Credos y confesiones',
   search: 'Buscar en los credos',
   inEnglish: 'Estos textos están en inglés.',
+  fromScripture: 'Una confesión de las Escrituras',
+  withoutCreeds:
+    'Si instalas los credos y catecismos, este hábito te guiará por ellos día a día.',
   kinds: {
     creed: 'Credos',
     catechism: 'Catecismos',

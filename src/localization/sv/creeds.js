@@ -2,6 +2,9 @@ export default {
   title: 'Bekännelser och katekeser',
   search: 'Sök i bekännelserna',
   inEnglish: 'Texterna är på engelska.',
+  fromScripture: 'En bekännelse ur Bibeln',
+  withoutCreeds:
+    'När bekännelserna och katekeserna är installerade leder den här vanan dig genom dem dag för dag.',
   kinds: {
     creed: 'Trosbekännelser',
     catechism: 'Katekeser',

@@ -4,7 +4,8 @@ import StepScreen from '../../components/common/StepScreen';
 import VerseReview from '../../components/memory/VerseReview';
 import { useToday } from '../../context/useCalendar.js';
 import { useRecords } from '../../context/useRecords.js';
-import { nextRound } from '../../rules/memory/scheduler.js';
+import { useWalk } from '../../context/useWalk.js';
+import { listDue, nextRound } from '../../rules/memory/scheduler.js';
 import { versesOn } from '../../rules/memory/verseList.js';
 import LearnFirst from './components/LearnFirst';
 import RoundEnd from './components/RoundEnd';
@@ -12,6 +13,7 @@ import RoundEnd from './components/RoundEnd';
 const Rounds = ({ verses, id }) => {
   const { t } = useTranslation();
   const today = useToday();
+  const { walkOn } = useWalk('memory');
   // A round is fixed when it starts, though each grade changes what is due.
   const [round, setRound] = useState(() =>
     id ? verses.filter(verse => verse.id === id) : nextRound(verses, today),
@@ -24,6 +26,9 @@ const Rounds = ({ verses, id }) => {
     setIndex(0);
   };
 
+  const advance = () => setIndex(index + 1);
+  const isLastDue = !round[index + 1] && listDue(verses, today).length === 0;
+
   if (!verse) {
     return <RoundEnd verses={verses} onContinue={startRound} />;
   }
@@ -33,7 +38,7 @@ const Rounds = ({ verses, id }) => {
         key={verse.id}
         verse={verse}
         doneLabel={t(round[index + 1] ? 'memory.nextVerse' : 'memory.finish')}
-        onDone={() => setIndex(index + 1)}
+        onDone={() => (isLastDue ? walkOn(advance) : advance())}
       />
       <LearnFirst id={verse.id} />
     </StepScreen>

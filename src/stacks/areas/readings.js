@@ -14,6 +14,10 @@ export const root = {
     'vocabulary',
     () => import('../../screens/readings/Vocabulary'),
   ),
+  [ROUTES.confession]: lazyScreen(
+    'confession',
+    () => import('../../screens/readings/Confession'),
+  ),
   [ROUTES.attribute]: lazyScreen(
     'attribute',
     () => import('../../screens/readings/Attribute'),

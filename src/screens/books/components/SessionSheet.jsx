@@ -12,6 +12,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useToday } from '../../../context/useCalendar.js';
 import { useForm } from '../../../context/useForm.js';
 import { useFormat } from '../../../context/useFormat.js';
+import { useWalk } from '../../../context/useWalk.js';
 import { placeWithout, sessionForm } from '../../../rules/books/forms.js';
 import { isWithin } from '../../../rules/spans.js';
 
@@ -22,6 +23,7 @@ const SessionSheet = ({ reading, session, date, onClose }) => {
   const toast = useToast();
   const today = useToday();
   const { books } = useApp();
+  const { walkOn } = useWalk('book');
   const { book } = reading;
   const [isPickingDay, setIsPickingDay] = useState(false);
   const form = useForm({
@@ -45,6 +47,7 @@ const SessionSheet = ({ reading, session, date, onClose }) => {
             }),
         undo,
       );
+      walkOn();
     },
   });
   const { mode, date: day } = form.values;

@@ -7,6 +7,7 @@ import EmptyState from '../../../components/common/EmptyState';
 import Header from '../../../components/common/Header';
 import Screen from '../../../components/common/Screen';
 import { useApp } from '../../../context/AppContext';
+import { useWalk } from '../../../context/useWalk.js';
 import NoCards from './NoCards';
 import SessionStep from './SessionStep';
 
@@ -14,6 +15,7 @@ const Session = ({ cards, choose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { prayer } = useApp();
+  const { walkOn } = useWalk('prayer');
   // A session is fixed once it has cards, though each Amen changes what is left.
   const [session, setSession] = useState(choose);
   if (session.length === 0 && choose().length > 0) {
@@ -24,6 +26,7 @@ const Session = ({ cards, choose }) => {
 
   if (index < session.length) {
     const { id } = session[index];
+    const advance = () => setIndex(index + 1);
     const next = async ({ isPrayed }) => {
       if (isPrayed && !prayedIds.includes(id)) {
         await prayer.markPrayed(id);
@@ -31,8 +34,10 @@ const Session = ({ cards, choose }) => {
       }
       if (index === session.length - 1 && (isPrayed || prayedIds.length > 0)) {
         await prayer.finishSession();
+        walkOn(advance);
+      } else {
+        advance();
       }
-      setIndex(index + 1);
     };
     return (
       <SessionStep

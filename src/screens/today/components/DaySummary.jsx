@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import FeatureCard from '../../../components/common/FeatureCard';
 import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
-import { useApp } from '../../../context/AppContext';
 import { useFormat } from '../../../context/useFormat.js';
 import BeginButton from './BeginButton';
+import { useNextHabit } from './useNextHabit.js';
 
 const DaySummary = ({ day: { date, enabled, done }, isToday }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const next = useStore(useApp().habits, state => state.pending[0]);
+  const next = useNextHabit();
   const count = enabled.length - done.length;
 
   if (enabled.length === 0) {
@@ -32,7 +31,7 @@ const DaySummary = ({ day: { date, enabled, done }, isToday }) => {
           {isToday ? todayLine : format.day(date, 'full')}
         </Text>
         {isToday && next && (
-          <BeginButton next={next} hasBegun={done.length > 0} />
+          <BeginButton key={next} next={next} hasBegun={done.length > 0} />
         )}
       </View>
       <Ring
