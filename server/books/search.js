@@ -1,5 +1,5 @@
 import { SEARCH_RESULTS } from '../../src/constants/books.js';
-import { foldText } from '../../src/rules/prayer/foldText.js';
+import { foldText } from '../../src/rules/foldText.js';
 import { CLASSICS } from './classics.js';
 
 // Initials are joined, so that "CS Lewis" and "C. S. Lewis" are the same words.

@@ -1,4 +1,5 @@
 import { BOOKS } from '../../constants/canon.js';
+import { foldText } from '../foldText.js';
 import { BOOK_TABLE } from './bookTable.js';
 
 const COLUMNS = { en: 1, es: 2, sv: 3 };
@@ -43,10 +44,7 @@ const names = {};
 const namesIn = language => (names[language] ??= buildNames(language));
 
 const fold = name =>
-  name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  foldText(name)
     .replace(TITLE, '')
     .replace(ORDINAL, (_, ...ordinals) => ordinals.findIndex(Boolean) + 1)
     .replace(EPISTLE, '$1')

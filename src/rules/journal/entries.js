@@ -1,4 +1,4 @@
-import { searchBy } from '../prayer/searchBy.js';
+import { searchBy } from '../searchBy.js';
 
 const YEARS_RECALLED = 30;
 

@@ -1,4 +1,4 @@
-import { foldText } from '../prayer/foldText.js';
+import { foldText } from '../foldText.js';
 
 const LEAD = 60;
 const LENGTH = 400;

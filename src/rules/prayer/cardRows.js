@@ -1,5 +1,5 @@
 import { monthOf } from '../days.js';
-import { searchBy } from './searchBy.js';
+import { searchBy } from '../searchBy.js';
 
 export const CARD_KINDS = ['person', 'topic'];
 

@@ -1,4 +1,4 @@
-import { foldText } from './foldText.js';
+import { foldText } from '../foldText.js';
 
 // Passages to pray, by need. A need is met where a word of the card matches its
 // pattern, which is written without accents in English, Spanish and Swedish.

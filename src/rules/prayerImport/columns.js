@@ -1,4 +1,4 @@
-import { foldText } from '../prayer/foldText.js';
+import { foldText } from '../foldText.js';
 
 // Headings in English, Spanish and Swedish, without case, accents or spaces.
 const ROLES = Object.entries({

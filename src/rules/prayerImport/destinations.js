@@ -1,4 +1,4 @@
-import { foldText } from '../prayer/foldText.js';
+import { foldText } from '../foldText.js';
 import { looksLikeName } from './splitLine.js';
 
 const RELATIVE =

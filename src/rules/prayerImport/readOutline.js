@@ -1,5 +1,5 @@
 import { LIMITS } from '../../constants/limits.js';
-import { foldText } from '../prayer/foldText.js';
+import { foldText } from '../foldText.js';
 import { refuseMany } from './limits.js';
 import { readLine } from './readLine.js';
 import { looksLikeName, splitNames, splitNotes } from './splitLine.js';

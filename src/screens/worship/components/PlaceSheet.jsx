@@ -4,7 +4,7 @@ import Finder from '../../../components/common/Finder';
 import Row from '../../../components/common/Row';
 import Sheet from '../../../components/common/Sheet';
 import Tick from '../../../components/common/Tick';
-import { searchBy } from '../../../rules/prayer/searchBy.js';
+import { searchBy } from '../../../rules/searchBy.js';
 
 /** Picks one of a long list's `items` by its `ref`. The list starts at the present one. */
 const PlaceSheet = ({ title, items, value, labelOf, onChange, onClose }) => {
