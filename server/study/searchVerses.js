@@ -1,3 +1,4 @@
+import { sumBy } from '../../src/rules/lists.js';
 import { familyOf, withAnyEnding } from './terms.js';
 
 const VERSES_IN_A_BIBLE = 31102;
@@ -49,7 +50,7 @@ const findClues = async (library, { id, language }, words) => {
 /** The well-known verses that hold most of the rarer words: `[{ref, relevance}]`. */
 export const searchVerses = async (library, bible, words) => {
   const clues = await findClues(library, bible, words);
-  const whole = clues.reduce((sum, { weight }) => sum + weight, 0);
+  const whole = sumBy(clues, clue => clue.weight);
   const { toEnglish } = await library.readNumbering(bible.id);
 
   const scores = new Map();

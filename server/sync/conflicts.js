@@ -1,4 +1,5 @@
 import { LIMITS } from '../../src/constants/limits.js';
+import { sumBy } from '../../src/rules/lists.js';
 import { HttpError } from '../errors.js';
 
 const NO_ROW = { rev: 0, bytes: 0, json: 'null' };
@@ -24,7 +25,7 @@ export const attachCurrent = async (trx, scope, results) => {
 
   // A small request could otherwise ask for a gigabyte of large records.
   const sized = await read(['bytes']);
-  if (ids.reduce((sum, id) => sum + sized(id).bytes, 0) > LIMITS.requestBytes) {
+  if (sumBy(ids, id => sized(id).bytes) > LIMITS.requestBytes) {
     throw new HttpError(
       413,
       'tooLarge',

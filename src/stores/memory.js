@@ -1,6 +1,7 @@
 import { Refusal } from '../rules/Refusal.js';
 import { memoryPrefs } from '../rules/collections/memory.js';
 import { monthOf, shiftDay } from '../rules/days.js';
+import { setInList } from '../rules/lists.js';
 import {
   ROUND_SIZE,
   changeRoutine,
@@ -106,10 +107,7 @@ export const createMemoryStore = ({ records, library, habits, clock }) => {
 
     setInCollection: (id, name, isIn) =>
       records.update('memoryVerses', id, ({ collections }) => ({
-        collections: [
-          ...collections.filter(other => other !== name),
-          ...(isIn ? [name] : []),
-        ],
+        collections: setInList(collections, name, isIn),
       })),
 
     /** With no new name the collection goes, and its verses stay. */

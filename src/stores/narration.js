@@ -6,6 +6,7 @@ import {
   chapterOfFile,
   listNarrations,
 } from '../rules/listening/narrations.js';
+import { setInList } from '../rules/lists.js';
 import { withPass } from '../rules/packs/withPass.js';
 
 const LIST_TIMEOUT_MS = 4000;
@@ -80,9 +81,7 @@ export const createNarrationStore = ({ backend, storage, library, device }) => {
 
   const setDownloading = (key, isOn) =>
     store.setState(({ downloading }) => ({
-      downloading: downloading
-        .filter(each => each !== key)
-        .concat(isOn ? key : []),
+      downloading: setInList(downloading, key, isOn),
     }));
 
   return {

@@ -1,6 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTheme } from '../../context/ThemeContext';
+import { clamp } from '../../rules/clamp.js';
 
 const ARROWS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 const SIZE = { height: 48 };
@@ -27,9 +28,7 @@ const Slider = ({
   const moveOnArrow = event => {
     if (ARROWS[event.key]) {
       event.preventDefault();
-      onChange(
-        Math.min(Math.max(value + ARROWS[event.key] * keyStep, min), max),
-      );
+      onChange(clamp(value + ARROWS[event.key] * keyStep, min, max));
     }
   };
 

@@ -1,3 +1,5 @@
+import { sumBy } from '../lists.js';
+
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
 const groupByVerse = spans => {
@@ -60,7 +62,7 @@ export const layOutChapter = (blocks, refOf, byVerse) => {
         footnotes: [],
       });
     }
-    offset += spans.reduce((sum, span) => sum + span.text.length, 0);
+    offset += sumBy(spans, span => span.text.length);
     waiting.push(...spans.filter(span => span.note));
     const verse = verses.get(number);
     if (verse) {

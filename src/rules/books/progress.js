@@ -1,4 +1,5 @@
 import { daysBetween, shiftDay } from '../days.js';
+import { sumBy } from '../lists.js';
 import { earlierOf, isWithin, laterOf, monthsIn } from '../spans.js';
 import { listPeriods } from './periods.js';
 
@@ -6,8 +7,7 @@ const PERIOD_DAYS = { daily: 1, weekly: 7, biweekly: 14, monthly: 30 };
 // The reader's own pace counts once it has a week behind it.
 const PACE_DAYS = { least: 7, most: 28 };
 
-export const sumOf = sessions =>
-  sessions.reduce((sum, { amount }) => sum + amount, 0);
+export const sumOf = sessions => sumBy(sessions, ({ amount }) => amount);
 
 const readWithin = (sessions, span) =>
   sumOf(sessions.filter(({ date }) => isWithin(date, span)));

@@ -1,11 +1,9 @@
 import * as z from 'zod';
 import { RADIO_MAX_REPEATS, SKIPS, SPEED } from '../../constants/listening.js';
+import { clamp } from '../clamp.js';
 
 const clampSpeed = speed =>
-  Math.min(
-    Math.max(Math.round(speed / SPEED.step) * SPEED.step, SPEED.min),
-    SPEED.max,
-  );
+  clamp(Math.round(speed / SPEED.step) * SPEED.step, SPEED.min, SPEED.max);
 
 export const audioPrefs = {
   kind: 'plain',

@@ -1,4 +1,5 @@
 import { listDays } from '../days.js';
+import { setInList } from '../lists.js';
 
 /**
  * Judges each day from `first` to `last` by the habits enabled on that day:
@@ -12,9 +13,7 @@ export const judgeDays = ({ switches, logs }, first, last) => {
   return listDays(first, last).map(date => {
     while (upcoming.at(-1)?.date <= date) {
       const { habitKind, enabled: isOn } = upcoming.pop();
-      enabled = enabled
-        .filter(kind => kind !== habitKind)
-        .concat(isOn ? [habitKind] : []);
+      enabled = setInList(enabled, habitKind, isOn);
     }
     const done = enabled.filter(kind => logged.has(date + kind));
     return {

@@ -1,3 +1,5 @@
+import { sumBy } from '../lists.js';
+
 // The items of a play queue. docs/listening.md describes their fields.
 
 const MS_PER_CHARACTER = 65;
@@ -61,8 +63,7 @@ export const narratedItems = (
   return [{ kind: 'audio', uri, file, startMs, durationMs, marks }];
 };
 
-export const lengthOf = items =>
-  items.reduce((sum, item) => sum + item.durationMs, 0);
+export const lengthOf = items => sumBy(items, item => item.durationMs);
 
 /** Makes items one track, with one scrubber, and gives each of them `labels`. */
 export const asTrack = (items, labels) => {

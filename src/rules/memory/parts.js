@@ -1,3 +1,5 @@
+import { clamp } from '../clamp.js';
+
 // As many words as can be learned, or played with, in one go.
 const BITE_WORDS = 26;
 // In points: what a review's frame and the keyboard take, and an average word.
@@ -8,7 +10,7 @@ const WORD = { width: 56, height: 38 };
 export const wordsInView = ({ width, height, fontScale }) => {
   const room = (width - FRAME.width) * (height - FRAME.height);
   const count = Math.floor(room / (WORD.width * WORD.height * fontScale ** 2));
-  return Math.min(Math.max(count, 10), 36);
+  return clamp(count, 10, 36);
 };
 
 const pauseAfter = ({ tail }) =>

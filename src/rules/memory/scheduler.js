@@ -1,6 +1,7 @@
 import { BOOKS } from '../../constants/canon.js';
 import { parseRef } from '../bible/references.js';
 import { listDays, shiftDay } from '../days.js';
+import { groupBy } from '../lists.js';
 
 export const ROUND_SIZE = 10;
 export const MASTERED_INTERVAL = 90;
@@ -65,10 +66,7 @@ const placeOf = ({ ref }) => {
 
 /** The first `count` verses by due date, and then in the Bible's order. */
 export const soonestFirst = (verses, count = verses.length) => {
-  const byDay = {};
-  for (const verse of verses) {
-    (byDay[verse.dueDate] ??= []).push(verse);
-  }
+  const byDay = groupBy(verses, verse => verse.dueDate);
   const sorted = [];
   for (const day of Object.keys(byDay).sort()) {
     if (sorted.length < count) {

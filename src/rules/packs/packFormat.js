@@ -1,5 +1,6 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { deflateSync, inflateSync } from 'fflate';
+import { sumBy } from '../lists.js';
 
 // A pack is one file: an 8-byte preamble (signature, header length), a JSON
 // header {meta, keys, lengths}, then each part in the order of `keys`. A part is
@@ -27,9 +28,7 @@ export const encodePack = (meta, parts) => {
   new DataView(preamble.buffer).setUint32(SIGNATURE.length, header.length);
 
   const chunks = [preamble, header, ...bodies];
-  const file = new Uint8Array(
-    chunks.reduce((sum, { length }) => sum + length, 0),
-  );
+  const file = new Uint8Array(sumBy(chunks, chunk => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     file.set(chunk, offset);

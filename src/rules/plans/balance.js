@@ -1,10 +1,10 @@
 import { CHAPTER_WORDS } from '../../constants/chapterWords.js';
 import { countVerses, parseRef } from '../bible/references.js';
+import { clamp } from '../clamp.js';
+import { sumBy } from '../lists.js';
 import { joinPassages, spanRef, splitByChapter } from './passages.js';
 
 const WORDS_A_MINUTE = 200;
-
-const sum = numbers => numbers.reduce((total, each) => total + each, 0);
 
 // A part of a chapter is taken to have its share of the chapter's words.
 const measure = ref => {
@@ -16,7 +16,7 @@ const measure = ref => {
 };
 
 export const countWords = refs =>
-  sum(splitByChapter(refs).map(ref => measure(ref).words));
+  sumBy(splitByChapter(refs), ref => measure(ref).words);
 
 /** About how long each of `dayCount` days takes to read. */
 export const minutesFor = (refs, dayCount = 1) =>
@@ -26,7 +26,7 @@ export const minutesFor = (refs, dayCount = 1) =>
 export const shareOut = (items, count, weigh = () => 1) => {
   const weights = items.map(item => weigh(item));
   const runs = [];
-  let weightLeft = sum(weights);
+  let weightLeft = sumBy(weights);
   let from = 0;
   for (let left = Math.min(count, items.length); left > 0; left -= 1) {
     let to = from + 1;
@@ -46,7 +46,7 @@ export const shareOut = (items, count, weigh = () => 1) => {
 };
 
 const cut = ({ start, first, verses }, wanted) => {
-  const pieces = Math.min(Math.max(wanted, 1), verses);
+  const pieces = clamp(wanted, 1, verses);
   const verseAt = piece => first + Math.round((verses * piece) / pieces);
   return Array.from({ length: pieces }, (_, piece) =>
     spanRef(
@@ -62,7 +62,7 @@ const cut = ({ start, first, verses }, wanted) => {
  */
 export const balanceDays = (refs, dayCount) => {
   const chapters = splitByChapter(refs).map(measure);
-  const perDay = sum(chapters.map(({ words }) => words)) / dayCount;
+  const perDay = sumBy(chapters, ({ words }) => words) / dayCount;
   const cutAll = round =>
     chapters.flatMap(chapter => cut(chapter, round(chapter.words / perDay)));
   const pieces = cutAll(Math.round);

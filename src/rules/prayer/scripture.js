@@ -1,4 +1,5 @@
 import { foldText } from '../foldText.js';
+import { sumBy } from '../lists.js';
 
 // Passages to pray, by need. A need is met where a word of the card matches its
 // pattern, which is written without accents in English, Spanish and Swedish.
@@ -117,9 +118,6 @@ export const passagesFor = ({ title, body, kind, verseRefs }, day) => {
   const refs =
     NEEDS.find(need => need.pattern.test(words))?.refs ?? GENERAL[kind];
   // Starting from the title keeps one session's cards from all getting one verse.
-  const offset = [...title].reduce(
-    (sum, letter) => sum + letter.codePointAt(0),
-    0,
-  );
+  const offset = sumBy([...title], letter => letter.codePointAt(0));
   return [inTurn(refs, day, offset)];
 };

@@ -1,4 +1,5 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
+import { sumBy } from '../lists.js';
 import { PARTS, decodePlaces, listTypeFor } from './indexFormat.js';
 import {
   addToBitmap,
@@ -100,9 +101,7 @@ export const openIndexReader = async pack => {
 
   const loadPlaces = async term => {
     const words = await readTerm('places', term);
-    const room = new Uint32Array(
-      words.reduce((sum, { length }) => sum + length, 0),
-    );
+    const room = new Uint32Array(sumBy(words, bytes => bytes.length));
     const count = words.reduce((at, bytes) => decodePlaces(bytes, room, at), 0);
     const places = hold(room.slice(0, count));
     return words.length > 1 ? places.sort() : places;

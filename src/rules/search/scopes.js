@@ -1,4 +1,5 @@
 import { BOOKS, NEW_TESTAMENT, OLD_TESTAMENT } from '../../constants/canon.js';
+import { sumBy } from '../lists.js';
 
 // A scope is one of these, or the code of a book.
 export const WIDE_SCOPES = {
@@ -10,4 +11,4 @@ export const WIDE_SCOPES = {
 export const booksIn = scope => WIDE_SCOPES[scope] ?? [scope];
 
 export const countIn = (scope, counts) =>
-  booksIn(scope).reduce((sum, book) => sum + (counts[book] ?? 0), 0);
+  sumBy(booksIn(scope), book => counts[book] ?? 0);

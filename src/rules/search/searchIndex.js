@@ -1,3 +1,4 @@
+import { sumBy } from '../lists.js';
 import { openIndexReader } from './indexReader.js';
 import { intersect, keepListed, lowerBound } from './numberSets.js';
 import { parseQuery } from './query.js';
@@ -118,7 +119,7 @@ export const openIndex = async pack => {
       }
       return list;
     };
-    const count = stretches.reduce((sum, stretch) => sum + stretch.count, 0);
+    const count = sumBy(stretches, stretch => stretch.count);
     return { count, groups: stretches, clauses: spellings.flat(), keys };
   };
 

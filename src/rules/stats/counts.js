@@ -4,7 +4,9 @@ import {
   VERSE_COUNTS,
 } from '../../constants/canon.js';
 import { HABIT_KINDS } from '../../constants/habits.js';
+import { clamp } from '../clamp.js';
 import { fromDay, monthOf } from '../days.js';
+import { groupBy, sumBy } from '../lists.js';
 import { stageOf } from '../memory/scheduler.js';
 import { earlierOf, isWithin } from '../spans.js';
 import { RANGE_STEPS, splitSpan } from './ranges.js';
@@ -17,17 +19,14 @@ export const shareOf = ({ done, possible }) => (possible ? done / possible : 0);
 export const percentOf = tally => {
   const share = shareOf(tally);
   if (share > 0 && share < 1) {
-    return Math.min(Math.max(Math.round(share * 100), 1), 99);
+    return clamp(Math.round(share * 100), 1, 99);
   }
   return tally.possible ? share * 100 : null;
 };
 
-const total = (items, amountOf) =>
-  items.reduce((sum, item) => sum + Number(amountOf(item)), 0);
-
 const tallyDays = (days, countIn = kinds => kinds.length) => ({
-  done: total(days, ({ done }) => countIn(done)),
-  possible: total(days, ({ enabled }) => countIn(enabled)),
+  done: sumBy(days, ({ done }) => countIn(done)),
+  possible: sumBy(days, ({ enabled }) => countIn(enabled)),
 });
 
 /** Completion in all, by habit and by weekday, with Sunday as 0. */
@@ -35,7 +34,7 @@ export const countHabits = days => {
   const firstWeekday = days[0] && fromDay(days[0].date).getDay();
   return {
     ...tallyDays(days),
-    completeDays: total(days, ({ isComplete }) => isComplete),
+    completeDays: sumBy(days, ({ isComplete }) => isComplete),
     byHabit: HABIT_KINDS.map(kind => ({
       kind,
       ...tallyDays(days, kinds => kinds.includes(kind)),
@@ -60,14 +59,11 @@ const heatOf = ({ enabled, done, isComplete }) => {
 
 /** Each month's tally and `completeDays`, with the `heats` of its days: none, some, most or all. */
 export const countMonths = days => {
-  const byMonth = {};
-  for (const day of days) {
-    (byMonth[monthOf(day.date)] ??= []).push(day);
-  }
+  const byMonth = groupBy(days, ({ date }) => monthOf(date));
   return Object.entries(byMonth).map(([month, own]) => ({
     month,
     ...tallyDays(own),
-    completeDays: total(own, ({ isComplete }) => isComplete),
+    completeDays: sumBy(own, ({ isComplete }) => isComplete),
     heats: own.map(heatOf),
   }));
 };
@@ -75,7 +71,7 @@ export const countMonths = days => {
 export const countStages = verses =>
   ['mastered', 'growing', 'new'].map(stage => ({
     stage,
-    done: total(verses, verse => stageOf(verse) === stage),
+    done: sumBy(verses, verse => stageOf(verse) === stage),
     possible: verses.length,
   }));
 
@@ -85,7 +81,7 @@ const during = (span, records, field = 'date') =>
 const averageOf = logs => ({
   count: logs.length,
   accuracy: logs.length
-    ? Math.round(total(logs, ({ accuracy }) => accuracy) / logs.length)
+    ? Math.round(sumBy(logs, ({ accuracy }) => accuracy) / logs.length)
     : null,
 });
 
@@ -117,9 +113,9 @@ export const countChapters = (chapterReads, span) => {
     })),
   );
   const tallyBooks = books => ({
-    done: total(books, ({ done }) => done),
-    possible: total(books, ({ possible }) => possible),
-    wholeBooks: total(books, ({ done, possible }) => done === possible),
+    done: sumBy(books, ({ done }) => done),
+    possible: sumBy(books, ({ possible }) => possible),
+    wholeBooks: sumBy(books, ({ done, possible }) => done === possible),
   });
   return {
     whole: tallyBooks([...older, ...newer]),

@@ -2,15 +2,13 @@ import { View } from 'react-native';
 import Text from '../../../components/common/Text';
 import { HIGHLIGHT_COLORS } from '../../../constants/tokens.js';
 import { useTheme } from '../../../context/ThemeContext';
+import { sumBy } from '../../../rules/lists.js';
 
 /** A drawn cover, whose colour comes from the title. */
 const Cover = ({ title, width = 38 }) => {
   const { colors } = useTheme();
   const letters = [...title.replace(/^(the|an?) /i, '')];
-  const sum = letters.reduce(
-    (total, letter) => total + letter.codePointAt(0),
-    0,
-  );
+  const sum = sumBy(letters, letter => letter.codePointAt(0));
 
   return (
     <View

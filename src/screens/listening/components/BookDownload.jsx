@@ -15,6 +15,7 @@ import Ring from '../../../components/common/Ring';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFormat } from '../../../context/useFormat.js';
+import { sumBy } from '../../../rules/lists.js';
 
 const BookDownload = ({ id, recordings }) => {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ const BookDownload = ({ id, recordings }) => {
   );
   const here = files.filter(file => file.isDownloaded).length;
   const isWhole = here === files.length;
-  const bytes = files.reduce((sum, file) => sum + file.bytes, 0);
+  const bytes = sumBy(files, file => file.bytes);
 
   const download = () => narration.download(id, recordings);
   const remove = () =>
