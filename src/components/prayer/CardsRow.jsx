@@ -2,14 +2,15 @@ import { faHandsPraying } from '@fortawesome/free-solid-svg-icons';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../context/useRecords.js';
+import { setInList } from '../../rules/lists.js';
 import { searchCards, sortBy } from '../../rules/prayer/cardRows.js';
 import VaultGate from '../VaultGate';
 import Button from '../common/Button';
+import CheckRow from '../common/CheckRow';
 import Finder from '../common/Finder';
 import Row from '../common/Row';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
-import Tick from '../common/Tick';
 import { useLinkedCards } from './useLinkedCards.js';
 
 /** A row that names the prayer cards with these `ids`, and opens a sheet to choose them. */
@@ -32,21 +33,14 @@ const CardsRow = ({ ids, onChange }) => {
   );
   const close = () => setPinned(null);
 
-  const renderRow = ({ id, title }) => {
-    const isOn = ids.includes(id);
-    return (
-      <Row
-        key={id}
-        role="checkbox"
-        aria-checked={isOn}
-        label={title}
-        trailing={<Tick isOn={isOn} />}
-        onPress={() =>
-          onChange(isOn ? ids.filter(other => other !== id) : [...ids, id])
-        }
-      />
-    );
-  };
+  const renderRow = ({ id, title }) => (
+    <CheckRow
+      key={id}
+      label={title}
+      isOn={ids.includes(id)}
+      onChange={isOn => onChange(setInList(ids, id, isOn))}
+    />
+  );
 
   return (
     <>

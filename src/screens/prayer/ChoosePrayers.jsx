@@ -15,6 +15,7 @@ import CardMark from '../../components/prayer/CardMark';
 import { ROUTES } from '../../constants/routes.js';
 import { useToday } from '../../context/useCalendar.js';
 import { usePrefs, useRecords } from '../../context/useRecords.js';
+import { setInList } from '../../rules/lists.js';
 import { searchCards } from '../../rules/prayer/cardRows.js';
 import { cardsLeftOn, longestWaiting } from '../../rules/prayer/rotation.js';
 import EmptyView from './components/EmptyView';
@@ -45,9 +46,7 @@ const Chooser = ({ cards, cardsPerDay }) => {
           leading={<CardMark card={card} />}
           title={card.title}
           trailing={<Tick isOn={isOn} />}
-          onPress={() =>
-            setIds(isOn ? ids.filter(id => id !== card.id) : [...ids, card.id])
-          }
+          onPress={() => setIds(setInList(ids, card.id, !isOn))}
         />
       </View>
     );

@@ -1,8 +1,9 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Chip from '../../../components/common/Chip';
+import ChipStrip from '../../../components/common/ChipStrip';
 import ChoiceSheet from '../../../components/common/ChoiceSheet';
 import { BOOKS } from '../../../constants/canon.js';
 import { useFormat } from '../../../context/useFormat.js';
@@ -25,32 +26,22 @@ const SearchScope = ({ value, counts, onChange }) => {
 
   return (
     <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View
-          role="radiogroup"
-          aria-label={t('bible.search.scope')}
-          className="flex-row gap-1.5"
-        >
-          {Object.keys(WIDE_SCOPES).map(scope => (
-            <Chip
-              key={scope}
-              label={labelOf(scope)}
-              chosen={scope === value}
-              onPress={() => onChange(scope)}
-            />
-          ))}
+      <ChipStrip dense label={t('bible.search.scope')}>
+        {Object.keys(WIDE_SCOPES).map(scope => (
           <Chip
-            icon={faChevronDown}
-            label={isBook ? labelOf(value) : t('bible.search.book')}
-            chosen={isBook}
-            onPress={() => setIsPicking(true)}
+            key={scope}
+            label={labelOf(scope)}
+            chosen={scope === value}
+            onPress={() => onChange(scope)}
           />
-        </View>
-      </ScrollView>
+        ))}
+        <Chip
+          icon={faChevronDown}
+          label={isBook ? labelOf(value) : t('bible.search.book')}
+          chosen={isBook}
+          onPress={() => setIsPicking(true)}
+        />
+      </ChipStrip>
       {isPicking && (
         <ChoiceSheet
           title={t('bible.search.scope')}

@@ -2,12 +2,11 @@ import { faFolder, faPlus } from '@fortawesome/free-solid-svg-icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import CheckRow from '../../../components/common/CheckRow';
 import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
 import IconButton from '../../../components/common/IconButton';
-import Row from '../../../components/common/Row';
 import Sheet from '../../../components/common/Sheet';
-import Tick from '../../../components/common/Tick';
 import { useApp } from '../../../context/AppContext';
 import { useForm } from '../../../context/useForm.js';
 import { useRecords } from '../../../context/useRecords.js';
@@ -36,24 +35,17 @@ const CollectionsSheet = ({ verse, onClose }) => {
     <Sheet title={t('memory.collections.title')} onClose={onClose}>
       <ErrorBanner error={form.status} />
       <View>
-        {names.map(name => {
-          const isIn = verse.collections.includes(name);
-          return (
-            <Row
-              key={name}
-              role="checkbox"
-              aria-checked={isIn}
-              icon={faFolder}
-              label={name}
-              trailing={<Tick isOn={isIn} />}
-              onPress={() =>
-                memory
-                  .setInCollection(verse.id, name, !isIn)
-                  .catch(form.setStatus)
-              }
-            />
-          );
-        })}
+        {names.map(name => (
+          <CheckRow
+            key={name}
+            icon={faFolder}
+            label={name}
+            isOn={verse.collections.includes(name)}
+            onChange={isIn =>
+              memory.setInCollection(verse.id, name, isIn).catch(form.setStatus)
+            }
+          />
+        ))}
       </View>
       <Field
         label={t('memory.collections.new')}

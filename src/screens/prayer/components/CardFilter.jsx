@@ -5,9 +5,10 @@ import {
 } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../../../components/common/Button';
 import Chip from '../../../components/common/Chip';
+import ChipStrip from '../../../components/common/ChipStrip';
 import IconButton from '../../../components/common/IconButton';
 import SearchField from '../../../components/common/SearchField';
 import { ROUTES } from '../../../constants/routes.js';
@@ -45,27 +46,17 @@ const CardFilter = ({ cards, filter, onChange }) => {
         />
       </View>
       {(shelves.length > 1 || filter.shelf !== 'all') && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View
-            role="radiogroup"
-            aria-label={t('prayer.show')}
-            className="flex-row gap-2"
-          >
-            {shelves.map(({ id, name, icon }) => (
-              <Chip
-                key={id}
-                label={name}
-                icon={icon}
-                chosen={id === filter.shelf}
-                onPress={() => onChange({ ...filter, shelf: id })}
-              />
-            ))}
-          </View>
-        </ScrollView>
+        <ChipStrip label={t('prayer.show')}>
+          {shelves.map(({ id, name, icon }) => (
+            <Chip
+              key={id}
+              label={name}
+              icon={icon}
+              chosen={id === filter.shelf}
+              onPress={() => onChange({ ...filter, shelf: id })}
+            />
+          ))}
+        </ChipStrip>
       )}
       {cards.some(
         card => card.listId === filter.shelf && card.status === 'active',
