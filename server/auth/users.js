@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { keptRandomValue } from '../database/serverValues.js';
 import { HttpError } from '../errors.js';
 import { throttle } from './throttle.js';
 
@@ -14,15 +15,22 @@ export const findUser = (db, fields) =>
     .where(eb => eb.and(fields))
     .executeTakeFirst();
 
+// A restore or a new database may lack an account whose devices still hold its
+// data, filed and sealed under its id. Within one epoch it was deleted on purpose.
+const wasLost = async (db, former) =>
+  former &&
+  former.epoch !== (await keptRandomValue(db, 'epoch')) &&
+  !(await findUser(db, { id: former.id }));
+
 export const createUser = async (
   db,
-  { email, password, displayName, isConfirmed },
+  { email, password, displayName, isConfirmed, former },
 ) => {
   const createdAt = new Date().toISOString();
   return db
     .insertInto('users')
     .values({
-      id: randomUUID(),
+      id: (await wasLost(db, former)) ? former.id : randomUUID(),
       email,
       displayName,
       passwordHash: await hash(password),

@@ -21,6 +21,8 @@ export const createSessionStore = ({
     account: null,
     // The address of someone whose sign-in the server ended. Their data is kept.
     endedFor: null,
+    // Their `{id, epoch}`, by which an account that the server has lost is made again.
+    former: undefined,
   }));
 
   const remember = signIn =>
@@ -28,19 +30,23 @@ export const createSessionStore = ({
 
   // What the sign-in screen starts from, also after the app is closed.
   const showSignIn = async fields => {
-    const { serverUrl, endedFor } = { ...store.getState(), ...fields };
+    const { serverUrl, endedFor, former } = { ...store.getState(), ...fields };
     // A full disk must not keep anyone from signing out.
     await deviceStorage
-      .set('signedOut', { serverUrl, endedFor })
+      .set('signedOut', { serverUrl, endedFor, former })
       .catch(() => {});
-    store.setState({ serverUrl, endedFor, account: null });
+    store.setState({ serverUrl, endedFor, former, account: null });
   };
 
   const leave = async (account, endedFor) => {
     account.close();
     if (store.getState().account === account) {
       await device.secrets.remove('session');
-      await showSignIn({ endedFor });
+      const epoch = endedFor && account.syncEngine.epoch();
+      await showSignIn({
+        endedFor,
+        former: epoch ? { id: account.user.id, epoch } : undefined,
+      });
     }
   };
 
@@ -78,6 +84,8 @@ export const createSessionStore = ({
     }
     return { codeSent: Boolean(answer.codeSent) };
   };
+
+  const register = post('/auth/register', signedInReply.or(codeSentReply));
 
   // A sync that is refused meanwhile must not look like a sign-in that was ended.
   const byChoice = tellServer => async fields => {
@@ -120,7 +128,13 @@ export const createSessionStore = ({
     },
 
     /** Where the server sends mail, this resolves `{codeSent}`: call it again with `code`. */
-    createAccount: post('/auth/register', signedInReply.or(codeSentReply)),
+    createAccount: fields => {
+      const { endedFor, former } = store.getState();
+      return register({
+        ...fields,
+        ...(fields.email === endedFor && { former }),
+      });
+    },
     sendCode: post('/auth/code', codeSentReply),
     signIn: post('/auth/login', signedInReply),
     resetPassword: post('/auth/reset', signedInReply),

@@ -175,3 +175,45 @@ test('deleting the account needs the password, and leaves nothing even from a lo
   expect(locked.device.disk.stores.get(accountId).size).toBe(0);
   expect(locked.device.disk.secrets.size).toBe(0);
 });
+
+describe('creating an account again on the phone that had it', () => {
+  const createAgain = async ended => {
+    await ended.account.sync.run();
+    const phone = await world.restart(ended);
+    expect(phone.account).toBeNull();
+    await phone.session.createAccount(TEST_LOGIN);
+    await syncAll(phone);
+    return phone;
+  };
+
+  test('brings back records and photos that a restore lacked', async () => {
+    const restore = await world.backend.backUp();
+    const first = await world.addPhone();
+    const code = await setUpVault(first.account);
+    const key = await first.account.media.add(PHOTO);
+    await first.account.journal.save({
+      date: '2027-01-07',
+      body: 'Rain',
+      photoKeys: [key],
+    });
+    await syncAll(first);
+    const contents = await contentsOf(first);
+    await restore();
+    await createAgain(first);
+
+    const other = await world.addPhone();
+    await other.account.vault.unlock(code);
+    expect(await contentsOf(other)).toEqual(contents);
+    expect([...(await other.account.media.read(key)).bytes]).toEqual([
+      ...PHOTO.bytes,
+    ]);
+  });
+
+  test('brings back nothing that was deleted on purpose', async () => {
+    const [first, second] = [await world.addPhone(), await world.addPhone()];
+    await first.account.bible.saveNote({ ref: 'JHN.3.16', body: 'Mine' });
+    await syncAll(first);
+    await second.session.deleteAccount(TEST_LOGIN);
+    expect(await contentsOf(await createAgain(first))).toEqual({});
+  });
+});

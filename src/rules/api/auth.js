@@ -50,6 +50,7 @@ export const codeRequest = z.object({
   language,
 });
 export const registerRequest = registration.extend({
+  former: z.object({ id: z.uuid(), epoch: z.string().max(100) }).optional(),
   code: code.optional(),
   language,
   deviceName,

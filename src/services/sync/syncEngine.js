@@ -86,6 +86,7 @@ export const openSyncEngine = async ({ storage, ledger, backend, sealer }) => {
 
   return {
     unreadableIds,
+    epoch: progress.epoch,
 
     run: async () => {
       try {
