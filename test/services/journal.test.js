@@ -62,3 +62,15 @@ test('an entry moved on one phone and added to on another ends in one month, who
     expect(body.split('\n').sort()).toEqual(['A letter', 'Snow', 'Soup']);
   }
 });
+
+test('a draft survives a restart, and is counted until it is discarded', async () => {
+  const phone = await world.addPhone();
+  await phone.account.drafts.keep('journal/new', { body: 'Half a' });
+  const { drafts } = (await world.restart(phone)).account;
+  expect([await drafts.read('journal/new'), await drafts.count()]).toEqual([
+    { body: 'Half a' },
+    1,
+  ]);
+  await drafts.discard('journal/new');
+  expect(await drafts.count()).toBe(0);
+});

@@ -1,5 +1,5 @@
 import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -14,9 +14,16 @@ import { useToast } from '../../../context/ToastContext';
 const SignOut = () => {
   const { t } = useTranslation();
   const toast = useToast();
-  const { session, sync } = useApp();
-  const unsent = useStore(sync, state => state.waiting + state.refused);
+  const { session, sync, drafts } = useApp();
+  const queued = useStore(sync, state => state.waiting + state.refused);
   const [isAsking, setIsAsking] = useState(false);
+  // A draft is only on this device, so it would be lost as well.
+  const { data: unsaved = 0 } = useQuery({
+    queryKey: ['drafts'],
+    queryFn: drafts.count,
+    enabled: isAsking,
+  });
+  const unsent = queued + unsaved;
   const signOut = useMutation({
     mutationFn: session.signOut,
     onError: toast.error,
