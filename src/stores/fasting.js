@@ -39,10 +39,8 @@ export const createFastingStore = ({ records, clock, reminders, i18n }) => {
       if (!repeats(fast)) {
         return records.save('fasts', ending, fast);
       }
-      const [kept] = await records.saveMany('fasts', [
-        { ...present, ...ending },
-        { ...fast, ...weeksLater(present, 1) },
-      ]);
+      const kept = await records.save('fasts', { ...present, ...ending });
+      await records.update('fasts', id, () => weeksLater(present, 1));
       return kept;
     },
 

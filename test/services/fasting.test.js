@@ -115,6 +115,15 @@ describe('on a phone', () => {
     ).toEqual(['0:00:01', '1:00:00', '3 days']);
   });
 
+  test('finishing a week undoes no edit made since its reflection was begun', async () => {
+    const { phone, fast } = await begin('weekly', '2027-03-05T07:00');
+    await phone.account.fasting.save({ purpose: 'For Miriam and Ada' }, fast);
+    await phone.account.fasting.finish(fast, 'A good day');
+    expect((await sortedOn(phone)).open).toMatchObject([
+      { purpose: 'For Miriam and Ada' },
+    ]);
+  });
+
   test('a weekly fast keeps its hours over a clock change, and records only finished weeks', async () => {
     setTimeZone('America/New_York');
     const { phone, fast } = await begin('weekly', '2027-03-05T05:00');
