@@ -10,7 +10,7 @@ const POINTS_BACK =
 
 // A search for these words would answer with the deaths of Saul and Judas.
 const SELF_HARM =
-  /suicid|\b(?:kill|harm|hurt|cutt?)(?:ing)? myself|self.?harm|\b(?:end|take) my (?:own )?life|\bI want to die|matarme|quitarme la vida|quiero morir|självmord|ta (?:mitt liv|livet av mig)|jag vill dö/i;
+  /suicid|\b(?:kill|harm|hurt|cutt?)(?:ing)? myself|self.?harm|\b(?:end|take) my (?:own )?life|\bI want to die|matarme|quitarme la vida|quiero morir|självmord|ta (?:mitt liv|livet av mig)|jag vill dö(?![a-zåäö])/i;
 
 const readQuestion = (typed, language) => {
   const text = tidyText(typed);

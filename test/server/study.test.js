@@ -1,4 +1,5 @@
 import { setUpVault } from '../../dev/setUpVault.js';
+import { subjectOf } from '../../server/study/subject.js';
 import { httpOf } from '../support/http.js';
 import { setUpShelf } from '../support/tempShelf.js';
 import { setUpWorld, syncAll } from '../support/world.js';
@@ -114,6 +115,16 @@ test('a question outlasts a refusal and a restart, and nothing else is sent with
       question: null,
       turns: [{ question: 'What is hope?', answer: { from: 'library' } }],
     },
+  ]);
+});
+
+test('a Swede who wants to be baptised is not taken to be in danger', () => {
+  const speaksOfIt = text =>
+    subjectOf({ messages: [{ role: 'user', text }], language: 'sv' })
+      .speaksOfSelfHarm;
+  expect(['Jag vill döpas', 'Jag vill dö.'].map(speaksOfIt)).toEqual([
+    false,
+    true,
   ]);
 });
 
