@@ -104,6 +104,20 @@ test('the table of words agrees with the Bible that it counts', async () => {
   }
 });
 
+test('a plan started part-way through marks nothing read and has nothing missed', async () => {
+  const phone = await world.addPhone();
+  await phone.account.plans.create({
+    ...JOHN,
+    startDate: '2027-01-02',
+    startAt: 5,
+  });
+  expect(await portionOn(phone)).toMatchObject({
+    day: { dayIndex: 5 },
+    read: 0,
+    missed: [],
+  });
+});
+
 describe('reading together', () => {
   let owner, member, plan, copy;
   const seenByOwner = async () =>

@@ -15,6 +15,7 @@ const SETTING = /^(#[a-z ]+:\S+|sep=.)$/;
 const TRANSLATION = /^[\s,(-]*([A-Z]{2,6}\d{0,4})\b(?! [a-z])/i;
 // A line's references end with the last number that stands by itself.
 const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?/i;
+const SEARCHED_CHARACTERS = 5000;
 const LONGEST_INTERVAL = 64;
 
 const tidy = (text = '') => text.replace(/\s+/g, ' ').trim();
@@ -74,7 +75,10 @@ const listLines = (text, language) => {
   const isNumbered = ['3', '4'].every(number =>
     lines.some(line => line.startsWith(`${number} `) && !/^\d mos/i.test(line)),
   );
-  return flattenTable(lines, language).flatMap((row, index) =>
+  return flattenTable(
+    lines.map(line => line.slice(0, SEARCHED_CHARACTERS)),
+    language,
+  ).flatMap((row, index) =>
     row.text
       ? {
           line: lines[index],
