@@ -5,7 +5,7 @@ import { useForm } from '../../context/useForm.js';
 import { typedTitle } from '../../rules/fields.js';
 import ChipGroup from '../common/ChipGroup';
 import Field from '../common/Field';
-import FormSheet from '../prayer/FormSheet';
+import FormSheet from '../common/FormSheet';
 
 const schema = z.object({ name: typedTitle, isPair: z.boolean() });
 

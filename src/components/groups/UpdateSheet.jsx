@@ -5,8 +5,8 @@ import { useDraft } from '../../context/useDraft.js';
 import { useForm } from '../../context/useForm.js';
 import { sharedText } from '../../rules/groups/requests.js';
 import Field from '../common/Field';
+import FormSheet from '../common/FormSheet';
 import SwitchRow from '../common/SwitchRow';
-import FormSheet from '../prayer/FormSheet';
 
 const schema = z.object({
   text: sharedText.min(1, 'errors.required'),

@@ -2,10 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { minutesFor } from '../../rules/plans/balance.js';
 import { startForm } from '../../rules/plans/planForms.js';
-import Button from '../common/Button';
-import ErrorBanner from '../common/ErrorBanner';
 import Field from '../common/Field';
-import Sheet from '../common/Sheet';
+import FormSheet from '../common/FormSheet';
 import ScheduleFields from './ScheduleFields';
 import { usePlanForm } from './usePlanForm.js';
 
@@ -28,22 +26,16 @@ const StartPlanSheet = ({ title, plan, onStarted, onClose, children }) => {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
+      form={form}
+      action={t('plans.start.submit')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('plans.start.submit')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
     >
-      <ErrorBanner error={form.status} />
       {children}
       <Field label={t('plans.start.name')} {...form.field('title')} />
       <ScheduleFields form={form} dayCount={days.length} minutes={minutes} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,9 +1,7 @@
 import { faServer } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
-import Sheet from '../../../components/common/Sheet';
+import FormSheet from '../../../components/common/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useForm } from '../../../context/useForm.js';
 import { moveToServer } from '../../../device/moveToServer';
@@ -19,18 +17,12 @@ const ServerSheet = ({ onClose }) => {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('auth.changeServer')}
+      form={form}
+      action={t('auth.useServer')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('auth.useServer')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
     >
-      <ErrorBanner error={form.status} />
       <Field
         label={t('auth.serverAddress')}
         hint={t('auth.serverHint')}
@@ -41,7 +33,7 @@ const ServerSheet = ({ onClose }) => {
         {...form.field('serverUrl')}
         onSubmitEditing={form.submitForm}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import DateSheet from '../../../components/common/DateSheet';
 import Field from '../../../components/common/Field';
+import FormSheet from '../../../components/common/FormSheet';
 import Row from '../../../components/common/Row';
 import Segments from '../../../components/common/Segments';
-import FormSheet from '../../../components/prayer/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useToday } from '../../../context/useCalendar.js';
@@ -62,7 +62,6 @@ const SessionSheet = ({ reading, session, date, onClose }) => {
     <FormSheet
       form={form}
       title={t(session ? 'books.editSession' : 'books.log')}
-      action={t('common.save')}
       onClose={onClose}
     >
       {!session && (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Field from '../../../components/common/Field';
+import FormSheet from '../../../components/common/FormSheet';
 import Text from '../../../components/common/Text';
-import FormSheet from '../../../components/prayer/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useDraft } from '../../../context/useDraft.js';
 import { useForm } from '../../../context/useForm.js';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import Field from '../../../components/common/Field';
+import FormSheet from '../../../components/common/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useForm } from '../../../context/useForm.js';
 import { collectionForm } from '../../../rules/memory/forms.js';
-import FormSheet from './FormSheet';
 
 const CollectionEditor = ({ name, onRename, onClose }) => {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import Field from '../../../components/common/Field';
+import FormSheet from '../../../components/common/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useDraft } from '../../../context/useDraft.js';
 import { useForm } from '../../../context/useForm.js';
 import { wordingForm } from '../../../rules/memory/forms.js';
-import FormSheet from './FormSheet';
 
 const WordingSheet = ({ verse, onClose }) => {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
-import Sheet from '../../../components/common/Sheet';
+import FormSheet from '../../../components/common/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useForm } from '../../../context/useForm.js';
 import { typedTitle } from '../../../rules/fields.js';
@@ -20,18 +18,13 @@ const RenameSheet = ({ plan, onClose }) => {
   });
 
   return (
-    <Sheet
-      title={t('plans.detail.rename')}
-      onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={form.submitForm} />}
-    >
-      <ErrorBanner error={form.status} />
+    <FormSheet title={t('plans.detail.rename')} form={form} onClose={onClose}>
       <Field
         label={t('plans.start.name')}
         onSubmitEditing={form.submitForm}
         {...form.field('title')}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

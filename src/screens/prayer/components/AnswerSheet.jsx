@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import DateSheet from '../../../components/common/DateSheet';
 import Field from '../../../components/common/Field';
+import FormSheet from '../../../components/common/FormSheet';
 import Row from '../../../components/common/Row';
 import SwitchRow from '../../../components/common/SwitchRow';
-import FormSheet from '../../../components/prayer/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useToday } from '../../../context/useCalendar.js';
@@ -70,12 +70,7 @@ const AnswerSheet = ({ card, onSaved, onClose }) => {
   const draft = useDraft(`answer/${card.id}`, form, card);
 
   return (
-    <FormSheet
-      title={card.title}
-      form={form}
-      action={t('common.save')}
-      onClose={onClose}
-    >
+    <FormSheet title={card.title} form={form} onClose={onClose}>
       <Row
         icon={faCalendarDay}
         label={t('prayer.answerDate')}

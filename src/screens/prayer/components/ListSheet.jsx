@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import Button from '../../../components/common/Button';
 import Field from '../../../components/common/Field';
-import FormSheet from '../../../components/prayer/FormSheet';
+import FormSheet from '../../../components/common/FormSheet';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useForm } from '../../../context/useForm.js';
@@ -34,7 +34,6 @@ const ListSheet = ({ id, name = '', onSaved, onClose }) => {
     <FormSheet
       title={t(id ? 'prayer.editList' : 'prayer.newList')}
       form={form}
-      action={t('common.save')}
       onClose={onClose}
     >
       <Field

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import ErrorBanner from '../../../components/common/ErrorBanner';
+import FormSheet from '../../../components/common/FormSheet';
 import PasswordField from '../../../components/common/PasswordField';
-import Sheet from '../../../components/common/Sheet';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useForm } from '../../../context/useForm.js';
@@ -23,18 +21,12 @@ const PasswordSheet = ({ onClose }) => {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('account.password.change')}
+      form={form}
+      action={t('auth.setPassword')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('auth.setPassword')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
     >
-      <ErrorBanner error={form.status} />
       <PasswordField
         label={t('account.password.current')}
         {...form.field('password')}
@@ -46,7 +38,7 @@ const PasswordSheet = ({ onClose }) => {
         {...form.field('newPassword')}
         onSubmitEditing={form.submitForm}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

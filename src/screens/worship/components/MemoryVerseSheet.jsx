@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Field from '../../../components/common/Field';
-import FormSheet from '../../../components/prayer/FormSheet';
+import FormSheet from '../../../components/common/FormSheet';
 import Scripture from '../../../components/scripture/Scripture';
 import { useApp } from '../../../context/AppContext';
 import { useForm } from '../../../context/useForm.js';
@@ -20,12 +20,7 @@ const MemoryVerseSheet = ({ value, onClose }) => {
   const typed = schema.safeParse(form.values).data?.memoryVerse;
 
   return (
-    <FormSheet
-      title={t('worship.parts.verse')}
-      form={form}
-      action={t('common.save')}
-      onClose={onClose}
-    >
+    <FormSheet title={t('worship.parts.verse')} form={form} onClose={onClose}>
       <Field
         label={t('worship.reference')}
         autoCorrect={false}

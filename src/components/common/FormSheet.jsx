@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import ErrorBanner from '../../../components/common/ErrorBanner';
-import Sheet from '../../../components/common/Sheet';
+import Button from './Button';
+import ErrorBanner from './ErrorBanner';
+import Sheet from './Sheet';
 
-const FormSheet = ({ form, children, ...props }) => {
+/** A sheet round the fields of a `useForm` form. Its button says `action`, or Save. */
+const FormSheet = ({ form, action, children, ...props }) => {
   const { t } = useTranslation();
 
   return (
     <Sheet
       footer={
         <Button
-          label={t('common.save')}
+          label={action ?? t('common.save')}
           busy={form.isSubmitting}
           onPress={form.submitForm}
         />
