@@ -5,6 +5,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { LIMITS } from '../src/constants/limits.js';
+import { MINUTE_MS } from '../src/constants/time.js';
 import { guardRoutes } from './auth/guard.js';
 import { answerError } from './errors.js';
 import { keepHouse } from './housekeeping.js';
@@ -29,7 +30,7 @@ const LOGGED = {
 };
 
 // Long enough for the largest file on a slow connection.
-const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** The whole service over an open database and shelves of packs. Closing it closes `db`. */
 export const createServer = async ({ settings, db, shelves }) => {

@@ -1,9 +1,8 @@
+import { HOUR_MS } from '../src/constants/time.js';
 import { dropOldCodes } from './auth/codes.js';
 import { dropOldTries } from './auth/throttle.js';
 import { dropOldInvites } from './groups/invites.js';
 import { dropDeletedFiles } from './media/mediaFiles.js';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Removes what has run out, at start-up and then every hour. */
 export const keepHouse = server => {

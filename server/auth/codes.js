@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { CODE_DIGITS } from '../../src/constants/api.js';
+import { MINUTE_MS } from '../../src/constants/time.js';
 import { HttpError } from '../errors.js';
 import { throttle } from './throttle.js';
 import { findUser } from './users.js';
 
-const LASTS_MS = 10 * 60 * 1000;
+const LASTS_MS = 10 * MINUTE_MS;
 const TRIES = 5;
 
 export const wrongCode = () =>

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
+import { MINUTE_MS } from '../../src/constants/time.js';
 import { HttpError } from '../errors.js';
 import { sha256 } from './sha256.js';
-
-const MINUTE_MS = 60000;
 
 // Each limit is [what it counts by, tries, minutes]. Those by network leave room
 // for a whole church on one Wi-Fi, and those by address hold across networks.

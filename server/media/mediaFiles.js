@@ -1,7 +1,8 @@
+import { DAY_MS } from '../../src/constants/time.js';
 import { lockUser } from '../database/lockUser.js';
 import { HttpError } from '../errors.js';
 
-const KEPT_AFTER_DELETE_MS = 30 * 24 * 60 * 60 * 1000;
+const KEPT_AFTER_DELETE_MS = 30 * DAY_MS;
 
 const noSuchFile = () =>
   new HttpError(404, 'notFound', 'There is no such file');

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../../src/constants/time.js';
 import { HttpError } from '../errors.js';
 
-const FRESH_MS = 5 * 60000;
+const FRESH_MS = 5 * MINUTE_MS;
 
 const signInIdOf = (jwt, token) => {
   try {

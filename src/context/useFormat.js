@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../constants/time.js';
 import { describeRef } from '../rules/bible/describeRef.js';
 import { fromDay } from '../rules/days.js';
 import { useApp } from './AppContext';
@@ -26,7 +27,7 @@ const formatIn = locale => (style, date) => {
     timeZone: 'UTC',
   });
   return formatters[locale + style].format(
-    date.getTime() - date.getTimezoneOffset() * 60000,
+    date.getTime() - date.getTimezoneOffset() * MINUTE_MS,
   );
 };
 

@@ -1,9 +1,11 @@
+import { HOUR_MS } from '../constants/time.js';
+
 // A browser cannot wake a closed page, so reminders wait in the page itself.
 export const needsOpenApp = true;
 
 const CHECK_EVERY_MS = 15000;
 // One that a sleeping computer missed by more than this is dropped.
-const STALE_MS = 60 * 60000;
+const STALE_MS = HOUR_MS;
 
 const waiting = new Map();
 let timer = null;

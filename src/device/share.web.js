@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../constants/time.js';
 import { copyText } from './clipboard';
 
-const DOWNLOAD_GRACE_MS = 60000;
+const DOWNLOAD_GRACE_MS = MINUTE_MS;
 
 export const shareText = async text => {
   try {

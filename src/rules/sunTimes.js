@@ -1,8 +1,8 @@
 import { getTimes } from 'suncalc';
+import { DAY_MINUTES } from '../constants/time.js';
 import { ZONE_CITIES } from '../constants/zoneCities.js';
 
 const PLAIN_DAY = { sunrise: '06:00', sunset: '18:00' };
-const DAY_MINUTES = 24 * 60;
 
 const cityOf = timeZone => {
   const [region, ...city] = timeZone?.split('/') ?? [];

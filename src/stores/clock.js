@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
+import { MINUTE_MS } from '../constants/time.js';
 import { toDay } from '../rules/days.js';
-
-const MINUTE_MS = 60000;
 
 const timeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 

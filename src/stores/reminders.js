@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { HABIT_SCREENS } from '../constants/habits.js';
 import { TABS } from '../constants/routes.js';
+import { HOUR_MS } from '../constants/time.js';
 import {
   habitReminders,
   pickWaiting,
@@ -8,7 +9,7 @@ import {
 import { createHandOver } from '../services/handOver.js';
 
 // Android may hold a reminder back this long to save power.
-const LATE_MS = 60 * 60000;
+const LATE_MS = HOUR_MS;
 
 /** State: the `permission` to notify: null until known, undetermined, granted, denied or unavailable. */
 export const createRemindersStore = account => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SLEEP_MINUTES } from '../../constants/listening.js';
+import { MINUTE_MS } from '../../constants/time.js';
 import { useApp } from '../../context/AppContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../context/useFormat.js';
@@ -24,7 +25,7 @@ const SleepChoice = () => {
     ...SLEEP_MINUTES.map(minutes => ({
       value: minutes,
       label: t('listening.minutes', { minutes }),
-      sleep: () => ({ at: clock.now().getTime() + minutes * 60000 }),
+      sleep: () => ({ at: clock.now().getTime() + minutes * MINUTE_MS }),
     })),
     hasChapters && {
       value: 'chapter',

@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '../../constants/time.js';
+
 const split = milliseconds => {
-  const minutes = Math.floor(milliseconds / 60000);
+  const minutes = Math.floor(milliseconds / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   // People say "36 hours", but "3 days".
   const days = hours < 48 ? 0 : Math.floor(hours / 24);

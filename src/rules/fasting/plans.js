@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import * as z from 'zod';
+import { DAY_MS } from '../../constants/time.js';
 import { fasts } from '../collections/fasting.js';
 import { shiftDay, toDay } from '../days.js';
 import { typedText } from '../fields.js';
@@ -8,7 +9,6 @@ import { cardForm } from '../prayer/cardForm.js';
 import { sunTimesOn } from '../sunTimes.js';
 import { lengthOf } from './timeline.js';
 
-const DAY_MS = 86400000;
 const MOST_DAYS = 90;
 
 const PASSAGES = {

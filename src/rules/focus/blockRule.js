@@ -1,8 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { MAX_OF_A_KIND, MIN_WINDOW_MINUTES } from '../../constants/focus.js';
+import { DAY_MINUTES } from '../../constants/time.js';
 import { Refusal } from '../Refusal.js';
-
-const DAY_MINUTES = 24 * 60;
 
 /** `[{kind, count}]`. A target is its kind, a colon, and what only the system can read. */
 export const countTargets = targets =>

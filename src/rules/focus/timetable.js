@@ -1,9 +1,8 @@
+import { MINUTE_MS } from '../../constants/time.js';
 import { toDay } from '../days.js';
 
 // The timetable is all that the phone needs to block with the app closed.
 // Timetable.kt and FocusTimetable.swift read it, and pass the same cases.
-
-const MINUTE_MS = 60000;
 
 export const NO_BLOCKING = {
   version: 1,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../constants/time.js';
 import { foldText } from '../foldText.js';
 import { sumBy } from '../lists.js';
 
@@ -102,7 +103,6 @@ export const PRAYER_PASSAGES = [
   ...CALLS,
 ];
 
-const DAY_MS = 86400000;
 const inTurn = (refs, day, offset = 0) =>
   refs[(Date.parse(day) / DAY_MS + offset) % refs.length];
 

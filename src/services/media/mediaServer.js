@@ -1,8 +1,9 @@
 import { BYTES_TYPE } from '../../constants/api.js';
+import { MINUTE_MS } from '../../constants/time.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { mediaKey, mediaListReply } from '../../rules/api/media.js';
 
-const TRANSFER = { timeout: 10 * 60 * 1000 };
+const TRANSFER = { timeout: 10 * MINUTE_MS };
 
 export const createMediaServer = ({ call }) => ({
   list: async () =>

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../constants/time.js';
 import {
   COLLECTIONS,
   SYNCED_COLLECTIONS,
@@ -5,7 +6,7 @@ import {
 import { mediaKeysOf } from '../../rules/media.js';
 
 const STATE = 'mediaInUse';
-const ABANDONED_MS = 7 * 24 * 60 * 60 * 1000;
+const ABANDONED_MS = 7 * DAY_MS;
 
 // `named` is each collection's {cursor, keys} when it was last read, and
 // `settled` is the keys with which the server was last brought in line.

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { LIMITS } from '../../../constants/limits.js';
+import { MINUTE_MS } from '../../../constants/time.js';
 import { startRecording } from '../../../device/recorder';
 
 const LOOK_EVERY_MS = 200;
-export const LONGEST_MS = LIMITS.recordingMinutes * 60000;
+export const LONGEST_MS = LIMITS.recordingMinutes * MINUTE_MS;
 
 const discard = take => take?.discard().catch(() => {});
 
