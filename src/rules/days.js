@@ -29,7 +29,3 @@ export const listDays = (first, last) => {
     toDay(addDays(start, step)),
   );
 };
-
-export const listMonths = (first, last) => [
-  ...new Set(listDays(first, last).map(monthOf)),
-];

@@ -1,11 +1,12 @@
 import { BACKFILL_DAYS } from '../constants/habits.js';
-import { listMonths, shiftDay } from '../rules/days.js';
+import { shiftDay } from '../rules/days.js';
 import {
   NO_STREAK,
   extendStreak,
   firstHabitDay,
   judgeDays,
 } from '../rules/habits/streaks.js';
+import { monthsIn } from '../rules/spans.js';
 
 const KEY = 'streakCache';
 
@@ -43,7 +44,10 @@ export const createStreakCache = ({ storage, records }) => {
         ? shiftDay(start.through, 1)
         : firstHabitDay(switches, through);
 
-      const logs = await records.list('habitLogs', listMonths(first, today));
+      const logs = await records.list(
+        'habitLogs',
+        monthsIn({ first, last: today }),
+      );
       const older = judgeDays({ switches, logs }, first, today);
       const recentDays = older.splice(-BACKFILL_DAYS - 1);
       const settled = extendStreak(start?.streak ?? NO_STREAK, older, today);

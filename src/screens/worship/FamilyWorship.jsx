@@ -12,7 +12,8 @@ import { useApp } from '../../context/AppContext';
 import { useToast } from '../../context/ToastContext';
 import { useToday } from '../../context/useCalendar.js';
 import { usePrefs, useRecords } from '../../context/useRecords.js';
-import { listMonths, shiftDay } from '../../rules/days.js';
+import { shiftDay } from '../../rules/days.js';
+import { monthsIn } from '../../rules/spans.js';
 import DayLog from './components/DayLog';
 import Invitation from './components/Invitation';
 import OrderRows from './components/OrderRows';
@@ -28,7 +29,7 @@ const FamilyWorship = () => {
   const prefs = usePrefs('worshipPrefs');
   const logs = useRecords(
     'worshipLogs',
-    listMonths(shiftDay(today, -3), today),
+    monthsIn({ first: shiftDay(today, -3), last: today }),
   );
   const query = useOrder(prefs);
   const [pastDay, setPastDay] = useState(null);
