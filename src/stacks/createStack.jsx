@@ -16,7 +16,11 @@ const guardScreen = ({ children }) => (
 export const createStack = (initialRouteName, screens) =>
   createNativeStackNavigator({
     initialRouteName,
-    screenOptions: { headerShown: false },
+    screenOptions: {
+      headerShown: false,
+      // iOS 26 would go back on any swipe, even one that turns a chapter or moves a slider.
+      fullScreenGestureEnabled: false,
+    },
     screenLayout: guardScreen,
     screens,
   });
