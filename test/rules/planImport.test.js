@@ -102,6 +102,10 @@ test.each([
   ],
   ['F John 1\nSa John 2\nSu John 3', 'JHN.1 | JHN.2 | JHN.3'],
   ['First Epistle of John 1\nThe Gospel according to John 2', '1JN.1 | JHN.2'],
+  [
+    'End verse,Verse,Chapter,End chapter,Book\n２５,1,1.0,2.0,Genesis',
+    'GEN.1.1-GEN.2.25',
+  ],
 ])('%j is read whole', (text, days) => {
   const plan = importPlan(text, 'en');
   expect([brief(plan), plan.unmatched]).toEqual([days, []]);

@@ -86,7 +86,7 @@ export const flattenTable = (lines, language) => {
       return { text: line };
     }
     const text = columns
-      .map((column, place) => wordCell(cells[place], column))
+      .map(column => wordCell(cells[column.place], column))
       .join('');
     return { text: text || line, isRow: true };
   });

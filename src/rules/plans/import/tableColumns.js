@@ -12,6 +12,7 @@ const COLUMN_KINDS = Object.entries({
   reading:
     /read|passage|scripture|referen|book|lect|pasaje|libro|läs|text|bok/i,
 });
+const CITED_ORDER = ['date', 'reading', 'chapter', 'verse', 'end', 'endVerse'];
 const MONTHS =
   'jan|ene feb mar a[pb]r ma[yj] jun jul aug|ago sept? o[ck]t nov d[ei]c'
     .split(' ')
@@ -34,26 +35,37 @@ export const describeColumn = (heading, language) => {
   return { heading, kind };
 };
 
-/** Corrects the kinds that a heading cannot tell without the rest of its table. */
+// A passage that is spread over columns reads the same in any order of them.
+const inCitedOrder = columns => {
+  const hasOne = wanted =>
+    columns.filter(({ kind }) => kind === wanted).length === 1;
+  const rankOf = ({ kind }) =>
+    CITED_ORDER.indexOf(kind) + 1 || CITED_ORDER.length + 1;
+  return hasOne('reading') && hasOne('chapter')
+    ? [...columns].sort((a, b) => rankOf(a) - rankOf(b))
+    : columns;
+};
+
+/** Corrects the kinds that a heading alone cannot tell: `[{heading, kind, place}]`. */
 export const settleColumns = (columns, rows) => {
   const mostly = (place, pattern) =>
     rows.filter(cells => pattern.test(cells[place])).length > rows.length / 2;
   const hasWholePassages = columns.some(
     ({ kind }, place) => kind === 'reading' && mostly(place, /\D\d+$/),
   );
-  const firstEnd = columns.findIndex(({ kind }) => kind === 'end');
+  const hasTwoEnds = columns.filter(({ kind }) => kind === 'end').length > 1;
 
-  return columns.map(({ heading, kind }, place) => {
+  const settled = columns.map(({ heading, kind }, place) => {
     // Beside "Genesis 1", the 31 under "Verses" says how long it is.
     const mayCount =
       kind === 'chapter' || (kind === 'verse' && /(es|os|er)$/i.test(heading));
     if (hasWholePassages && mayCount && mostly(place, /^\d+$/)) {
-      return { heading, kind: 'remark' };
+      return { heading, kind: 'remark', place };
     }
-    const endsAtVerse =
-      kind === 'end' && place > firstEnd && /vers/i.test(heading);
-    return { heading, kind: endsAtVerse ? 'verse' : kind };
+    const endsAtVerse = kind === 'end' && hasTwoEnds && /vers/i.test(heading);
+    return { heading, kind: endsAtVerse ? 'endVerse' : kind, place };
   });
+  return inCitedOrder(settled);
 };
 
 // A spreadsheet takes "1-3" for a date, and saves it as "3-Jan" or "01-mar".
@@ -87,6 +99,10 @@ export const wordCell = (given, { heading, kind }) => {
     chapter: ' ',
     verse: ':',
     end: '-',
+    endVerse: ':',
   }[kind];
-  return before ? before + cell : '';
+  // Some programs save every number with a decimal point.
+  return before
+    ? before + cell.normalize('NFKC').replace(/^(\d+)\.0+$/, '$1')
+    : '';
 };
