@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Field from '../../../components/common/Field';
 import FormSheet from '../../../components/common/FormSheet';
 import Scripture from '../../../components/scripture/Scripture';
@@ -28,7 +29,12 @@ const MemoryVerseSheet = ({ value, onClose }) => {
         onSubmitEditing={form.submitForm}
         {...form.field('memoryVerse')}
       />
-      {typed && <Scripture passage={typed} variant="scripture" />}
+      {typed && (
+        // On a phone, the verse menu's screens would open behind this sheet.
+        <View pointerEvents="none">
+          <Scripture passage={typed} variant="scripture" />
+        </View>
+      )}
     </FormSheet>
   );
 };
