@@ -1,6 +1,7 @@
 import { startMailbox } from '../../dev/mailbox.js';
 import { setUpVault } from '../../dev/setUpVault.js';
 import { TEST_LOGIN } from '../../dev/testLogin.js';
+import { chooseFile } from './support/files.js';
 import {
   test as base,
   button,
@@ -137,13 +138,7 @@ test('a locked device says what export and restore leave out, and can delete the
       whole = (await account.archive.exportAll()).file;
     },
   });
-  const restore = async file => {
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      press(page, 'Choose file'),
-    ]);
-    await chooser.setFiles(file);
-  };
+  const restore = file => chooseFile(page, 'Choose file', file);
   await openSettings(page);
   await press(page, /Your data/);
   await expect(shown(page, 'locked on this device')).toBeVisible();

@@ -1,7 +1,9 @@
 import fs from 'node:fs';
+import { chooseFile } from './support/files.js';
 import {
   button,
   checkScreen,
+  choose,
   expect,
   field,
   openTab,
@@ -9,8 +11,6 @@ import {
   shown,
   test,
 } from './support/fixtures.js';
-
-const choose = (page, name) => page.getByRole('radio', { name }).click();
 
 test('verses are added, imported, found, filed, edited, shared and deleted', async ({
   openApp,
@@ -43,9 +43,7 @@ test('verses are added, imported, found, filed, edited, shared and deleted', asy
   await expect(shown(page, 'You are already memorizing this')).toBeVisible();
   await checkScreen(page, 'import-verses');
   await press(page, 'Back');
-  const picker = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (await picker).setFiles('test/cases/imports/remember-me.csv');
+  await chooseFile(page, 'Choose a file', 'test/cases/imports/remember-me.csv');
   await page.getByRole('checkbox', { name: 'Jude 24 (KJV)' }).click();
   await press(page, 'Add 3 verses');
   await expect(shown(page, '11 verses in all')).toBeVisible();

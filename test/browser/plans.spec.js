@@ -1,3 +1,4 @@
+import { chooseFile } from './support/files.js';
 import {
   button,
   checkScreen,
@@ -13,12 +14,6 @@ const JOHN = {
   title: 'John in three weeks',
   type: 'custom',
   days: Array.from({ length: 21 }, (_, day) => [`JHN.${day + 1}`]),
-};
-
-const chooseFile = async (page, name, file) => {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, name);
-  await (await chooser).setFiles(file);
 };
 
 test('a template is started and read from Today, beside a custom plan', async ({

@@ -3,6 +3,7 @@ import { TEST_LOGIN } from '../../dev/testLogin.js';
 import {
   button,
   checkScreen,
+  choose,
   expect,
   field,
   openTab,
@@ -10,8 +11,6 @@ import {
   shown,
   test,
 } from './support/fixtures.js';
-
-const choose = (page, name) => page.getByRole('radio', { name }).click();
 
 test('cards are written, found, put away and prayed through', async ({
   openApp,

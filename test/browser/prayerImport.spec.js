@@ -3,6 +3,7 @@ import { setUpVault } from '../../dev/setUpVault.js';
 import {
   button,
   checkScreen,
+  choose,
   expect,
   field,
   openTab,
@@ -25,7 +26,6 @@ test('a list is imported offline, each item to its own destination', async ({
       await account.prayer.saveCard({ title: 'Our church', kind: 'topic' });
     },
   });
-  const choose = name => page.getByRole('radio', { name }).click();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
   await openTab(page, 'Pray');
@@ -40,11 +40,11 @@ test('a list is imported offline, each item to its own destination', async ({
   await expect(mum).not.toBeChecked();
   await press(page, /^Youth weekend/);
   await checkScreen(page, 'import-destination');
-  await choose('An existing card');
+  await choose(page, 'An existing card');
   await press(page, /^Our church/);
   await checkScreen(page, 'import-preview');
   await press(page, /^The 10:30 service/);
-  await choose('Skip');
+  await choose(page, 'Skip');
   await mum.click();
   await press(page, 'Import 3 items');
 

@@ -3,12 +3,11 @@ import { joinByLink } from '../../dev/joinByLink.js';
 import { TEST_LOGIN } from '../../dev/testLogin.js';
 import {
   inboxOf,
-  loginOf,
   setUpGroup,
   shareCard,
   titlesOf,
 } from '../support/prayerGroup.js';
-import { syncAll } from '../support/world.js';
+import { loginOf, syncAll } from '../support/world.js';
 
 const { world, group, addPerson } = setUpGroup();
 

@@ -16,8 +16,8 @@ import {
   markedRecord,
   readFolder,
 } from '../support/marker.js';
-import { inboxOf, loginOf } from '../support/prayerGroup.js';
-import { syncAll } from '../support/world.js';
+import { inboxOf } from '../support/prayerGroup.js';
+import { loginOf, syncAll } from '../support/world.js';
 
 const SEALED = Object.keys(COLLECTIONS).filter(
   name => COLLECTIONS[name].kind === 'sealed',

@@ -1,4 +1,3 @@
-import { TEST_LOGIN } from '../../dev/testLogin.js';
 import { CHAPTER_WORDS } from '../../src/constants/chapterWords.js';
 import { versesIn } from '../../src/rules/bible/references.js';
 import {
@@ -6,7 +5,7 @@ import {
   inviteLink,
   parseInviteLink,
 } from '../../src/rules/inviteLinks.js';
-import { setUpWorld, syncAll } from '../support/world.js';
+import { loginOf, setUpWorld, syncAll } from '../support/world.js';
 
 const world = setUpWorld();
 
@@ -17,10 +16,7 @@ const JOHN = {
 };
 
 const portionOn = async phone => (await phone.account.plans.listPortions())[0];
-const addUser = name =>
-  world.addPhone({
-    login: { ...TEST_LOGIN, email: `${name}@example.com`, displayName: name },
-  });
+const addUser = name => world.addPhone({ login: loginOf(name) });
 
 describe('a reader who did three days and returns on the tenth', () => {
   let phone, plans, plan;

@@ -1,13 +1,6 @@
 import { joinByLink } from '../../dev/joinByLink.js';
 import { setUpVault } from '../../dev/setUpVault.js';
-import { TEST_LOGIN } from '../../dev/testLogin.js';
-import { setUpWorld } from './world.js';
-
-export const loginOf = name => ({
-  ...TEST_LOGIN,
-  email: `${name}@example.com`,
-  displayName: name,
-});
+import { loginOf, setUpWorld } from './world.js';
 
 /** Gives each test a `group`, `{id, link, anna, ben}`, that Anna owns and Ben has joined. */
 export const setUpGroup = () => {

@@ -2,6 +2,12 @@ import { startStandInBackend } from '../../dev/standInBackend.js';
 import { startPhone } from '../../dev/standInPhone.js';
 import { TEST_LOGIN } from '../../dev/testLogin.js';
 
+export const loginOf = name => ({
+  ...TEST_LOGIN,
+  email: `${name}@example.com`,
+  displayName: name,
+});
+
 /**
  * Gives each test a stand-in `backend` and a way to add phones. The first phone
  * creates the account; later ones sign in to it, unless given another `login`.

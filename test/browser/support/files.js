@@ -1,17 +1,18 @@
 import { press } from './steps.js';
 
-/** Presses a button that opens the file dialog, and picks a file of these bytes. */
-export const giveFile = async (page, name, bytes) => {
-  const choosing = page.waitForEvent('filechooser');
+/** Presses a button that opens the file dialog, and picks `file`. */
+export const chooseFile = async (page, name, file) => {
+  const chooser = page.waitForEvent('filechooser');
   await press(page, name);
-  await (
-    await choosing
-  ).setFiles({
+  await (await chooser).setFiles(file);
+};
+
+export const giveFile = (page, name, bytes) =>
+  chooseFile(page, name, {
     name: 'picked',
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(bytes),
   });
-};
 
 // "Turn a quarter clockwise", and a GPS directory that names the place.
 const exifWith = place => {

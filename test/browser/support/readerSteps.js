@@ -1,4 +1,4 @@
-import { press } from './steps.js';
+import { choose, press } from './steps.js';
 
 export const openChapter = async (page, book, chapter) => {
   await press(page, /^Passage:/);
@@ -8,7 +8,7 @@ export const openChapter = async (page, book, chapter) => {
 
 export const switchTranslation = async (page, name) => {
   await press(page, /^Translation:/);
-  await page.getByRole('radio', { name }).click();
+  await choose(page, name);
 };
 
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });

@@ -5,6 +5,8 @@ export const button = (page, name) =>
 
 export const press = (page, name) => button(page, name).click();
 
+export const choose = (page, name) => page.getByRole('radio', { name }).click();
+
 export const field = (page, name) =>
   page.getByRole('textbox', { name, exact: true });
 
