@@ -1,4 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import { removePath } from './removePath';
 
 // The native player looks for an item's `file` under this folder.
 const FOLDER = `${fs.DocumentDirectoryPath}/narration`;
@@ -7,11 +8,7 @@ const FOLDER = `${fs.DocumentDirectoryPath}/narration`;
 export const list = async id =>
   (await fs.exists(`${FOLDER}/${id}`)) ? fs.readdir(`${FOLDER}/${id}`) : [];
 
-export const remove = async file => {
-  if (await fs.exists(`${FOLDER}/${file}`)) {
-    await fs.unlink(`${FOLDER}/${file}`);
-  }
-};
+export const remove = file => removePath(`${FOLDER}/${file}`);
 
 /** A file gets its name only once it is whole. */
 export const download = async ({ uri, file, bytes }) => {

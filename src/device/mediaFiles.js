@@ -1,19 +1,14 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { extensionOf } from '../rules/media.js';
 import { readBytes, writeBytes } from './fileBytes';
-
-const remove = async path => {
-  if (await fs.exists(path)) {
-    await fs.unlink(path);
-  }
-};
+import { removePath } from './removePath';
 
 // Moved into place, so that a kill never leaves half a file under its name.
 const write = async (folder, name, bytes) => {
   const path = `${folder}/${name}`;
   await fs.mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
   await writeBytes(`${path}.part`, bytes);
-  await remove(path);
+  await removePath(path);
   await fs.moveFile(`${path}.part`, path);
   return `file://${path}`;
 };
@@ -23,7 +18,7 @@ export const openMediaFiles = accountId => {
   const sealed = `${fs.DocumentDirectoryPath}/media/${accountId}`;
   const opened = `${fs.CachesDirectoryPath}/opened-media`;
   // A killed app leaves its opened copies behind, so each start tries again.
-  const hideAll = () => remove(opened).catch(() => {});
+  const hideAll = () => removePath(opened).catch(() => {});
   const tidied = hideAll();
 
   return {
@@ -32,8 +27,8 @@ export const openMediaFiles = accountId => {
       (await fs.exists(`${sealed}/${key}`))
         ? readBytes(`${sealed}/${key}`)
         : undefined,
-    remove: key => remove(`${sealed}/${key}`),
-    clear: () => remove(sealed),
+    remove: key => removePath(`${sealed}/${key}`),
+    clear: () => removePath(sealed),
     show: async (key, { bytes, type }) => {
       await tidied;
       return write(opened, `${key}.${extensionOf(type)}`, bytes);

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
+import { removePath } from './removePath';
 
 const FOLDER = `${fs.DocumentDirectoryPath}/packs`;
 
@@ -20,11 +21,7 @@ const bundle = Platform.select({
 export const listBundled = async () =>
   JSON.parse(await bundle.read('index.json'));
 
-export const remove = async file => {
-  if (await fs.exists(`${FOLDER}/${file}`)) {
-    await fs.unlink(`${FOLDER}/${file}`);
-  }
-};
+export const remove = file => removePath(`${FOLDER}/${file}`);
 
 const makeRoomFor = async file => {
   await fs.mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });

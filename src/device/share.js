@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { writeBytes } from './fileBytes';
+import { removePath } from './removePath';
 
 const FOLDER = `${fs.CachesDirectoryPath}/shared`;
 
@@ -12,9 +13,7 @@ export const shareText = async message => {
 /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
 export const shareFile = async ({ name, type, bytes }) => {
   // The receiving app may read the file after the sheet closes, so it stays until the next.
-  if (await fs.exists(FOLDER)) {
-    await fs.unlink(FOLDER);
-  }
+  await removePath(FOLDER);
   await fs.mkdir(FOLDER);
   await writeBytes(`${FOLDER}/${name}`, bytes);
   await Share.open({
