@@ -13,6 +13,7 @@ export const createBibleReader = ({ readPart, oncePerVersion }) => {
     createNumbering(await readPart(id, 'numbering')),
   );
 
+  /** The texts of the chapters that hold these verses, by reference in the translation's own numbering. */
   const readTexts = async (id, ownVerses) => {
     const chapters = await Promise.all(
       Array.from(new Set(ownVerses.map(chapterOfVerse)), async chapter =>
@@ -40,5 +41,5 @@ export const createBibleReader = ({ readPart, oncePerVersion }) => {
     });
   };
 
-  return { readChapter, readNumbering, readPassage };
+  return { readChapter, readNumbering, readTexts, readPassage };
 };

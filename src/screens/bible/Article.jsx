@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Chip from '../../components/common/Chip';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import { useColumn } from '../../components/common/useColumn.js';
 import Paragraph from '../../components/reader/study/Paragraph';
 import StudyList from '../../components/reader/study/StudyList';
-import { usePush } from '../../components/scripture/usePush.js';
-import { ROUTES } from '../../constants/routes.js';
-import { useFormat } from '../../context/useFormat.js';
+import PassageChips from '../../components/scripture/PassageChips';
 import { useInstalledPacks } from '../../context/useLibrary.js';
 
 /** An article of a dictionary or a topical index, with the passages that it cites. */
@@ -18,24 +14,13 @@ const Article = ({
   },
 }) => {
   const { t } = useTranslation();
-  const format = useFormat();
-  const push = usePush();
   const { content } = useColumn('reading');
   const pack = useInstalledPacks()[id];
 
   const renderParagraph = ({ kind, text, refs }) => (
     <>
       <Paragraph kind={kind} text={text} />
-      <View className="flex-row flex-wrap gap-x-2">
-        {[...new Set(refs)].map(passage => (
-          <Chip
-            key={passage}
-            tone="leaf"
-            label={format.ref(passage)}
-            onPress={() => push(ROUTES.passage, { passage })}
-          />
-        ))}
-      </View>
+      <PassageChips passages={[...new Set(refs)]} />
     </>
   );
 

@@ -5,23 +5,12 @@ import {
   useInstalledPacks,
   useReadingTranslation,
 } from '../../../context/useLibrary.js';
-import { versesOf } from '../../../rules/bible/chapters.js';
-import { chapterOf } from '../../../rules/bible/references.js';
 import { booksIn } from '../../../rules/search/scopes.js';
 
 // The first page only has to fill the screen, and each verse may cost a chapter's read.
 const FIRST_PAGE = 8;
 const LATER_PAGES = 30;
 const KEEP_MS = 10000;
-
-const readTexts = async (library, id, refs) => {
-  const chapters = await Promise.all(
-    [...new Set(refs.map(chapterOf))].map(async chapter =>
-      versesOf(chapter, await library.readChapter(id, chapter)),
-    ),
-  );
-  return new Map(chapters.flat().map(({ ref, text }) => [ref, text]));
-};
 
 const readPage = async (library, { id, language }, { text, scope, start }) => {
   const [everywhere, { count, clauses, keys, groups }, numbering] =
@@ -32,7 +21,7 @@ const readPage = async (library, { id, language }, { text, scope, start }) => {
     ]);
   const end = start + (start === 0 ? FIRST_PAGE : LATER_PAGES);
   const refs = keys(end).slice(start);
-  const texts = await readTexts(library, id, refs);
+  const texts = await library.readTexts(id, refs);
   const counts = Object.fromEntries(
     [...everywhere.groups, ...groups].map(each => [each.group, each.count]),
   );

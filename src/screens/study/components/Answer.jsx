@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../../components/common/Card';
-import Chip from '../../../components/common/Chip';
 import Text from '../../../components/common/Text';
-import { usePush } from '../../../components/scripture/usePush.js';
-import { ROUTES } from '../../../constants/routes.js';
-import { useFormat } from '../../../context/useFormat.js';
+import PassageChips from '../../../components/scripture/PassageChips';
 import { useLayout } from '../../../context/useLayout.js';
 import CitedPassage from './CitedPassage';
 
 /** An answer, led by its best passage other than the one that the thread is `about`. */
 const Answer = ({ answer: { from, text, excerpts, references }, about }) => {
   const { t } = useTranslation();
-  const format = useFormat();
-  const push = usePush();
   const { isTablet } = useLayout();
   const best = references.find(ref => ref !== about);
 
@@ -45,16 +40,7 @@ const Answer = ({ answer: { from, text, excerpts, references }, about }) => {
           <Text variant="overline" tone="inkSoft">
             {t('study.readOn')}
           </Text>
-          <View className="flex-row flex-wrap gap-x-2">
-            {references.map(passage => (
-              <Chip
-                key={passage}
-                tone="leaf"
-                label={format.ref(passage)}
-                onPress={() => push(ROUTES.passage, { passage })}
-              />
-            ))}
-          </View>
+          <PassageChips passages={references} />
         </View>
       )}
     </Card>
