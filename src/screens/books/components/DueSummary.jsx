@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import CountRing from '../../../components/common/CountRing';
 import FeatureCard from '../../../components/common/FeatureCard';
-import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
 import { isDue } from '../../../rules/books/progress.js';
 
@@ -26,16 +26,7 @@ const DueSummary = ({ schedule, children }) => {
               : t('books.allMetText')}
           </Text>
         </View>
-        <Ring
-          size={64}
-          tone="white"
-          track="groveTrack"
-          progress={met / schedule.length}
-        >
-          <Text variant="label" tone="white" maxFontSizeMultiplier={1.2}>
-            {met}/{schedule.length}
-          </Text>
-        </Ring>
+        <CountRing done={met} total={schedule.length} />
       </View>
       {children}
     </FeatureCard>

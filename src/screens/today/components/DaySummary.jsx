@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import CountRing from '../../../components/common/CountRing';
 import FeatureCard from '../../../components/common/FeatureCard';
-import Ring from '../../../components/common/Ring';
 import Text from '../../../components/common/Text';
 import { useFormat } from '../../../context/useFormat.js';
 import BeginButton from './BeginButton';
@@ -34,16 +34,7 @@ const DaySummary = ({ day: { date, enabled, done }, isToday }) => {
           <BeginButton key={next} next={next} hasBegun={done.length > 0} />
         )}
       </View>
-      <Ring
-        size={64}
-        tone="white"
-        track="groveTrack"
-        progress={done.length / enabled.length}
-      >
-        <Text variant="label" tone="white" maxFontSizeMultiplier={1.2}>
-          {done.length}/{enabled.length}
-        </Text>
-      </Ring>
+      <CountRing done={done.length} total={enabled.length} />
     </FeatureCard>
   );
 };
