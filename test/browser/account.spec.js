@@ -3,14 +3,15 @@ import { setUpVault } from '../../dev/setUpVault.js';
 import { TEST_LOGIN } from '../../dev/testLogin.js';
 import { chooseFile } from './support/files.js';
 import {
-  test as base,
   button,
   checkScreen,
   expect,
   field,
+  fillSignUp,
   openTab,
   press,
   shown,
+  test as base,
 } from './support/fixtures.js';
 
 const test = base.extend({
@@ -44,9 +45,7 @@ test('an account is made, entered and reset with mailed codes', async ({
   };
 
   await page.goto(`${server.url}/create-account`);
-  await field(page, 'Your name').fill(TEST_LOGIN.displayName);
-  await field(page, 'E-mail').fill(TEST_LOGIN.email);
-  await field(page, 'Password').fill(TEST_LOGIN.password);
+  await fillSignUp(page);
   await press(page, 'Create account');
   await field(page, 'Six-digit code').fill('123');
   await checkScreen(page, 'code');

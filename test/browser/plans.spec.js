@@ -6,6 +6,7 @@ import {
   field,
   press,
   shown,
+  signUpAsGuest,
   test,
 } from './support/fixtures.js';
 
@@ -163,11 +164,7 @@ test('an invite previews without an account and outlasts sign-up', async ({
   await expect(button(guest, 'Open in app')).toBeVisible();
   expect(guest.url()).toBe(link);
   await checkScreen(guest, 'plan-invite');
-  await press(guest, 'Create an account to join');
-  await guest.locator('[autocomplete=given-name]').fill('Guest');
-  await guest.locator('[autocomplete=email]').fill('guest@example.com');
-  await guest.locator('[autocomplete=new-password]').fill('a long password');
-  await guest.keyboard.press('Enter');
+  await signUpAsGuest(guest);
   const habit = guest.getByRole('checkbox', { name: /^Bible plan/ });
   await habit.waitFor();
   await guest.reload();

@@ -7,6 +7,7 @@ import {
   openTab,
   press,
   shown,
+  signUpAsGuest,
   test,
 } from './support/fixtures.js';
 
@@ -37,11 +38,7 @@ test('a request is shared between two browsers, by a link that outlasts sign-up'
   );
   await guest.goto(link);
   await expect(button(guest, 'Open in app')).toBeVisible();
-  await press(guest, 'Create an account to join');
-  await guest.locator('[autocomplete$=name]').fill('Guest');
-  await guest.locator('[autocomplete=email]').fill('guest@example.com');
-  await guest.locator('[autocomplete=new-password]').fill('a long password');
-  await guest.keyboard.press('Enter');
+  await signUpAsGuest(guest);
   await guest.getByRole('checkbox', { name: /Prayer/ }).check();
   await press(guest, 'Continue');
   await press(guest, 'Start today');

@@ -29,51 +29,51 @@ const addMember = async name => {
 };
 
 test('a removed member cannot read later requests, even with the database', async () => {
-  const { anna, ben, id, link } = group;
-  const cleo = await addMember('cleo');
-  await shareCard(anna, id, 'Before');
-  await anna.account.groups.removeMember(id, ben.account.user.id);
-  await shareCard(cleo, id, 'Later');
+  const { owner, member, id, link } = group;
+  const newcomer = await addMember('newcomer');
+  await shareCard(owner, id, 'Before');
+  await owner.account.groups.removeMember(id, member.account.user.id);
+  await shareCard(newcomer, id, 'Later');
 
-  expect(await titlesOf(anna)).toEqual(['Before', 'Later']);
-  expect(await titlesOf(ben)).toEqual([]);
+  expect(await titlesOf(owner)).toEqual(['Before', 'Later']);
+  expect(await titlesOf(member)).toEqual([]);
   await expect(
-    ben.account.backend.call('get', `/groups/${id}/requests`),
+    member.account.backend.call('get', `/groups/${id}/requests`),
   ).rejects.toMatchObject({ code: 'notMember' });
-  await expect(joinByLink(ben.account, link)).rejects.toMatchObject(ENDED);
+  await expect(joinByLink(member.account, link)).rejects.toMatchObject(ENDED);
 
-  const [crypto, ring] = [await cryptoOf(ben), await ringOf(ben)];
+  const [crypto, ring] = [await cryptoOf(member), await ringOf(member)];
   const opened = (await rowsOf('sharedRequests')).map(
     row => crypto.openRequest(ring, row)?.title,
   );
   expect(opened.sort()).toEqual(['Before', undefined]);
-  expect(ring.keys).not.toContain((await ringOf(cleo)).keys[1]);
+  expect(ring.keys).not.toContain((await ringOf(newcomer)).keys[1]);
 });
 
 test('the server refuses a request under an older key', async () => {
-  const { anna, ben, id } = group;
-  await anna.account.groups.removeMember(id, ben.account.user.id);
+  const { owner, member, id } = group;
+  await owner.account.groups.removeMember(id, member.account.user.id);
   await expect(
-    anna.account.backend.call('post', `/groups/${id}/requests`, {
+    owner.account.backend.call('post', `/groups/${id}/requests`, {
       body: { id: uuid(), cardId: uuid(), keyNumber: 1, ciphertext: 'AAAA' },
     }),
   ).rejects.toMatchObject({ code: 'groupChanged' });
 });
 
 test('only the owner invites and removes', async () => {
-  const { anna, ben, id } = group;
-  await expect(ben.account.groups.invite(id)).rejects.toMatchObject({
+  const { owner, member, id } = group;
+  await expect(member.account.groups.invite(id)).rejects.toMatchObject({
     status: 403,
   });
   await expect(
-    ben.account.groups.removeMember(id, anna.account.user.id),
+    member.account.groups.removeMember(id, owner.account.user.id),
   ).rejects.toMatchObject({ status: 403 });
 });
 
 test('an invite’s secret never reaches the server, and it ends after 7 days', async () => {
   const secret = group.link.split('#')[1];
   const [invite] = await rowsOf('groupInvites');
-  const { token } = (await cryptoOf(group.anna)).readInvite(secret);
+  const { token } = (await cryptoOf(group.owner)).readInvite(secret);
   expect(JSON.stringify(world.backend.requests)).not.toContain(secret);
   expect(JSON.stringify(invite)).not.toContain(token);
   expect((Date.parse(invite.expiresAt) - Date.now()) / 86400000).toBeCloseTo(
@@ -81,7 +81,7 @@ test('an invite’s secret never reaches the server, and it ends after 7 days', 
     0,
   );
 
-  const { account } = await addPerson('cleo');
+  const { account } = await addPerson('newcomer');
   await expect(
     joinByLink(account, group.link.slice(0, -5)),
   ).rejects.toMatchObject({ key: 'invites.missingText' });
@@ -93,70 +93,70 @@ test('an invite’s secret never reaches the server, and it ends after 7 days', 
 });
 
 test('a member whose public key does not open gets no new key', async () => {
-  const { anna, ben, id } = group;
-  const cleo = await addMember('cleo');
+  const { owner, member, id } = group;
+  const newcomer = await addMember('newcomer');
   const { sealedKey } = (await rowsOf('groupMembers')).find(
-    row => row.userId === ben.account.user.id,
+    row => row.userId === member.account.user.id,
   );
-  await setMember(cleo, { sealedKey });
-  await anna.account.groups.removeMember(id, ben.account.user.id);
+  await setMember(newcomer, { sealedKey });
+  await owner.account.groups.removeMember(id, member.account.user.id);
 
   expect(await rowsOf('groupMembers')).toMatchObject([
-    { userId: anna.account.user.id },
+    { userId: owner.account.user.id },
   ]);
 });
 
 test.each([
-  ['from the owner, with a key added', 'anna', ring => ring, 2],
-  ['from someone else', 'ben', ring => ring, 1],
-  ['for another group', 'anna', ring => ({ ...ring, groupId: uuid() }), 1],
+  ['from the owner, with a key added', 'owner', ring => ring, 2],
+  ['from someone else', 'member', ring => ring, 1],
+  ['for another group', 'owner', ring => ({ ...ring, groupId: uuid() }), 1],
   [
     'with no more keys',
-    'anna',
+    'owner',
     ring => ({ ...ring, keys: ring.keys.slice(1) }),
     1,
   ],
 ])('a ring %s', async (_, sender, alter, keysAfter) => {
-  const { ben } = group;
-  const cipher = await ben.account.sealer.loadCipher();
-  const pinned = await ringOf(ben);
+  const { member } = group;
+  const cipher = await member.account.sealer.loadCipher();
+  const pinned = await ringOf(member);
   const keys = [...pinned.keys, cipher.toBase64(cipher.randomKey())];
-  await setMember(ben, {
+  await setMember(member, {
     wrappedRing: cipher.wrapJson(
-      cipher.fromBase64(ben.account.sealer.currentKeys().keyPublic),
+      cipher.fromBase64(member.account.sealer.currentKeys().keyPublic),
       group[sender].account.sealer.currentKeys().privateKey,
       alter({ ...pinned, keys }),
     ),
   });
 
-  await ben.account.groups.refresh();
-  expect((await ringOf(ben)).keys).toEqual(keys.slice(0, keysAfter));
+  await member.account.groups.refresh();
+  expect((await ringOf(member)).keys).toEqual(keys.slice(0, keysAfter));
 });
 
 test('a swapped request is flagged, and the good copy stays', async () => {
-  const { anna, ben, id } = group;
-  await shareCard(anna, id, 'Dad');
-  await shareCard(anna, id, 'Mom');
-  const [request] = await inboxOf(ben);
+  const { owner, member, id } = group;
+  await shareCard(owner, id, 'Dad');
+  await shareCard(owner, id, 'Mom');
+  const [request] = await inboxOf(member);
   const { ciphertext } = (await rowsOf('sharedRequests')).find(
     row => row.id !== request.id,
   );
   await db().updateTable('sharedRequests').set({ ciphertext }).execute();
-  await ben.account.groups.markPrayed(request);
+  await member.account.groups.markPrayed(request);
 
   expect(
-    (await inboxOf(ben)).filter(({ isUnreadable }) => isUnreadable),
+    (await inboxOf(member)).filter(({ isUnreadable }) => isUnreadable),
   ).toMatchObject([{ id: request.id, content: request.content }]);
 });
 
 test('a restored backup does not let a removed member back in', async () => {
-  const { anna, ben, id } = group;
-  await shareCard(anna, id, 'Before');
+  const { owner, member, id } = group;
+  await shareCard(owner, id, 'Before');
   const restore = await world.backend.backUp();
-  await anna.account.groups.removeMember(id, ben.account.user.id);
+  await owner.account.groups.removeMember(id, member.account.user.id);
   await restore();
-  await shareCard(anna, id, 'Later');
+  await shareCard(owner, id, 'Later');
 
-  expect(await titlesOf(anna)).toEqual(['Before', 'Later']);
-  expect(await titlesOf(ben)).toEqual([]);
+  expect(await titlesOf(owner)).toEqual(['Before', 'Later']);
+  expect(await titlesOf(member)).toEqual([]);
 });

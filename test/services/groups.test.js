@@ -12,26 +12,26 @@ import { loginOf, syncAll } from '../support/world.js';
 const { world, group, addPerson } = setUpGroup();
 
 test('a request is shared, prayed for, updated, answered, saved and withdrawn', async () => {
-  const { anna, ben, id } = group;
-  const card = await shareCard(anna, id, 'Mom');
-  const [request] = await inboxOf(ben);
+  const { owner, member, id } = group;
+  const card = await shareCard(owner, id, 'Mom');
+  const [request] = await inboxOf(member);
   expect(request).toMatchObject({
-    authorName: 'anna',
+    authorName: 'owner',
     groupName: 'Tuesday group',
     isMine: false,
   });
 
-  await ben.account.groups.markPrayed(request);
-  await ben.account.groups.markPrayed(request);
-  expect((await inboxOf(anna))[0].prayedBy).toEqual(['ben']);
+  await member.account.groups.markPrayed(request);
+  await member.account.groups.markPrayed(request);
+  expect((await inboxOf(owner))[0].prayedBy).toEqual(['member']);
 
-  await anna.account.groups.postUpdate(request.id, { text: 'Surgery moved' });
-  await anna.account.groups.postUpdate(request.id, {
+  await owner.account.groups.postUpdate(request.id, { text: 'Surgery moved' });
+  await owner.account.groups.postUpdate(request.id, {
     text: 'Home again',
     isAnswer: true,
   });
-  await anna.account.groups.share(id, { ...card, title: 'My mother' });
-  expect((await inboxOf(ben)).map(({ content }) => content)).toMatchObject([
+  await owner.account.groups.share(id, { ...card, title: 'My mother' });
+  expect((await inboxOf(member)).map(({ content }) => content)).toMatchObject([
     {
       title: 'My mother',
       updates: [
@@ -41,13 +41,13 @@ test('a request is shared, prayed for, updated, answered, saved and withdrawn', 
     },
   ]);
 
-  await ben.account.groups.saveAsCard(request);
-  await expect(ben.account.groups.withdraw(request)).rejects.toMatchObject({
+  await member.account.groups.saveAsCard(request);
+  await expect(member.account.groups.withdraw(request)).rejects.toMatchObject({
     status: 403,
   });
-  await anna.account.groups.withdraw(request);
-  expect(await inboxOf(ben)).toEqual([]);
-  expect(await ben.account.records.list('prayerCards')).toMatchObject([
+  await owner.account.groups.withdraw(request);
+  expect(await inboxOf(member)).toEqual([]);
+  expect(await member.account.records.list('prayerCards')).toMatchObject([
     { title: 'Mom' },
   ]);
 });
@@ -56,14 +56,14 @@ test.each([
   ['a push message', device => device.pushChannel.deliver()],
   ['a return to the app', device => device.wake()],
 ])('%s refreshes the inbox and its badge', async (_, nudge) => {
-  const { anna, ben, id } = group;
-  ben.close();
+  const { owner, member, id } = group;
+  member.close();
   const { account, device } = await world.startPhone({
-    device: ben.device,
+    device: member.device,
     background: true,
   });
   await account.groups.refresh();
-  await shareCard(anna, id, 'Mom');
+  await shareCard(owner, id, 'Mom');
   expect(account.groups.getState().unread).toEqual([]);
 
   const badges = [];
@@ -76,12 +76,12 @@ test.each([
 });
 
 test('offline, sharing fails and the inbox can still be read', async () => {
-  const { anna, ben, id } = group;
-  await shareCard(anna, id, 'Mom');
-  await inboxOf(ben);
+  const { owner, member, id } = group;
+  await shareCard(owner, id, 'Mom');
+  await inboxOf(member);
   world.backend.trouble.offline = true;
 
-  const again = await world.restart(ben);
+  const again = await world.restart(member);
   await expect(shareCard(again, id, 'Work')).rejects.toMatchObject({
     key: 'serverErrors.unreachable',
   });
@@ -91,63 +91,65 @@ test('offline, sharing fails and the inbox can still be read', async () => {
 });
 
 test('a member’s second device reads the group once it is unlocked', async () => {
-  const { anna, ben, id } = group;
-  await shareCard(anna, id, 'Mom');
-  const tablet = await world.addPhone({ login: loginOf('ben') });
-  await tablet.account.vault.unlock(ben.account.vault.getState().recoveryCode);
+  const { owner, member, id } = group;
+  await shareCard(owner, id, 'Mom');
+  const tablet = await world.addPhone({ login: loginOf('member') });
+  await tablet.account.vault.unlock(
+    member.account.vault.getState().recoveryCode,
+  );
   expect(await titlesOf(tablet)).toEqual(['Mom']);
 });
 
 test('a member who leaves takes their requests along, and the owner makes a new key', async () => {
-  const { anna, ben, id } = group;
-  await shareCard(ben, id, 'Work');
-  await ben.account.groups.leave(id);
+  const { owner, member, id } = group;
+  await shareCard(member, id, 'Work');
+  await member.account.groups.leave(id);
 
-  expect(ben.account.groups.getState().groups).toEqual([]);
-  expect(await titlesOf(anna)).toEqual([]);
-  expect((await anna.account.records.list('groupRings'))[0].keys).toHaveLength(
+  expect(member.account.groups.getState().groups).toEqual([]);
+  expect(await titlesOf(owner)).toEqual([]);
+  expect((await owner.account.records.list('groupRings'))[0].keys).toHaveLength(
     2,
   );
 
-  await shareCard(anna, id, 'Mom');
-  await joinByLink(ben.account, await anna.account.groups.invite(id));
-  expect(await titlesOf(ben)).toEqual(['Mom']);
+  await shareCard(owner, id, 'Mom');
+  await joinByLink(member.account, await owner.account.groups.invite(id));
+  expect(await titlesOf(member)).toEqual(['Mom']);
 });
 
 test('a friend is a group of two, named after the other', async () => {
-  const { anna, ben } = group;
-  const id = await anna.account.groups.create({
-    name: 'Benjamin',
+  const { owner, member } = group;
+  const id = await owner.account.groups.create({
+    name: 'A friend',
     isPair: true,
   });
-  const link = await anna.account.groups.invite(id);
-  await joinByLink(ben.account, link);
+  const link = await owner.account.groups.invite(id);
+  await joinByLink(member.account, link);
 
-  expect(ben.account.groups.getState().groups).toContainEqual(
-    expect.objectContaining({ id, name: 'anna' }),
+  expect(member.account.groups.getState().groups).toContainEqual(
+    expect.objectContaining({ id, name: 'owner' }),
   );
   await expect(
-    joinByLink((await addPerson('cleo')).account, link),
+    joinByLink((await addPerson('newcomer')).account, link),
   ).rejects.toMatchObject({ code: 'groupFull' });
 });
 
 test('starting over leaves every group and closes one’s own', async () => {
-  const { anna, ben } = group;
-  const id = await ben.account.groups.create({ name: 'Choir' });
-  await joinByLink(anna.account, await ben.account.groups.invite(id));
-  await syncAll(ben);
-  await ben.account.vault.startOver(TEST_LOGIN.password);
+  const { owner, member } = group;
+  const id = await member.account.groups.create({ name: 'Choir' });
+  await joinByLink(owner.account, await member.account.groups.invite(id));
+  await syncAll(member);
+  await member.account.vault.startOver(TEST_LOGIN.password);
 
-  await anna.account.groups.refresh();
-  expect(anna.account.groups.getState().groups).toMatchObject([
-    { name: 'Tuesday group', members: [{ displayName: 'anna' }] },
+  await owner.account.groups.refresh();
+  expect(owner.account.groups.getState().groups).toMatchObject([
+    { name: 'Tuesday group', members: [{ displayName: 'owner' }] },
   ]);
 });
 
 test('an inbox longer than a page arrives whole', async () => {
-  const { anna, ben, id } = group;
+  const { owner, member, id } = group;
   const { db } = world.backend.server;
-  await shareCard(anna, id, 'Mom');
+  await shareCard(owner, id, 'Mom');
   const row = await db
     .selectFrom('sharedRequests')
     .selectAll()
@@ -156,5 +158,5 @@ test('an inbox longer than a page arrives whole', async () => {
     .insertInto('sharedRequests')
     .values(Array.from({ length: 120 }, () => ({ ...row, id: uuid() })))
     .execute();
-  expect(await inboxOf(ben)).toHaveLength(121);
+  expect(await inboxOf(member)).toHaveLength(121);
 });

@@ -79,7 +79,7 @@ const placesWithMarker = () =>
     .map(([place]) => place);
 
 test('a marker in every sealed field and a photo reaches no request, database or log', async () => {
-  const phone = await addPhone('anna', 'createAccount');
+  const phone = await addPhone('owner', 'createAccount');
   const { records, media, groups } = phone.account;
   const code = await setUpVault(phone.account);
   const saved = {};
@@ -101,7 +101,7 @@ test('a marker in every sealed field and a photo reaches no request, database or
     recordingKey: await addFile(),
   });
 
-  const friend = await addPhone('ben', 'createAccount');
+  const friend = await addPhone('member', 'createAccount');
   const groupId = await groups.create({ name: MARKER });
   await joinByLink(friend.account, await groups.invite(groupId));
   await groups.share(groupId, saved.prayerCards);
@@ -115,7 +115,7 @@ test('a marker in every sealed field and a photo reaches no request, database or
       content: { title: MARKER, updates: [{ text: MARKER }] },
     },
   ]);
-  const { account: second } = await addPhone('anna', 'signIn');
+  const { account: second } = await addPhone('owner', 'signIn');
   await second.vault.unlock(code);
   for (const name of SEALED) {
     expect(await second.records.list(name)).toContainEqual(saved[name]);

@@ -2,7 +2,7 @@ import { joinByLink } from '../../dev/joinByLink.js';
 import { setUpVault } from '../../dev/setUpVault.js';
 import { loginOf, setUpWorld } from './world.js';
 
-/** Gives each test a `group`, `{id, link, anna, ben}`, that Anna owns and Ben has joined. */
+/** Gives each test a `group`, `{id, link, owner, member}`, with a phone for each of the two. */
 export const setUpGroup = () => {
   const world = setUpWorld();
   const group = {};
@@ -14,13 +14,13 @@ export const setUpGroup = () => {
   };
 
   beforeEach(async () => {
-    group.anna = await addPerson('anna');
-    group.ben = await addPerson('ben');
-    group.id = await group.anna.account.groups.create({
+    group.owner = await addPerson('owner');
+    group.member = await addPerson('member');
+    group.id = await group.owner.account.groups.create({
       name: 'Tuesday group',
     });
-    group.link = await group.anna.account.groups.invite(group.id);
-    await joinByLink(group.ben.account, group.link);
+    group.link = await group.owner.account.groups.invite(group.id);
+    await joinByLink(group.member.account, group.link);
   });
 
   return { world, group, addPerson };

@@ -48,7 +48,7 @@ const isFullName = name => name.includes(' ');
 
 /**
  * The people in a run of names, as a bulletin prints them; else the text alone.
- * "Abernathy, Ruth and Cal" and "Ben and Tilly Ashgrove" are each one household.
+ * Two first names that share a surname, before or after them, are one household.
  */
 export const splitNames = text => {
   const parts = text

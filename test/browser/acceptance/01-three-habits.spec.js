@@ -1,8 +1,7 @@
-import { TEST_LOGIN } from '../../../dev/testLogin.js';
 import {
   checkScreen,
   expect,
-  field,
+  fillSignUp,
   press,
   shown,
   test,
@@ -18,9 +17,7 @@ test('1. a new user who enables three habits has 3 left today', async ({
   await checkScreen(page, 'welcome');
 
   await press(page, 'Create account');
-  await field(page, 'Your name').fill(TEST_LOGIN.displayName);
-  await field(page, 'E-mail').fill(TEST_LOGIN.email);
-  await field(page, 'Password').fill(TEST_LOGIN.password);
+  await fillSignUp(page);
   await checkScreen(page, 'create-account');
   await press(page, 'Create account');
 

@@ -24,6 +24,23 @@ export const signIn = async (page, url, { email, password } = TEST_LOGIN) => {
   await page.keyboard.press('Enter');
 };
 
+export const fillSignUp = async (page, login = TEST_LOGIN) => {
+  await field(page, 'Your name').fill(login.displayName);
+  await field(page, 'E-mail').fill(login.email);
+  await field(page, 'Password').fill(login.password);
+};
+
+/** Creates a second account from an invite's page. */
+export const signUpAsGuest = async page => {
+  await press(page, 'Create an account to join');
+  await fillSignUp(page, {
+    displayName: 'Guest',
+    email: 'guest@example.com',
+    password: 'a long password',
+  });
+  await page.keyboard.press('Enter');
+};
+
 /** Enters the recovery code of `phone`'s account, if it has one, and returns to Today. */
 export const unlockVault = async (page, phone) => {
   const { recoveryCode } = phone.account.vault.getState();

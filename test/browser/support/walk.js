@@ -1,14 +1,11 @@
 import { expect } from '@playwright/test';
-import { TEST_LOGIN } from '../../../dev/testLogin.js';
-import { button, field, press, shown } from './steps.js';
+import { button, field, fillSignUp, press, shown } from './steps.js';
 
 // What a user does at each step of the walk through the day's habits.
 
 export const signUpForEveryHabit = async (page, url) => {
   await page.goto(`${url}/create-account`);
-  await field(page, 'Your name').fill(TEST_LOGIN.displayName);
-  await field(page, 'E-mail').fill(TEST_LOGIN.email);
-  await field(page, 'Password').fill(TEST_LOGIN.password);
+  await fillSignUp(page);
   await press(page, 'Create account');
   await expect(page.getByRole('checkbox')).toHaveCount(11);
   for (const habit of await page.getByRole('checkbox').all()) {
