@@ -2,13 +2,11 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import ErrorBanner from '../../components/common/ErrorBanner';
 import Field from '../../components/common/Field';
+import FormScreen from '../../components/common/FormScreen';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
-import Screen from '../../components/common/Screen';
 import Scripture from '../../components/scripture/Scripture';
 import { useApp } from '../../context/AppContext';
 import { useToast } from '../../context/ToastContext';
@@ -42,7 +40,8 @@ const NoteForm = ({ passage, note }) => {
   };
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       column="reading"
       header={
         <Header title={t('bible.note')}>
@@ -55,15 +54,7 @@ const NoteForm = ({ passage, note }) => {
           )}
         </Header>
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
     >
-      <ErrorBanner error={form.status} />
       <Card className="mb-2">
         <Scripture passage={passage} variant="scripture" />
       </Card>
@@ -73,7 +64,7 @@ const NoteForm = ({ passage, note }) => {
         autoFocus
         {...form.field('body')}
       />
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import Button from '../../components/common/Button';
 import ChipGroup from '../../components/common/ChipGroup';
-import ErrorBanner from '../../components/common/ErrorBanner';
 import Field from '../../components/common/Field';
+import FormScreen from '../../components/common/FormScreen';
 import Header from '../../components/common/Header';
-import Screen from '../../components/common/Screen';
 import AddGroup from '../../components/groups/AddGroup';
 import { useGroups } from '../../components/groups/useGroups.js';
 import CardGate from '../../components/prayer/CardGate';
@@ -65,22 +64,15 @@ const ShareForm = ({ card }) => {
     );
 
   return (
-    <Screen
-      column="form"
+    <FormScreen
+      form={form}
+
       header={<Header closes title={t('groups.shareTitle')} />}
-      footer={
-        <Button
-          label={t(
-            form.status?.code === 'unreachable'
-              ? 'common.retry'
-              : 'common.share',
-          )}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+
+      action={t(
+        form.status?.code === 'unreachable' ? 'common.retry' : 'common.share',
+      )}
     >
-      <ErrorBanner error={form.status} />
       {groups.length > 0 && (
         <ChipGroup
           label={t('groups.shareWith')}
@@ -111,7 +103,7 @@ const ShareForm = ({ card }) => {
         label={t('groups.sendPlain')}
         onPress={sendPlain}
       />
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/common/Button';
-import ErrorBanner from '../../components/common/ErrorBanner';
 import Field from '../../components/common/Field';
+import FormScreen from '../../components/common/FormScreen';
 import Header from '../../components/common/Header';
-import Screen from '../../components/common/Screen';
 import { useToast } from '../../context/ToastContext';
 import { useDraft } from '../../context/useDraft.js';
 import { useForm } from '../../context/useForm.js';
@@ -61,19 +59,14 @@ const ImportPlan = () => {
     );
   }
   return (
-    <Screen
-      column="form"
+    <FormScreen
+      form={form}
+
       header={<Header title={t('plans.import.title')} />}
-      footer={
-        <Button
-          label={t('plans.import.find')}
-          disabled={!form.values.text.trim()}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+
+      action={t('plans.import.find')}
+      disabled={!form.values.text.trim()}
     >
-      <ErrorBanner error={form.status} />
       <Field
         multiline
         label={t('plans.import.text')}
@@ -83,7 +76,7 @@ const ImportPlan = () => {
         {...form.field('text')}
       />
       <ImportSources onText={take} />
-    </Screen>
+    </FormScreen>
   );
 };
 

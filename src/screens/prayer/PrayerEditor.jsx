@@ -2,12 +2,10 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import VaultGate from '../../components/VaultGate';
-import Button from '../../components/common/Button';
 import ChipGroup from '../../components/common/ChipGroup';
-import ErrorBanner from '../../components/common/ErrorBanner';
 import Field from '../../components/common/Field';
+import FormScreen from '../../components/common/FormScreen';
 import Header from '../../components/common/Header';
-import Screen from '../../components/common/Screen';
 import { useApp } from '../../context/AppContext';
 import { useDraft } from '../../context/useDraft.js';
 import { useForm } from '../../context/useForm.js';
@@ -57,18 +55,11 @@ const CardForm = ({ heading, card }) => {
   });
 
   return (
-    <Screen
-      column="form"
+    <FormScreen
+      form={form}
+
       header={<Header closes title={heading} />}
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
     >
-      <ErrorBanner error={form.status} />
       <ChipGroup
         label={t('prayer.kind')}
         options={CARD_KINDS.map(value => ({
@@ -91,7 +82,7 @@ const CardForm = ({ heading, card }) => {
       />
       <ListPicker {...choice('listId')} />
       <RhythmPicker {...choice('weekdays')} />
-    </Screen>
+    </FormScreen>
   );
 };
 

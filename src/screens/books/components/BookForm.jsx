@@ -5,12 +5,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/common/Banner';
-import Button from '../../../components/common/Button';
 import ChipGroup from '../../../components/common/ChipGroup';
-import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
+import FormScreen from '../../../components/common/FormScreen';
 import Header from '../../../components/common/Header';
-import Screen from '../../../components/common/Screen';
 import { BOOK_UNITS, RHYTHMS } from '../../../constants/books.js';
 import { useApp } from '../../../context/AppContext';
 import { useDraft } from '../../../context/useDraft.js';
@@ -67,18 +65,11 @@ const BookForm = ({ reading, found, isUnknown }) => {
   const isUnitFixed = reading?.sessions.length > 0;
 
   return (
-    <Screen
-      column="form"
+    <FormScreen
+      form={form}
+
       header={<Header closes title={t(book ? 'books.edit' : 'books.new')} />}
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
     >
-      <ErrorBanner error={form.status} />
       {isUnknown && (
         <Banner
           tone="leaf"
@@ -146,7 +137,7 @@ const BookForm = ({ reading, found, isUnknown }) => {
         autoCorrect={false}
         {...form.field('isbn')}
       />
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -2,12 +2,10 @@ import { faBell } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
+import FormScreen from '../../../components/common/FormScreen';
 import Header from '../../../components/common/Header';
 import RowGroup from '../../../components/common/RowGroup';
-import Screen from '../../../components/common/Screen';
 import SwitchRow from '../../../components/common/SwitchRow';
 import CardsRow from '../../../components/prayer/CardsRow';
 import { ROUTES } from '../../../constants/routes.js';
@@ -79,19 +77,13 @@ const FastForm = ({ fast, kind }) => {
   const change = fields => setValues({ ...values, ...fields });
 
   return (
-    <Screen
-      column="form"
+    <FormScreen
+      form={form}
+
       header={<Header closes title={t(`fasting.kinds.${kind}`)} />}
-      footer={
-        <Button
-          label={t('common.save')}
-          disabled={Boolean(faultInTimes(values))}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+
+      disabled={Boolean(faultInTimes(values))}
     >
-      <ErrorBanner error={form.status} />
       <FastTimes fast={values} onChange={change} />
       <HealthCaution fast={values} />
       {asksWhatIsGivenUp(kind) && (
@@ -123,7 +115,7 @@ const FastForm = ({ fast, kind }) => {
           onChange={reminds => change({ reminds })}
         />
       </RowGroup>
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
-import ErrorBanner from '../../../components/common/ErrorBanner';
 import Field from '../../../components/common/Field';
+import FormScreen from '../../../components/common/FormScreen';
 import Header from '../../../components/common/Header';
-import Screen from '../../../components/common/Screen';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import { useToday } from '../../../context/useCalendar.js';
@@ -57,8 +55,9 @@ const EntryForm = ({ name, entry, date }) => {
   const adding = useAddPhoto(key => changePhotos(keys => [...keys, key]));
 
   return (
-    <Screen
-      column="form"
+    <FormScreen
+      form={form}
+
       header={
         <Header
           closes
@@ -70,15 +69,9 @@ const EntryForm = ({ name, entry, date }) => {
           />
         </Header>
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.isSubmitting || adding.isPending}
-          onPress={form.submitForm}
-        />
-      }
+
+      busy={adding.isPending}
     >
-      <ErrorBanner error={form.status} />
       <PromptPicker
         day={values.date}
         value={values.prompt}
@@ -98,7 +91,7 @@ const EntryForm = ({ name, entry, date }) => {
           changePhotos(keys => keys.filter(each => each !== key))
         }
       />
-    </Screen>
+    </FormScreen>
   );
 };
 
