@@ -46,6 +46,7 @@ export const openVaultStore = async ({
     noted: null,
   };
   let isChecked = false;
+  let isUnlocking = false;
   const store = createStore(() => toState(held));
   const inTurn = pLimit(1);
 
@@ -65,7 +66,9 @@ export const openVaultStore = async ({
     await device.secrets.set(secretName, JSON.stringify(next));
     held = next;
     await loadKeys();
-    store.setState(toState(held));
+    if (!isUnlocking) {
+      store.setState(toState(held));
+    }
   };
 
   const withCode = (keyPublic, seed) => ({
@@ -117,6 +120,18 @@ export const openVaultStore = async ({
     }
   };
 
+  // Screens open once the sealed records are here, or they would first show as empty.
+  const unlock = async code => {
+    isUnlocking = true;
+    try {
+      await inTurn(takeCode, code);
+      await sync.retry();
+    } finally {
+      isUnlocking = false;
+      store.setState(toState(held));
+    }
+  };
+
   const startOver = async password => {
     const { accessToken } = await connect(backend.serverUrl).call(
       'post',
@@ -151,10 +166,7 @@ export const openVaultStore = async ({
     setUp: () => inTurn(setUp),
     confirmNoted: () => inTurn(() => keep({ noted: held.keyPublic })),
     /** Takes the account's recovery code, or one from before it started over. */
-    unlock: async code => {
-      await inTurn(takeCode, code);
-      await sync.retry();
-    },
+    unlock,
     startOver: password => inTurn(startOver, password),
   };
 };

@@ -44,6 +44,19 @@ test('the stand-in offers only calls that the phone library exports', () => {
   );
 });
 
+test('a second device says it is unlocked only once its cards are there', async () => {
+  const { code } = await phoneWithCards('Mom');
+  const second = await world.addPhone();
+  const { vault } = second.account;
+  const titlesWhenUnlocked = new Promise(resolve =>
+    vault.subscribe(
+      ({ status }) => status === 'unlocked' && resolve(titlesOn(second)),
+    ),
+  );
+  await vault.unlock(code);
+  expect(await titlesWhenUnlocked).toEqual(['Mom']);
+});
+
 test('the code is shown only once the server holds the public key', async () => {
   const phone = await world.addPhone();
   world.backend.trouble.status = ({ method }) => method === 'PUT' && 503;
