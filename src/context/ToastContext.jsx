@@ -10,20 +10,26 @@ export const useShownToast = () => useContext(ShownToastContext);
 
 export const ToastProvider = ({ children }) => {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(null);
+  // A toast that `returns` gives way to others, and shows again after them.
+  const [{ passing, waiting }, setToasts] = useState({});
 
   const toast = useMemo(() => {
+    const show = next =>
+      setToasts(now =>
+        next.returns ? { waiting: next } : { ...now, passing: next },
+      );
     const error = failure =>
-      setShown({ kind: 'error', text: describeError(failure, t) });
+      show({ kind: 'error', text: describeError(failure, t) });
     return {
-      /** Shows `{kind, text, action?: {label, onPress}, stays?}`. */
-      show: setShown,
-      hide: () => setShown(null),
-      success: (text, action) => setShown({ kind: 'success', text, action }),
+      /** Shows `{kind, text, action?: {label, onPress}, stays?, returns?}`. */
+      show,
+      hide: () =>
+        setToasts(now => (now.passing ? { waiting: now.waiting } : {})),
+      success: (text, action) => show({ kind: 'success', text, action }),
       /** Words any failure, so that `.catch(toast.error)` is enough. */
       error,
       undoable: (text, undo) =>
-        setShown({
+        show({
           kind: 'info',
           text,
           action: {
@@ -36,7 +42,7 @@ export const ToastProvider = ({ children }) => {
 
   return (
     <ToastContext.Provider value={toast}>
-      <ShownToastContext.Provider value={shown}>
+      <ShownToastContext.Provider value={passing ?? waiting}>
         {children}
       </ShownToastContext.Provider>
     </ToastContext.Provider>

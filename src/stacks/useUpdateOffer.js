@@ -13,6 +13,7 @@ export const useUpdateOffer = () => {
       toast.show({
         kind: 'info',
         stays: true,
+        returns: true,
         text: t('common.updateReady'),
         action: { label: t('common.update'), onPress: apply },
       }),
