@@ -17,6 +17,13 @@ export const createReadingsStore = ({ library }) => {
     wordOn: entryOf('vocabulary'),
     attributeOn: entryOf('attributes'),
 
+    /** On a first launch this waits for the bundled packs. */
+    hasSpurgeon: () =>
+      library.open(DEVOTIONAL_PACK).then(
+        () => true,
+        error => error.key !== 'errors.packMissing',
+      ),
+
     /** `{ref, refs, paragraphs: [{kind, text, original?}]}`; kind is prose or poetry. */
     devotionalOn: async (date, part) =>
       (await library.open(DEVOTIONAL_PACK)).read(`${date.slice(5)}-${part}`),

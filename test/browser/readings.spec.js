@@ -47,6 +47,11 @@ test('each daily reading is read and logged with only the core library', async (
   await press(page, /^Evening devotional/);
   await expect(shown(page, 'A psalm for the evening')).toBeVisible();
   await checkScreen(page, 'devotional-psalm');
+  await press(page, 'Listen');
+  await press(page, 'Full text');
+  await expect(page.getByRole('dialog')).toContainText('Answer me when I call');
+  await press(page.getByRole('dialog'), 'Close');
+  await press(page, 'Close');
   await press(page, 'Mark as read');
   await expect(shown(page, 'All done')).toBeVisible();
 });

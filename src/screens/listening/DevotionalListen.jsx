@@ -76,7 +76,7 @@ const DevotionalListen = ({ route }) => {
           ? `${t(`readings.${part}`)} · ${format.day(date)}`
           : t('listening.listen')
       }
-      subtitle={t('listening.spurgeon')}
+      subtitle={reading?.subtitle}
       isOn={isOn && isReady}
       horizon={isOn && note && <SkyNote icon={note.icon} text={t(note.key)} />}
       action={{

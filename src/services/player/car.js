@@ -99,7 +99,7 @@ export const createCarWriter = account => {
     const tabs = {
       bible: bible.rows,
       plans: await storeRows(await listPlanDays(account, translation)),
-      devotionals: await storeRows(listDevotionals(account)),
+      devotionals: await storeRows(await listDevotionals(account)),
       radio: await storeRows(await listStations(account)),
     };
     const catalog = catalogOf(tabs, i18n.t);

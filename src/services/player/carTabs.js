@@ -65,17 +65,23 @@ export const listPlanDays = async ({ plans, i18n: { t } }, translation) =>
       programme: { kind: 'plan', translation, planId: plan.id, dayIndex, refs },
     }));
 
-export const listDevotionals = ({ clock, i18n: { t } }) =>
-  listDays(clock.today(), shiftDay(clock.today(), DAYS_AHEAD - 1)).flatMap(
-    date =>
-      ['morning', 'evening'].map(part => ({
-        id: `${part}-${date}`,
-        title: t(`listening.devotionals.${part}`),
-        subtitle: t('listening.spurgeon'),
-        date,
-        programme: { kind: 'devotional', date, part },
-      })),
+export const listDevotionals = async ({ clock, readings, i18n: { t } }) => {
+  const hasSpurgeon = await readings.hasSpurgeon();
+  return listDays(
+    clock.today(),
+    shiftDay(clock.today(), DAYS_AHEAD - 1),
+  ).flatMap(date =>
+    ['morning', 'evening'].map(part => ({
+      id: `${part}-${date}`,
+      title: t(`listening.devotionals.${part}`),
+      subtitle: t(
+        hasSpurgeon ? 'listening.spurgeon' : `readings.psalmFor.${part}`,
+      ),
+      date,
+      programme: { kind: 'devotional', date, part },
+    })),
   );
+};
 
 export const listStations = async ({ records, clock, i18n: { t } }) => {
   const [all, prefs] = await Promise.all([

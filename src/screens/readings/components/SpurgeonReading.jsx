@@ -1,5 +1,3 @@
-import { faHeadphones } from '@fortawesome/free-solid-svg-icons';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,17 +6,16 @@ import FeatureCard from '../../../components/common/FeatureCard';
 import Pending from '../../../components/common/Pending';
 import Text from '../../../components/common/Text';
 import Scripture from '../../../components/scripture/Scripture';
-import { ROUTES } from '../../../constants/routes.js';
 import { useApp } from '../../../context/AppContext';
 import { usePackQuery } from '../../../context/useLibrary.js';
 import { DEVOTIONAL_PACK } from '../../../stores/readings.js';
 import EnglishNote from './EnglishNote';
 import FinishButton from './FinishButton';
+import ListenButton from './ListenButton';
 import { useModernTranslation } from './useModernTranslation.js';
 
 const SpurgeonReading = ({ date, part }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { readings } = useApp();
   const translation = useModernTranslation();
   const [isOriginal, setIsOriginal] = useState(false);
@@ -47,15 +44,7 @@ const SpurgeonReading = ({ date, part }) => {
         ))}
       </FeatureCard>
       <View className="flex-row flex-wrap justify-between">
-        <Button
-          kind="secondary"
-          compact
-          icon={faHeadphones}
-          label={t('readings.listen')}
-          onPress={() =>
-            navigation.navigate(ROUTES.devotionalListen, { date, part })
-          }
-        />
+        <ListenButton date={date} part={part} />
         <Button
           kind="quiet"
           compact
