@@ -58,7 +58,6 @@ test('one button leads through eleven habits, in a week with a day offline, a mi
     await begin(phone, async () => {
       await press(phone, /^Psalms and Proverbs/);
       await press(phone, 'Start plan');
-      await press(phone, 'Read');
       await walk.readPortion(phone, 1);
     });
     await walk.addVerse(phone);

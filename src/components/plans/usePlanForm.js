@@ -3,6 +3,7 @@ import { ROUTES } from '../../constants/routes.js';
 import { useApp } from '../../context/AppContext';
 import { useToday } from '../../context/useCalendar.js';
 import { useForm } from '../../context/useForm.js';
+import { habitOf } from '../../rules/plans/portion.js';
 import { planFields } from '../../rules/plans/planForms.js';
 import { EVERY_DAY } from '../../rules/plans/schedule.js';
 
@@ -14,7 +15,7 @@ const SETUP_SCREENS = [ROUTES.newPlan, ROUTES.customPlan, ROUTES.importPlan];
  */
 export const usePlanForm = ({ schema, initialValues, makePlan, onStarted }) => {
   const navigation = useNavigation();
-  const { plans } = useApp();
+  const { plans, walk } = useApp();
 
   return useForm({
     schema,
@@ -25,15 +26,20 @@ export const usePlanForm = ({ schema, initialValues, makePlan, onStarted }) => {
       ...initialValues,
     },
     onSubmit: async values => {
-      const { id } = await plans.create({
+      const plan = await plans.create({
         ...planFields(values),
         ...makePlan(values),
       });
       await onStarted?.();
+      const habit = habitOf(plan);
+      const next =
+        walk.getState().opened === habit
+          ? { name: ROUTES.todaysPlan, params: { habit } }
+          : { name: ROUTES.planDetail, params: { id: plan.id } };
       navigation.dispatch(state => {
         const routes = [
           ...state.routes.filter(route => !SETUP_SCREENS.includes(route.name)),
-          { name: ROUTES.planDetail, params: { id } },
+          next,
         ];
         return CommonActions.reset({
           ...state,
