@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import Button from '../common/Button';
+import SubmitButton from '../common/SubmitButton';
 import CodeField from './CodeField';
 
 /** Takes a mailed code into `form`. Children are the form's other fields. */
@@ -21,10 +22,10 @@ const CodeForm = ({ form, submitLabel, onResend, children }) => {
     <>
       <CodeField {...form.field('code')} onSubmitEditing={form.submitForm} />
       {children}
-      <Button
+      <SubmitButton
+        form={form}
         label={submitLabel}
-        busy={form.isSubmitting}
-        onPress={form.submitForm}
+
         className="mt-2"
       />
       <Button

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useApp } from '../../context/AppContext';
 import { useForm } from '../../context/useForm.js';
-import Button from '../common/Button';
 import Card from '../common/Card';
 import ErrorBanner from '../common/ErrorBanner';
 import Field from '../common/Field';
+import SubmitButton from '../common/SubmitButton';
 import Text from '../common/Text';
 import BrowserNotice from './BrowserNotice';
 
@@ -42,11 +42,7 @@ const CodeForm = ({ title, text }) => {
         {...form.field('code')}
       />
       <ErrorBanner error={form.status} />
-      <Button
-        label={t('vault.unlock')}
-        busy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t('vault.unlock')} />
     </Card>
   );
 };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import Field from '../../components/common/Field';
 import PasswordField from '../../components/common/PasswordField';
+import SubmitButton from '../../components/common/SubmitButton';
 import { ROUTES } from '../../constants/routes.js';
 import { useApp } from '../../context/AppContext';
 import { useForm } from '../../context/useForm.js';
@@ -53,10 +54,10 @@ const CreateAccount = () => {
         {...form.field('password')}
         onSubmitEditing={form.submitForm}
       />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('auth.createAccount')}
-        busy={form.isSubmitting}
-        onPress={form.submitForm}
+
         className="mt-2"
       />
       <Button

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import PasswordField from '../../components/common/PasswordField';
+import SubmitButton from '../../components/common/SubmitButton';
 import { ROUTES } from '../../constants/routes.js';
 import { useApp } from '../../context/AppContext';
 import { useForm } from '../../context/useForm.js';
@@ -46,11 +47,7 @@ const SignIn = () => {
         onPress={goTo(ROUTES.resetPassword)}
         className="-my-3 -mr-4 self-end"
       />
-      <Button
-        label={t('auth.signIn')}
-        busy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t('auth.signIn')} />
       {sendsMail && (
         <Button
           kind="secondary"

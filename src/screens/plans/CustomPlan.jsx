@@ -2,13 +2,13 @@ import { faBookBible } from '@fortawesome/free-solid-svg-icons';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../components/common/Button';
 import ErrorBanner from '../../components/common/ErrorBanner';
 import Field from '../../components/common/Field';
 import Header from '../../components/common/Header';
 import Row from '../../components/common/Row';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
+import SubmitButton from '../../components/common/SubmitButton';
 import Text from '../../components/common/Text';
 import ScheduleFields from '../../components/plans/ScheduleFields';
 import { usePlanForm } from '../../components/plans/usePlanForm.js';
@@ -64,13 +64,7 @@ const CustomPlan = () => {
     <Screen
       column="form"
       header={<Header title={t('plans.custom.title')} />}
-      footer={
-        <Button
-          label={t('plans.start.submit')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<SubmitButton form={form} label={t('plans.start.submit')} />}
     >
       <View className="gap-5">
         <ErrorBanner error={form.status} />

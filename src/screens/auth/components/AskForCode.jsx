@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/common/Button';
+import SubmitButton from '../../../components/common/SubmitButton';
 import { useForm } from '../../../context/useForm.js';
 import { emailEntry } from '../../../rules/api/auth.js';
 import AuthFrame from './AuthFrame';
@@ -21,10 +21,10 @@ const AskForCode = ({ title, onSubmit }) => {
   return (
     <AuthFrame title={title} text={t('auth.askText')} error={form.status}>
       <EmailField {...form.field('email')} onSubmitEditing={form.submitForm} />
-      <Button
+      <SubmitButton
+        form={form}
         label={t('auth.sendCode')}
-        busy={form.isSubmitting}
-        onPress={form.submitForm}
+
         className="mt-2"
       />
     </AuthFrame>
