@@ -3,6 +3,10 @@ body,
 #root {
   height: 100%;
 }
+/* Spacing keeps its size, as on a phone. Only text follows the user's setting. */
+html {
+  font-size: 16px;
+}
 body {
   overflow: hidden;
   font-synthesis: none;

@@ -116,6 +116,9 @@ export const TYPE_SIZES = {
   spoken: [26, 38],
 };
 
+// How far text follows the size chosen on the phone or in the browser.
+export const MOST_TEXT_SCALE = 2;
+
 export const SHADOWS = {
   resting: '0 2px 8px rgba(0, 0, 0, 0.05)',
   raised: '0 4px 12px rgba(0, 0, 0, 0.07)',
@@ -128,6 +131,9 @@ export const MOTION_MS = { fade: 200, enter: 300, fill: 800 };
 export const LAYOUT = {
   tabletFrom: 600,
   wideFrom: 840,
+  shortUnder: 480,
+  // In points of width for each step of text scale.
+  crampedUnder: 280,
   formWidth: 480,
   readingWidth: 680,
   pageWidth: 1080,

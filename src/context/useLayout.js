@@ -1,14 +1,16 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LAYOUT } from '../constants/tokens.js';
+import { LAYOUT, MOST_TEXT_SCALE } from '../constants/tokens.js';
+import { PAGE_TEXT_SCALE } from './pageTextScale';
 
 export const UnderTabsContext = createContext(false);
 export const UnderPlayerContext = createContext(false);
 
 /** The live window's size class, and how far content must stay from each edge. */
 export const useLayout = () => {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale: phoneScale } = useWindowDimensions();
+  const fontScale = Math.min(phoneScale * PAGE_TEXT_SCALE, MOST_TEXT_SCALE);
   const insets = useSafeAreaInsets();
   const isUnderTabs = useContext(UnderTabsContext);
   const isUnderPlayer = useContext(UnderPlayerContext);
@@ -21,8 +23,13 @@ export const useLayout = () => {
   return {
     width,
     height,
+    fontScale,
     isTablet,
     isWide,
+    // A phone on its side.
+    isShort: height < LAYOUT.shortUnder && width > height,
+    // Large text on a phone: what stands side by side must stack.
+    isCramped: width / fontScale < LAYOUT.crampedUnder,
     gutter: isTablet ? 24 : 16,
     tabBarBottom,
     clearance: {

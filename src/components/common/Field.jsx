@@ -35,7 +35,7 @@ const Field = ({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          className={`min-w-0 flex-1 py-3 pl-0 pr-4 font-ui text-[16px] text-ink ${multiline ? 'min-h-40 leading-6' : 'min-h-[50px]'}`}
+          className={`min-w-0 flex-1 py-3 pl-0 pr-4 font-ui text-[16px] text-ink web:text-[medium] web:leading-normal ${multiline ? 'min-h-40 leading-6' : 'min-h-[50px]'}`}
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
           placeholderTextColor={colors.inkFaint}

@@ -12,12 +12,16 @@ const Header = ({ title, overline, root, closes, children }) => (
     )}
     <View className="flex-1">
       {overline && (
-        <Text variant="overline" tone="inkSoft">
+        <Text variant="overline" tone="inkSoft" maxFontSizeMultiplier={1.35}>
           {overline}
         </Text>
       )}
       {Boolean(title) && (
-        <Text variant={root ? 'title' : 'heading'} level={1} numberOfLines={2}>
+        <Text
+          variant={root ? 'title' : 'heading'}
+          level={1}
+          maxFontSizeMultiplier={1.35}
+        >
           {title}
         </Text>
       )}

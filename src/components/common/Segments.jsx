@@ -3,9 +3,14 @@ import Card from './Card';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Switches between a few `options`: `[{value, label, disabled?}]`. */
+/** Switches between a few `options`: `[{value, label, disabled?}]`. Those that do not fit take a second row. */
 const Segments = ({ label, options, value, onChange }) => (
-  <Card flush role="tablist" aria-label={label} className="flex-row px-1">
+  <Card
+    flush
+    role="tablist"
+    aria-label={label}
+    className="flex-row flex-wrap px-1"
+  >
     {options.map(option => {
       const isChosen = option.value === value;
       return (
@@ -15,10 +20,10 @@ const Segments = ({ label, options, value, onChange }) => (
           aria-selected={isChosen}
           disabled={option.disabled}
           onPress={() => onChange(option.value)}
-          className="shrink grow rounded-xl py-1"
+          className="max-w-full grow rounded-xl py-1"
         >
           <View
-            className={`grow justify-center rounded-xl px-2 ${isChosen ? 'bg-leaf' : ''}`}
+            className={`grow justify-center rounded-xl px-1.5 ${isChosen ? 'bg-leaf' : ''}`}
           >
             <Text
               variant="label"

@@ -1,4 +1,6 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { MOST_TEXT_SCALE, TYPE_SIZES } from '../../constants/tokens.js';
+import { PAGE_TEXT_SCALE } from '../../context/pageTextScale';
 
 const VARIANTS = {
   display: 'font-uiBold text-display',
@@ -32,19 +34,50 @@ const TONES = {
   groveMist: 'text-groveMist',
 };
 
+// Type that is already large grows less, so that its words still fit a phone.
+const MOST_SCALES = {
+  display: 1.25,
+  title: 1.35,
+  heading: 1.6,
+  section: 1.8,
+  recall: 1.6,
+  spoken: 1.4,
+};
+
+// The variants that are set in another's size.
+const SIZE_NAMES = {
+  label: 'small',
+  overline: 'caption',
+  scripture: 'body',
+  quotation: 'body',
+};
+
+const scaleForPage = (variant, style, most) => {
+  const [size, line] = TYPE_SIZES[SIZE_NAMES[variant] ?? variant];
+  const { fontSize = size, lineHeight = line } = StyleSheet.flatten([style]);
+  const scale = Math.min(PAGE_TEXT_SCALE, most);
+  return [
+    style,
+    { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+  ];
+};
+
 /** All text. `level` makes it a heading for screen readers. */
 const Text = ({
   variant = 'body',
   tone = 'ink',
   level,
+  maxFontSizeMultiplier: most = MOST_SCALES[variant] ?? MOST_TEXT_SCALE,
   className = '',
+  style,
   ...props
 }) => (
   <NativeText
     className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
     role={level && 'heading'}
     aria-level={level}
-    maxFontSizeMultiplier={2}
+    maxFontSizeMultiplier={most}
+    style={PAGE_TEXT_SCALE === 1 ? style : scaleForPage(variant, style, most)}
     {...props}
   />
 );

@@ -5,9 +5,10 @@ import {
 } from '@fortawesome/free-solid-svg-icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { ROUTES } from '../../../constants/routes.js';
 import { useFormat } from '../../../context/useFormat.js';
+import { useLayout } from '../../../context/useLayout.js';
 import IconButton from '../../common/IconButton';
 import MenuPill from '../../common/MenuPill';
 import { usePush } from '../../scripture/usePush.js';
@@ -21,7 +22,7 @@ const PILLS_WIDTH = 235;
 const ReaderHeader = ({ leading, reading, panes }) => {
   const { t } = useTranslation();
   const push = usePush();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const passage = useFormat().ref(reading.chapter);

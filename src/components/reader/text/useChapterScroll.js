@@ -5,7 +5,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useLayout } from '../../../context/useLayout.js';
 import {
   openingOffset,
   screenful,
@@ -33,7 +33,7 @@ export const useChapterScroll = ({
   onHandScroll,
 }) => {
   const { rows, verses } = reading.text;
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useLayout();
   const [{ scroller, firstRows }] = useState(() => {
     const { fontSize, lineHeight } = look.type.style;
     const lineLength = width / (fontSize * fontScale * LETTER_WIDTH);

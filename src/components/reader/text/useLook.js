@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LINE_SPACINGS } from '../../../constants/reading.js';
+import { PAGE_TEXT_SCALE } from '../../../context/pageTextScale';
 import { usePrefs } from '../../../context/useRecords.js';
 import { scriptProps } from '../../scripture/scripts.js';
 
@@ -16,7 +17,9 @@ export const useLook = ({ language, direction } = {}) => {
         textSize * LINE_SPACINGS[spacing],
       ]),
       titleType: scriptProps(language, [textSize * 0.85, textSize * 1.3]),
-      smallType: { fontSize: Math.max(12, Math.round(textSize * 0.62)) },
+      smallType: {
+        fontSize: Math.max(12, Math.round(textSize * 0.62)) * PAGE_TEXT_SCALE,
+      },
       isRtl: direction === 'rtl',
       redLetters,
       footnotes,

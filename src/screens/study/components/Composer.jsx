@@ -64,7 +64,7 @@ const Composer = ({ threadId = 'new', isWaiting, onAsk }) => {
           placeholderTextColor={colors.inkFaint}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
-          className="min-w-0 flex-1 px-0 py-3 font-ui text-[16px] leading-6 text-ink"
+          className="min-w-0 flex-1 px-0 py-3 font-ui text-[16px] leading-6 text-ink web:text-[medium] web:leading-normal"
           value={value}
           onChangeText={onChangeText}
           onKeyPress={sendOnEnter}
