@@ -118,6 +118,8 @@ export const TYPE_SIZES = {
 
 // How far text follows the size chosen on the phone or in the browser.
 export const MOST_TEXT_SCALE = 2;
+// A header never scrolls away, so it grows less.
+export const HEADER_TEXT_SCALE = 1.35;
 
 export const SHADOWS = {
   resting: '0 2px 8px rgba(0, 0, 0, 0.05)',

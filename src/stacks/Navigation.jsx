@@ -8,6 +8,7 @@ import { useTheme } from '../context/ThemeContext';
 import { APP_SCHEME, parseInviteLink } from '../rules/inviteLinks.js';
 import { preloadScreens } from './lazyScreen';
 import { ROOT_STACKS } from './rootStacks.js';
+import { useBrowserPage } from './useBrowserPage';
 import { useInviteOpener } from './useInviteOpener.js';
 import { useStage } from './useStage.js';
 import { useUpdateOffer } from './useUpdateOffer.js';
@@ -38,6 +39,7 @@ const Navigation = () => {
   const { Root, linking } = STAGES[stage];
   const navigator = useNavigationContainerRef();
   const openInvite = useInviteOpener(navigator);
+  const restoreFocus = useBrowserPage();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -66,6 +68,7 @@ const Navigation = () => {
     <Root
       ref={navigator}
       onReady={openInvite}
+      onStateChange={restoreFocus}
       theme={theme}
       linking={linking}
       documentTitle={TITLE}

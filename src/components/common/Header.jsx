@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { HEADER_TEXT_SCALE } from '../../constants/tokens.js';
 import BackButton from './BackButton';
 import Text from './Text';
 
@@ -12,7 +13,11 @@ const Header = ({ title, overline, root, closes, children }) => (
     )}
     <View className="flex-1">
       {overline && (
-        <Text variant="overline" tone="inkSoft" maxFontSizeMultiplier={1.35}>
+        <Text
+          variant="overline"
+          tone="inkSoft"
+          maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+        >
           {overline}
         </Text>
       )}
@@ -20,7 +25,7 @@ const Header = ({ title, overline, root, closes, children }) => (
         <Text
           variant={root ? 'title' : 'heading'}
           level={1}
-          maxFontSizeMultiplier={1.35}
+          maxFontSizeMultiplier={HEADER_TEXT_SCALE}
         >
           {title}
         </Text>

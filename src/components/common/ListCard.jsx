@@ -1,5 +1,6 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons';
 import { View } from 'react-native';
+import { useLayout } from '../../context/useLayout.js';
 import Card from './Card';
 import Icon from './Icon';
 import Text from './Text';
@@ -7,7 +8,7 @@ import Touchable from './Touchable';
 
 /**
  * One item of a list. `trailing` replaces the chevron; `action` is a second
- * control beside the pressable part.
+ * control beside the pressable part. Large text takes the room of `leading`.
  */
 const ListCard = ({
   leading,
@@ -20,6 +21,8 @@ const ListCard = ({
   onPress,
   ...props
 }) => {
+  const { isCramped, fontScale } = useLayout();
+  const picture = !isCramped && leading;
   const Body = onPress ? Touchable : View;
   const chevron = onPress && !action && (
     <Icon icon={faChevronRight} size={14} tone="inkFaint" />
@@ -29,11 +32,15 @@ const ListCard = ({
     <Card flush chosen={chosen} className="grow flex-row items-center">
       <Body onPress={onPress} className="flex-1 rounded-2xl" {...props}>
         <View className="min-h-[70px] flex-row items-center gap-3 py-2.5 pl-3 pr-4">
-          {leading}
-          <View className={`flex-1 ${leading ? '' : 'pl-1'}`}>
+          {picture}
+          <View className={`flex-1 ${picture ? '' : 'pl-1'}`}>
             <Text variant="item">{title}</Text>
             {Boolean(detail) && (
-              <Text variant="small" tone="inkSoft" numberOfLines={detailLines}>
+              <Text
+                variant="small"
+                tone="inkSoft"
+                numberOfLines={Math.ceil(detailLines * fontScale)}
+              >
                 {detail}
               </Text>
             )}

@@ -1,5 +1,6 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons';
 import { View } from 'react-native';
+import { HEADER_TEXT_SCALE } from '../../constants/tokens.js';
 import { useTheme } from '../../context/ThemeContext';
 import Icon from './Icon';
 import Text from './Text';
@@ -16,11 +17,20 @@ const MenuPill = ({ label, suffix, name, onPress }) => (
       className="min-h-10 flex-row items-center gap-1.5 rounded-full border border-rim bg-paper px-3"
       style={useTheme().shadows.resting}
     >
-      <Text variant="item" numberOfLines={1} className="shrink">
+      <Text
+        variant="item"
+        numberOfLines={1}
+        maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
       {suffix && (
-        <Text variant="item" className="-ml-0.5">
+        <Text
+          variant="item"
+          maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+          className="-ml-0.5"
+        >
           {suffix}
         </Text>
       )}

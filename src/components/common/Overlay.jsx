@@ -1,14 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { MOTION_MS } from '../../constants/tokens.js';
 import { ThemeScope } from '../../context/ThemeContext';
+import { useLayout } from '../../context/useLayout.js';
 import Eased from './Eased';
 
 const RISE = 32;
-const PANEL = { width: '100%', maxHeight: '85%' };
 
 /** The scrim and rising panel under Sheet and Dialog. Mount it to open it. */
 const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
+  // The browser's Back can leave a tab, which stays mounted, with a sheet open.
+  const isFocused = useIsFocused();
+  const { isShort } = useLayout();
   const [translateY, setTranslateY] = useState(RISE);
   useEffect(() => {
     const frame = requestAnimationFrame(() => setTranslateY(0));
@@ -18,6 +22,7 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
   return (
     <Modal
       transparent
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
@@ -43,7 +48,12 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
             <Eased
               property="transform"
               ms={MOTION_MS.enter}
-              style={[PANEL, { maxWidth, transform: [{ translateY }] }]}
+              style={{
+                width: '100%',
+                maxWidth,
+                maxHeight: isShort ? '94%' : '85%',
+                transform: [{ translateY }],
+              }}
             >
               {children}
             </Eased>

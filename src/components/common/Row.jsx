@@ -1,10 +1,11 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons';
 import { View } from 'react-native';
+import { useLayout } from '../../context/useLayout.js';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A row of a RowGroup or a menu: icon, label, then a value, `trailing` or a chevron. */
+/** A row of a RowGroup or a menu: icon, label, then a value, `trailing` or a chevron. A long value goes under the label. */
 const Row = ({
   icon,
   label,
@@ -15,6 +16,7 @@ const Row = ({
   onPress,
   ...props
 }) => {
+  const { isCramped } = useLayout();
   const Body = onPress ? Touchable : View;
   const chevron = onPress && !tone && (
     <Icon icon={faChevronRight} size={12} tone="inkFaint" />
@@ -23,24 +25,26 @@ const Row = ({
   return (
     <Body onPress={onPress} {...props}>
       <View className="min-h-[52px] flex-row items-center gap-3 py-2">
-        {icon && <Icon icon={icon} size={18} tone={tone ?? 'leaf'} />}
+        {icon && !isCramped && (
+          <Icon icon={icon} size={18} tone={tone ?? 'leaf'} />
+        )}
         <View className="flex-1">
-          <Text tone={tone}>{label}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text tone={tone} className="max-w-full">
+              {label}
+            </Text>
+            {Boolean(value) && (
+              <Text variant="small" tone="inkSoft" className="max-w-full">
+                {value}
+              </Text>
+            )}
+          </View>
           {Boolean(detail) && (
             <Text variant="small" tone="inkSoft">
               {detail}
             </Text>
           )}
         </View>
-        {Boolean(value) && (
-          <Text
-            variant="small"
-            tone="inkSoft"
-            className="max-w-[50%] text-right"
-          >
-            {value}
-          </Text>
-        )}
         {trailing ?? chevron}
       </View>
     </Body>

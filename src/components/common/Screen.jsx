@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout.js';
@@ -8,11 +9,34 @@ import { useColumn } from './useColumn.js';
  * Every screen's frame: the page, a fixed `header`, scrolling content in a
  * `column` (page, list, reading or form) and a `footer` that stays above the
  * keyboard. With `scrolls` off, the child fills the space and uses `useColumn`.
+ * A phone on its side scrolls the footer too, unless `pinsFooter`. Each new
+ * `step` starts at the top.
  */
-const Screen = ({ header, footer, column, scrolls = true, children }) => {
+const Screen = ({
+  header,
+  footer,
+  column,
+  scrolls = true,
+  pinsFooter,
+  step,
+  children,
+}) => {
   const { colors } = useTheme();
-  const { clearance } = useLayout();
+  const { clearance, isShort } = useLayout();
   const { sides, content } = useColumn(column);
+  const scroller = useRef(null);
+  const scrollsFooter = scrolls && isShort && !pinsFooter;
+  const foot = footer && (
+    <View className="gap-1" style={content}>
+      {footer}
+    </View>
+  );
+
+  useEffect(() => {
+    if (step > 1) {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [step]);
 
   return (
     <View role="main" className="flex-1 bg-page">
@@ -23,6 +47,7 @@ const Screen = ({ header, footer, column, scrolls = true, children }) => {
         </View>
         {scrolls ? (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
           >
@@ -32,15 +57,12 @@ const Screen = ({ header, footer, column, scrolls = true, children }) => {
             >
               {children}
             </View>
+            {scrollsFooter && foot}
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && (
-          <View className="gap-1" style={content}>
-            {footer}
-          </View>
-        )}
+        {!scrollsFooter && foot}
       </KeyboardAvoidingView>
     </View>
   );

@@ -3,8 +3,8 @@ import Text from './Text';
 
 /** A section's heading. Its child, such as a quiet button, sits at the right. */
 const SectionTitle = ({ title, children }) => (
-  <View className="-mb-2 min-h-12 flex-row items-center gap-2">
-    <Text variant="section" level={2} className="flex-1">
+  <View className="-mb-2 min-h-12 flex-row flex-wrap content-center items-center gap-x-2">
+    <Text variant="section" level={2} className="max-w-full grow">
       {title}
     </Text>
     {children}

@@ -6,6 +6,7 @@ import StepHeader from './StepHeader';
 const StepScreen = ({ step, steps, onBack, ...props }) => (
   <Screen
     column="list"
+    step={step}
     header={
       <StepHeader
         leading={

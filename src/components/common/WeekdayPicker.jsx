@@ -28,10 +28,10 @@ const WeekdayPicker = ({ label, days, onChange }) => {
                   : [...days, day].sort(),
               )
             }
-            className="flex-1 items-center justify-center rounded-full"
+            className="flex-1 items-center justify-center rounded-full px-px"
           >
             <View
-              className={`h-[38px] w-[38px] max-w-full items-center justify-center rounded-full ${isOn ? 'bg-leaf' : 'bg-well'}`}
+              className={`aspect-square w-full max-w-[38px] items-center justify-center rounded-full ${isOn ? 'bg-leaf' : 'bg-well'}`}
             >
               <Text
                 variant="label"

@@ -9,7 +9,7 @@ const RecallCard = ({ heading, count, action, children }) => (
     <View>{children}</View>
     {Boolean(count) && (
       <View className="-mb-2 min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 border-t border-line pt-2">
-        <Text variant="small" tone="inkSoft" className="shrink grow basis-24">
+        <Text variant="small" tone="inkSoft" className="max-w-full">
           {count}
         </Text>
         {action}

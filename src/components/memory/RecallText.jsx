@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions } from 'react-native';
+import { useLayout } from '../../context/useLayout.js';
 import { splitParts, wordsInView } from '../../rules/memory/parts.js';
 import RecallWord from './RecallWord';
 import WordFlow from './WordFlow';
@@ -22,9 +23,14 @@ const RecallText = ({
   hasInitials,
 }) => {
   const { t } = useTranslation();
+  const { fontScale } = useLayout();
   const parts = useMemo(
-    () => splitParts(words, wordsInView(Dimensions.get('window'))),
-    [words],
+    () =>
+      splitParts(
+        words,
+        wordsInView({ ...Dimensions.get('window'), fontScale }),
+      ),
+    [words, fontScale],
   );
   const { start, end } =
     parts.find(part => position < part.end) ?? parts.at(-1);

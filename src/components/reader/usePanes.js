@@ -19,14 +19,14 @@ const useFold = () => {
  * room or a hinge, and otherwise with the pane as a drawer.
  */
 export const usePanes = startsOpen => {
-  const { width, height, isWide, clearance } = useLayout();
+  const { width, height, isWide, isShort, clearance } = useLayout();
   const fold = useFold();
   const [wish, setIsStudying] = useState(startsOpen || null);
 
   const hinge = fold?.separating && fold.orientation;
   const isSplit = hinge === 'vertical';
   const hasSide = hinge ? isSplit : width >= 2 * LAYOUT.sidePaneWidth;
-  const isStudying = wish ?? (hasSide && (isSplit || isWide));
+  const isStudying = wish ?? (hasSide && (isSplit || (isWide && !isShort)));
   const isBeside = hasSide && isStudying;
 
   const gap = isSplit ? fold.width : 0;

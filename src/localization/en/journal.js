@@ -14,7 +14,6 @@ export default {
   wholeMonth: 'Whole month',
   onThisDay: 'On this day',
   showAll: 'Show all {{number}}',
-  encrypted: 'End-to-end encrypted',
   emptyMonth: 'A month to give thanks for',
   emptyDay: 'A day to give thanks for',
   emptyText: 'One line or one photo is enough. Only you can read it.',

@@ -1,5 +1,13 @@
 export default {
   title: 'Downloads',
+  licenceTerms: {
+    publicDomain: 'Public domain',
+    inUnitedStates: 'in the United States',
+    edition: 'edition',
+    markup: 'markup',
+    morphology: 'lemmas and morphology',
+    byPermission: 'Used by permission',
+  },
   credits: 'Credits and licences',
   thanks: 'Streamside is free because others shared their work.',
   storage: '{{size}} on this device',

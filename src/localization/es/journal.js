@@ -14,7 +14,6 @@ export default {
   wholeMonth: 'Todo el mes',
   onThisDay: 'Un día como hoy',
   showAll: 'Ver las {{number}}',
-  encrypted: 'Cifrado de extremo a extremo',
   emptyMonth: 'Un mes para dar gracias',
   emptyDay: 'Un día para dar gracias',
   emptyText: 'Basta una línea o una foto. Solo tú puedes verla.',

@@ -1,5 +1,13 @@
 export default {
   title: 'Descargas',
+  licenceTerms: {
+    publicDomain: 'Dominio público',
+    inUnitedStates: 'en Estados Unidos',
+    edition: 'edición',
+    markup: 'marcado',
+    morphology: 'lemas y morfología',
+    byPermission: 'Usado con permiso',
+  },
   credits: 'Créditos y licencias',
   thanks: 'Streamside es gratis porque otros compartieron su trabajo.',
   storage: '{{size}} en este dispositivo',

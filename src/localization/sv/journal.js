@@ -14,7 +14,6 @@ export default {
   wholeMonth: 'Hela månaden',
   onThisDay: 'Samma dag tidigare år',
   showAll: 'Visa alla {{number}}',
-  encrypted: 'Totalsträckskrypterat',
   emptyMonth: 'En månad att tacka för',
   emptyDay: 'En dag att tacka för',
   emptyText: 'En rad eller ett foto räcker. Bara du kan läsa det.',

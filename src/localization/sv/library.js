@@ -1,5 +1,13 @@
 export default {
   title: 'Nedladdningar',
+  licenceTerms: {
+    publicDomain: 'Fritt från upphovsrätt',
+    inUnitedStates: 'i USA',
+    edition: 'utgåva',
+    markup: 'uppmärkning',
+    morphology: 'grundformer och morfologi',
+    byPermission: 'Används med tillstånd',
+  },
   credits: 'Källor och licenser',
   thanks:
     'Streamside är gratis tack vare att andra har delat med sig av sitt arbete.',

@@ -21,11 +21,14 @@ import PageDots from './components/PageDots';
 
 const PAGES = { read: faBookBible, remember: faBrain, private: faShieldHalved };
 
+// In a lower window the picture would push the words onto the bright horizon.
+const PICTURE_FROM_HEIGHT = 700;
+
 const Welcome = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session } = useApp();
-  const { clearance } = useLayout();
+  const { clearance, height, isShort, isCramped } = useLayout();
   const { sides, content } = useColumn('form');
   const [page, setPage] = useState(0);
 
@@ -49,10 +52,15 @@ const Welcome = () => {
       <Pager page={page} onChange={setPage}>
         {Object.entries(PAGES).map(([name, icon]) => (
           <ScrollView key={name}>
-            <View className="gap-3 pt-8" style={sides}>
-              <View className="mb-2 h-16 w-16 items-center justify-center rounded-2xl bg-groveTrack">
-                <Icon icon={icon} size={28} tone="white" />
-              </View>
+            <View
+              className={`gap-3 ${isShort ? 'pt-2' : 'pt-8'}`}
+              style={sides}
+            >
+              {height >= PICTURE_FROM_HEIGHT && !isCramped && (
+                <View className="mb-2 h-16 w-16 items-center justify-center rounded-2xl bg-groveTrack">
+                  <Icon icon={icon} size={28} tone="white" />
+                </View>
+              )}
               <Text variant="display" tone="white" level={2}>
                 {t(`auth.welcome.${name}.title`)}
               </Text>

@@ -1,7 +1,6 @@
 import {
   faCircleArrowDown,
   faGear,
-  faListCheck,
   faScaleBalanced,
 } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
@@ -23,11 +22,6 @@ const More = () => {
       <AccountCard />
       <ModuleTiles />
       <RowGroup>
-        <Row
-          icon={faListCheck}
-          label={t('settings.habits')}
-          onPress={() => navigation.navigate(ROUTES.habitSettings)}
-        />
         <Row
           icon={faCircleArrowDown}
           label={t('library.title')}

@@ -5,31 +5,29 @@ import {
   faComments,
   faHeart,
   faHighlighter,
-  faScroll,
-  faLock,
   faHourglassHalf,
+  faListCheck,
+  faLock,
+  faMugHot,
   faPeopleRoof,
+  faScroll,
 } from '@fortawesome/free-solid-svg-icons';
 import { ROUTES } from '../../constants/routes.js';
 
-// The tiles of More, in order: {route, icon, titleKey}.
+const tile = (route, icon, titleKey) => ({ route, icon, titleKey });
+
+// Six for reading, then six for practice, which fill rows of two and of three.
 export const MODULES = [
-  { route: ROUTES.plans, icon: faBookOpen, titleKey: 'plans.title' },
-  {
-    route: ROUTES.annotations,
-    icon: faHighlighter,
-    titleKey: 'bible.annotations.title',
-  },
-  { route: ROUTES.journal, icon: faHeart, titleKey: 'journal.title' },
-  { route: ROUTES.creeds, icon: faScroll, titleKey: 'creeds.title' },
-  { route: ROUTES.study, icon: faComments, titleKey: 'study.title' },
-  { route: ROUTES.books, icon: faBookmark, titleKey: 'books.title' },
-  { route: ROUTES.stats, icon: faChartSimple, titleKey: 'stats.title' },
-  { route: ROUTES.fasting, icon: faHourglassHalf, titleKey: 'fasting.title' },
-  {
-    route: ROUTES.familyWorship,
-    icon: faPeopleRoof,
-    titleKey: 'worship.title',
-  },
-  { route: ROUTES.focus, icon: faLock, titleKey: 'focus.title' },
+  tile(ROUTES.plans, faBookOpen, 'plans.title'),
+  tile(ROUTES.devotional, faMugHot, 'readings.devotional'),
+  tile(ROUTES.annotations, faHighlighter, 'bible.annotations.title'),
+  tile(ROUTES.study, faComments, 'study.title'),
+  tile(ROUTES.creeds, faScroll, 'creeds.title'),
+  tile(ROUTES.books, faBookmark, 'books.title'),
+  tile(ROUTES.journal, faHeart, 'journal.title'),
+  tile(ROUTES.familyWorship, faPeopleRoof, 'worship.title'),
+  tile(ROUTES.fasting, faHourglassHalf, 'fasting.title'),
+  tile(ROUTES.focus, faLock, 'focus.title'),
+  tile(ROUTES.stats, faChartSimple, 'stats.title'),
+  tile(ROUTES.habitSettings, faListCheck, 'settings.habits'),
 ];

@@ -31,6 +31,7 @@ const StudyThread = ({ route }) => {
     <Screen
       column="list"
       scrolls={!thread}
+      pinsFooter
       header={
         <Header
           overline={t('study.title')}

@@ -18,7 +18,6 @@ const VerseNumber = ({
   // A browser would break the line after a button, and leave the number behind.
   return (
     <Text className="web:whitespace-nowrap">
-      {' '}
       <Text
         role="button"
         aria-label={label.filter(Boolean).join(', ')}

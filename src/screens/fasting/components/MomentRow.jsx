@@ -26,8 +26,10 @@ const MomentRow = ({ label, value, onChange }) => {
   return (
     <View className="min-h-[52px] flex-row flex-wrap items-center gap-x-2 py-1">
       <Text className="grow">{label}</Text>
-      {chip('day', `${format.day(day, 'shortWeekday')} ${format.day(day)}`)}
-      {chip('time', format.time(time))}
+      <View className="max-w-full flex-row flex-wrap gap-x-2">
+        {chip('day', `${format.day(day, 'shortWeekday')} ${format.day(day)}`)}
+        {chip('time', format.time(time))}
+      </View>
       {picker === 'day' && (
         <DateSheet
           {...sheet}

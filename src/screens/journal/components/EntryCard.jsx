@@ -38,7 +38,7 @@ const EntryCard = ({ entry, query, dateStyle = 'full' }) => {
         )}
         {photoKeys.length > 0 && (
           <View className="mt-2">
-            <Grid columns={PHOTOS_PER_ENTRY}>
+            <Grid fixed columns={PHOTOS_PER_ENTRY}>
               {photoKeys.map((key, index) => (
                 <Thumbnail key={key} mediaKey={key} number={index + 1} />
               ))}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Tile from '../../../components/common/Tile';
 import { ROUTES } from '../../../constants/routes.js';
+import { useLayout } from '../../../context/useLayout.js';
 
 const TILES = [
   {
@@ -24,11 +25,12 @@ const TILES = [
 const PracticeTiles = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCramped } = useLayout();
 
   return (
-    <View className="grow flex-row gap-3">
+    <View className={`grow gap-3 ${isCramped ? '' : 'flex-row'}`}>
       {TILES.map(({ route, icon, title, detail }) => (
-        <View key={route} className="flex-1">
+        <View key={route} className={isCramped ? '' : 'flex-1'}>
           <Tile
             icon={icon}
             title={t(title)}

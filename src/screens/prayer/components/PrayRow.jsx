@@ -1,9 +1,8 @@
-import { faLock } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Icon from '../../../components/common/Icon';
 import Text from '../../../components/common/Text';
 import RequestCard from '../../../components/groups/RequestCard';
+import EncryptedNote from '../../../components/vault/EncryptedNote';
 import { useFormat } from '../../../context/useFormat.js';
 import AnswerRow from './AnswerRow';
 import CardRow from './CardRow';
@@ -30,12 +29,10 @@ const PrayRow = ({ row: { type, id, card, request }, isFirst, ...props }) => {
       <Text variant="overline" tone="inkSoft" level={2} className="grow">
         {type === 'kind' ? t(`prayer.sections.${id}`) : format.day(id, 'month')}
       </Text>
-      {isFirst && type === 'kind' && (
-        <Icon icon={faLock} size={11} tone="inkFaint" />
-      )}
-      {isFirst && (
+      {isFirst && type === 'kind' && <EncryptedNote />}
+      {isFirst && type !== 'kind' && (
         <Text variant="caption" tone="inkFaint">
-          {t(type === 'kind' ? 'vault.encrypted' : 'prayer.timeline')}
+          {t('prayer.timeline')}
         </Text>
       )}
     </View>

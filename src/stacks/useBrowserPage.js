@@ -1,0 +1,2 @@
+// A phone has no page to keep up.
+export const useBrowserPage = () => undefined;
