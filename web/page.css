@@ -14,13 +14,16 @@ body {
 #root {
   display: flex;
 }
+/* The white inner ring shows on the green cards and the sky. */
 :focus-visible {
+  box-shadow: 0 0 0 2px white;
   outline: 2px solid var(--leaf);
   outline-offset: 2px;
 }
 /* A field shows its focus with its own frame. */
 input:focus-visible,
 textarea:focus-visible {
+  box-shadow: none;
   outline: none;
 }
 @font-face {
