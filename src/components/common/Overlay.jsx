@@ -7,6 +7,8 @@ import { useLayout } from '../../context/useLayout.js';
 import Eased from './Eased';
 
 const RISE = 32;
+const PANEL = { width: '100%', maxHeight: '85%' };
+const SHORT_PANEL = { ...PANEL, maxHeight: '94%' };
 
 /** The scrim and rising panel under Sheet and Dialog. Mount it to open it. */
 const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
@@ -48,12 +50,10 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
             <Eased
               property="transform"
               ms={MOTION_MS.enter}
-              style={{
-                width: '100%',
-                maxWidth,
-                maxHeight: isShort ? '94%' : '85%',
-                transform: [{ translateY }],
-              }}
+              style={[
+                isShort ? SHORT_PANEL : PANEL,
+                { maxWidth, transform: [{ translateY }] },
+              ]}
             >
               {children}
             </Eased>

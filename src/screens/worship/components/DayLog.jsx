@@ -2,7 +2,6 @@ import { faPeopleRoof } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { View } from 'react-native';
 import IconDisc from '../../../components/common/IconDisc';
 import ListCard from '../../../components/common/ListCard';
 import SectionTitle from '../../../components/common/SectionTitle';
