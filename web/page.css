@@ -20,7 +20,8 @@ body {
   outline: 2px solid var(--leaf);
   outline-offset: 2px;
 }
-/* A field shows its focus with its own frame. */
+/* A field shows its focus with its own frame, and a panel is not a control. */
+[tabindex='-1']:focus-visible,
 input:focus-visible,
 textarea:focus-visible {
   box-shadow: none;

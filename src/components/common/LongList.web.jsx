@@ -1,9 +1,25 @@
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
+
+// A covered row keeps its last size, or the list would lose its place.
+const Cell = ({ onLayout, onFocusCapture, style, children }) => (
+  <View
+    style={style}
+    onFocusCapture={onFocusCapture}
+    onLayout={event => event.nativeEvent.layout.width > 0 && onLayout?.(event)}
+  >
+    {children}
+  </View>
+);
 
 // Under another screen, a browser measures every row as 0 high. FlashList then
 // draws them all in trying to fill its window, which freezes the page.
 const LongList = props => (
-  <FlatList initialNumToRender={6} windowSize={5} {...props} />
+  <FlatList
+    CellRendererComponent={Cell}
+    initialNumToRender={6}
+    windowSize={5}
+    {...props}
+  />
 );
 
 export default LongList;

@@ -6,7 +6,7 @@ export default {
     plan: 'Bibelläsningsplan',
     memory: 'Minnesverser',
     prayer: 'Bön',
-    gratitude: 'Tacksamhetsdagbok',
+    gratitude: 'Tacksamhets\u00addagbok',
     vocab: 'Dagens ord',
     attribute: 'Guds egenskaper',
     creed: 'Bekännelser och katekeser',

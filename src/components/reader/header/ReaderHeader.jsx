@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ROUTES } from '../../../constants/routes.js';
+import { HEADER_TEXT_SCALE } from '../../../constants/tokens.js';
 import { useFormat } from '../../../context/useFormat.js';
 import { useLayout } from '../../../context/useLayout.js';
 import IconButton from '../../common/IconButton';
@@ -42,7 +43,9 @@ const ReaderHeader = ({ leading, reading, panes }) => {
     },
   ];
   // The tools that the header has no room for move into the options sheet.
-  const room = panes.textFrame.width - PILLS_WIDTH * fontScale;
+  const room =
+    panes.textFrame.width -
+    PILLS_WIDTH * Math.min(fontScale, HEADER_TEXT_SCALE);
   const shown = Math.max(
     Math.floor(room / BUTTON_WIDTH) - (leading ? 2 : 1),
     0,
