@@ -70,6 +70,13 @@ const schema = z.object({
   STUDY_MODEL: z.string().optional(),
   STUDY_MODEL_KEY: z.string().optional(),
   STUDY_PER_HOUR: z.coerce.number().int().positive().default(120),
+  SIGN_UP: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(['open', 'closed']))
+    .default('open'),
+  RECORDS_QUOTA_MB: z.coerce.number().positive().default(1024),
   MEDIA_QUOTA_MB: z.coerce.number().positive().default(1024),
   CONTENT_MIRROR: z
     .string()

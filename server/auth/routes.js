@@ -56,6 +56,9 @@ export const authRoutes = async server => {
     registerRequest,
     { 200: signedInReply, 202: codeSentReply },
     async (body, who, reply) => {
+      if (server.settings.SIGN_UP === 'closed') {
+        throw new HttpError(403, 'signUpClosed', 'Sign-up is closed');
+      }
       await throttle(db, 'register', who);
       if (mailer && !body.code) {
         await sendCode(server, who, { ...body, purpose: 'register' });

@@ -2,14 +2,12 @@ import { signInEnded } from '../errors.js';
 
 /**
  * Makes one user's transactions take turns, on every instance, by writing their
- * row. Gives their newest rev.
+ * row. Gives their newest `rev`, and the `usedBytes` of their quota.
  */
-export const lockUser = async (trx, userId) => {
-  const { rev } = await trx
+export const lockUser = (trx, userId) =>
+  trx
     .updateTable('users')
     .set(eb => ({ rev: eb.ref('rev') }))
     .where('id', '=', userId)
-    .returning('rev')
+    .returning(['rev', 'usedBytes'])
     .executeTakeFirstOrThrow(signInEnded);
-  return rev;
-};

@@ -1,5 +1,6 @@
 import { emptyReply } from '../../src/rules/api/auth.js';
 import * as api from '../../src/rules/api/groups.js';
+import { chargeForBody } from '../quota.js';
 import { demandMember, lockGroup } from './access.js';
 import { changeKey, createGroup, listGroups, removeMember } from './groups.js';
 import { createInvite, findInvite, joinGroup } from './invites.js';
@@ -11,7 +12,8 @@ import {
   withdrawRequest,
 } from './requests.js';
 
-const routeOf = ({ reply = emptyReply, ...schema }) => ({
+const routeOf = ({ reply = emptyReply, isStored, ...schema }) => ({
+  preHandler: isStored ? [chargeForBody] : [],
   schema: { ...schema, response: { 200: reply } },
 });
 
@@ -45,7 +47,7 @@ export const groupRoutes = async server => {
   server.post(
     '/groups',
     {
-      ...routeOf({ body: api.newGroup }),
+      ...routeOf({ body: api.newGroup, isStored: true }),
       config: { rateLimit: { max: 100, timeWindow: '1 hour' } },
     },
     async ({ userId, body }) => {
@@ -86,7 +88,7 @@ export const groupRoutes = async server => {
   memberRoute(
     'post',
     '/invites',
-    { body: api.newInvite, reply: api.newInviteReply },
+    { body: api.newInvite, reply: api.newInviteReply, isStored: true },
     async (trx, group, request) => {
       await createInvite(trx, group, request);
       return { serverUrl: server.publicUrl(request) };
@@ -101,11 +103,16 @@ export const groupRoutes = async server => {
   memberRoute('put', '/key', { body: api.newKeyRequest }, changeKey);
 
   const one = { params: api.requestParams };
-  memberRoute('post', '/requests', { body: api.newRequest }, addRequest);
+  memberRoute(
+    'post',
+    '/requests',
+    { body: api.newRequest, isStored: true },
+    addRequest,
+  );
   memberRoute(
     'put',
     '/requests/:requestId',
-    { ...one, body: api.revisedRequest },
+    { ...one, body: api.revisedRequest, isStored: true },
     reviseRequest,
   );
   memberRoute('delete', '/requests/:requestId', one, withdrawRequest);

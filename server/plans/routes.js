@@ -10,6 +10,7 @@ import {
 } from '../../src/rules/api/plans.js';
 import { inviteLink } from '../../src/rules/inviteLinks.js';
 import { PUBLIC } from '../auth/guard.js';
+import { chargeForBody } from '../quota.js';
 import {
   joinPlan,
   previewPlan,
@@ -38,7 +39,11 @@ export const planRoutes = async server => {
 
   server.post(
     '/plans/:id/share',
-    { config: perHour(60), schema: answers(byId, shareReply, sharedPlan) },
+    {
+      config: perHour(60),
+      preHandler: chargeForBody,
+      schema: answers(byId, shareReply, sharedPlan),
+    },
     async request => {
       const code = await sharePlan(db, copyIn(request), request.body);
       const serverUrl = server.publicUrl(request);

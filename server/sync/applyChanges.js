@@ -1,9 +1,12 @@
 import { LIMITS } from '../../src/constants/limits.js';
 import { lockUser } from '../database/lockUser.js';
+import { ROW_BYTES } from '../quota.js';
 import { attachCurrent } from './conflicts.js';
 
+const DELETED_BYTES = JSON.stringify(null).length;
+
 const readState = async (trx, { userId, collection }, changes) => {
-  const rev = await lockUser(trx, userId);
+  const user = await lockUser(trx, userId);
   const applied = await trx
     .selectFrom('appliedChanges')
     .select(['changeId', 'rev'])
@@ -16,7 +19,7 @@ const readState = async (trx, { userId, collection }, changes) => {
     .execute();
   const rows = await trx
     .selectFrom('records')
-    .select(['id', 'rev'])
+    .select(['id', 'rev', 'bytes'])
     .where('userId', '=', userId)
     .where('collection', '=', collection)
     .where(
@@ -26,7 +29,7 @@ const readState = async (trx, { userId, collection }, changes) => {
     )
     .execute();
   return {
-    rev,
+    user,
     appliedRevs: new Map(applied.map(change => [change.changeId, change.rev])),
     rows: new Map(rows.map(row => [row.id, row])),
   };
@@ -35,7 +38,7 @@ const readState = async (trx, { userId, collection }, changes) => {
 const store = async (
   trx,
   { userId, collection },
-  { rev, written, applied },
+  { rev, usedBytes, written, applied },
 ) => {
   await trx
     .insertInto('records')
@@ -61,24 +64,21 @@ const store = async (
     .execute();
   await trx
     .updateTable('users')
-    .set({ rev })
+    .set({ rev, usedBytes })
     .where('id', '=', userId)
     .execute();
 };
 
 /** Applies each change whose base is still the newest, all in one transaction. */
-export const applyChanges = async (db, scope, changes) => {
+export const applyChanges = async (db, scope, changes, quotaBytes) => {
   if (changes.length === 0) {
     return [];
   }
   return db.transaction().execute(async trx => {
-    const {
-      appliedRevs,
-      rows,
-      rev: firstRev,
-    } = await readState(trx, scope, changes);
+    const { appliedRevs, rows, user } = await readState(trx, scope, changes);
     const written = new Map();
     const applied = [];
+    let { usedBytes } = user;
 
     const results = changes.map(({ changeId, id, baseRev, data }) => {
       if (appliedRevs.has(changeId)) {
@@ -87,18 +87,22 @@ export const applyChanges = async (db, scope, changes) => {
       const present = written.get(id) ?? rows.get(id) ?? { rev: 0 };
       const json = JSON.stringify(data);
       const bytes = Buffer.byteLength(json);
+      const refused = { changeId, status: 'refused', rev: present.rev };
       if (bytes > LIMITS.recordBytes) {
-        return {
-          changeId,
-          status: 'refused',
-          rev: present.rev,
-          reason: 'tooLarge',
-        };
+        return { ...refused, reason: 'tooLarge' };
       }
       if (baseRev !== present.rev) {
         return { changeId, id, status: 'conflict', rev: present.rev };
       }
-      const rev = firstRev + applied.length + 1;
+      // Every change leaves a row in appliedChanges, and a new record adds its own.
+      const growth =
+        ROW_BYTES + bytes + (present.rev ? -present.bytes : ROW_BYTES);
+      const isDelete = data === null && present.bytes > DELETED_BYTES;
+      if (growth > 0 && !isDelete && usedBytes + growth > quotaBytes) {
+        return { ...refused, reason: 'accountFull' };
+      }
+      usedBytes += growth;
+      const rev = user.rev + applied.length + 1;
       written.set(id, { id, rev, bytes, json });
       applied.push({ changeId, rev });
       appliedRevs.set(changeId, rev);
@@ -108,6 +112,7 @@ export const applyChanges = async (db, scope, changes) => {
     if (applied.length > 0) {
       await store(trx, scope, {
         rev: applied.at(-1).rev,
+        usedBytes,
         written: [...written.values()],
         applied,
       });

@@ -11,6 +11,7 @@ import {
 } from '../../src/rules/api/sync.js';
 import { SYNCED_COLLECTIONS } from '../../src/rules/collections/index.js';
 import { HttpError } from '../errors.js';
+import { quotaBytesOf } from '../quota.js';
 import { applyChanges } from './applyChanges.js';
 import { readRestoredRev } from './epochs.js';
 import { createRecordReader } from './readRecords.js';
@@ -77,7 +78,12 @@ export const syncRoutes = async server => {
     '/sync/:collection',
     { schema: { params, body: pushRequest, response: { 200: pushReply } } },
     async request => ({
-      results: await applyChanges(db, scopeOf(request), request.body.changes),
+      results: await applyChanges(
+        db,
+        scopeOf(request),
+        request.body.changes,
+        quotaBytesOf(server.settings),
+      ),
     }),
   );
 };

@@ -11,6 +11,7 @@ test.each([
   ],
   ['MAIL_FROM', { SMTP_URL: 'smtps://user:hidden@mail.example' }],
   ['TRUST_PROXY', { TRUST_PROXY: 'true' }],
+  ['SIGN_UP', { SIGN_UP: 'false' }],
   ['MEDIA_QUOTA_MB', { MEDIA_QUOTA_MB: '-1' }],
 ])('a bad %s is named, and its value is not', (name, environment) => {
   expect(() => readSettings(environment)).toThrow(`Bad setting ${name}`);

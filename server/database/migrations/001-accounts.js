@@ -18,6 +18,7 @@ export const up = async ({ schema }) => {
     .addColumn('restoredRev', 'bigint')
     .addColumn('confirmedAt', 'text')
     .addColumn('rev', 'bigint', column => column.notNull().defaultTo(0))
+    .addColumn('usedBytes', 'bigint', column => column.notNull().defaultTo(0))
     .execute();
 
   await schema

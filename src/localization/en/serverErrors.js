@@ -24,6 +24,10 @@ export default {
     'This server sends no e-mail. Ask whoever runs it to give you a new password.',
   mailFailed:
     'The server could not send the e-mail. Try again, or tell whoever runs it.',
+  signUpClosed:
+    'This server is not taking new accounts. Ask whoever runs it, or sign in if you have one.',
+  accountFull:
+    'Your account’s space on the server is full. What you wrote is kept on this device. Ask whoever runs the server for more room, then try again.',
   quotaFull:
     'Your space for photos and recordings is full. Delete some and try again.',
   unreadable:

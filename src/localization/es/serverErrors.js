@@ -25,6 +25,10 @@ export default {
     'Este servidor no envía correo. Pide una contraseña nueva a quien lo administra.',
   mailFailed:
     'El servidor no pudo enviar el correo. Vuelve a intentarlo o avisa a quien lo administra.',
+  signUpClosed:
+    'Este servidor no admite cuentas nuevas. Consulta a quien lo administra, o inicia sesión si ya tienes una.',
+  accountFull:
+    'El espacio de tu cuenta en el servidor está lleno. Lo que escribiste se conserva en este dispositivo. Pide más espacio a quien lo administra y vuelve a intentarlo.',
   quotaFull:
     'Tu espacio para fotos y grabaciones está lleno. Borra algunas y vuelve a intentarlo.',
   unreadable:

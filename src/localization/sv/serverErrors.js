@@ -24,6 +24,10 @@ export default {
     'Den här servern skickar ingen e-post. Be den som sköter den om ett nytt lösenord.',
   mailFailed:
     'Servern kunde inte skicka mejlet. Försök igen, eller säg till den som sköter den.',
+  signUpClosed:
+    'Den här servern tar inte emot nya konton. Fråga den som driver den, eller logga in om du redan har ett.',
+  accountFull:
+    'Ditt kontos utrymme på servern är fullt. Det du har skrivit finns kvar på den här enheten. Be den som driver servern om mer plats och försök sedan igen.',
   quotaFull:
     'Ditt utrymme för foton och inspelningar är fullt. Ta bort några och försök igen.',
   unreadable:
