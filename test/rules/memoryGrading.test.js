@@ -60,6 +60,11 @@ test.each([
   ['a wrong letter, then the right one', PRAY, ['zpwc'], 67],
   ['a wrong letter deleted and retyped', PRAY, ['z', '', 'pwc'], 67],
   ['a retyped letter that starts two words', 'shall see God', ['pssg'], 67],
+  ['a word left out', PSALM, ['tlisisnw'], 89],
+  ['the last word but one left out', PRAY, ['pc'], 67],
+  ['a word left out, then typed after all', PSALM, ['tlismsisnw'], 89],
+  ['a wrong letter that starts the next word', PSALM, ['tlissisnw'], 89],
+  ['two words left out, apart', PSALM, ['tlisisw'], 78],
   ['words never reached', PRAY, ['p'], 33],
 ])('first letters with %s', (_, text, reports, accuracy) => {
   expect(type('firstLetter', text, ...reports)).toBe(accuracy);
@@ -85,6 +90,26 @@ test.each([
   ['a short word', 'these are they', ['the are they'], 67],
 ])('every letter with %s', (_, text, reports, accuracy) => {
   expect(type('full', text, ...reports)).toBe(accuracy);
+});
+
+test('one first letter left out, wrong, or wrong and retyped costs at most one word', () => {
+  const letter = fc.constantFrom(...'astwm');
+  fc.assert(
+    fc.property(
+      fc.array(letter, { minLength: 10, maxLength: 10 }),
+      fc.nat(9),
+      letter,
+      (letters, at, wrong) => {
+        for (const typed of ['', wrong, wrong + letters[at]]) {
+          const keys = letters.with(at, typed).join('');
+          expect(
+            type('firstLetter', letters.join(' '), keys),
+          ).toBeGreaterThanOrEqual(90);
+        }
+      },
+    ),
+    { seed: 5, numRuns: 500 },
+  );
 });
 
 test('however a right answer is split into reports and deleted back, it scores 100', () => {

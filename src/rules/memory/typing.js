@@ -12,6 +12,7 @@ import { foldLetters, gradeOf } from './words.js';
 //   typed     its letters so far
 //   slip      the word that this key missed, if any
 //   retype    a word just missed, which may be typed again at no cost
+//   behind    for first letters, earlier words that the typist may still be at
 //   before    the cursor one character earlier, while that can be deleted
 
 const KEY_RULES = { firstLetter: typeFirstLetter, full: typeEveryLetter };
@@ -81,7 +82,11 @@ export const revealWord = attempt => {
   const { position } = attempt.cursor;
   return {
     ...attempt,
-    cursor: { position: position + 1, retype: attempt.words[position] },
+    cursor: {
+      position: position + 1,
+      retype: attempt.words[position],
+      behind: [position],
+    },
     missed: withMiss(attempt.missed, position),
   };
 };
