@@ -117,6 +117,7 @@ export const createGroupsStore = account => {
     share: online(sharing.share),
     postUpdate: online(sharing.postUpdate),
     withdraw: online(sharing.withdraw),
+    withdrawCard: online(sharing.withdrawCard),
     markPrayed: online(sharing.markPrayed),
     saveAsCard: ({ id, content: { title, body, kind, verseRefs } }) =>
       records.save('prayerCards', {

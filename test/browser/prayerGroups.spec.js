@@ -91,6 +91,21 @@ test('a request is shared between two browsers, by a link that outlasts sign-up'
   await expect(shown(owner, 'Thank you all.')).toBeVisible();
   await press(owner, 'Withdraw');
   await confirm(owner, 'Withdraw');
+
+  await owner.getByRole('tab', { name: 'Cards' }).click();
+  await press(owner, /Grandad/);
+  await press(owner, 'Share');
+  await owner.getByRole('radio', { name: 'Tuesday group' }).click();
+  await press(owner, 'Share');
+  await press(owner, 'Delete card');
+  await expect(button(owner, 'Delete only the card')).toBeVisible();
+  await checkScreen(owner, 'group-delete-card');
+  await confirm(owner, 'Withdraw and delete');
+  await expect(shown(owner, 'Card deleted')).toBeVisible();
+  await comeToFront(guest);
+  await expect(shown(guest, 'Nothing is shared yet')).toBeVisible();
+
+  await owner.getByRole('tab', { name: 'Shared' }).click();
   await press(owner, 'Friends and groups');
   await press(owner, /Tuesday group.*2 members/);
   await press(owner, 'Remove Guest');

@@ -52,6 +52,23 @@ test('a request is shared, prayed for, updated, answered, saved and withdrawn', 
   ]);
 });
 
+test('a card is withdrawn from every group, and offline that fails aloud', async () => {
+  const { anna, ben, id } = group;
+  const { groups } = anna.account;
+  const card = await shareCard(anna, id, 'Mom');
+  await groups.share(await groups.create({ name: 'Choir' }), card);
+  await shareCard(anna, id, 'Work');
+
+  world.backend.trouble.offline = true;
+  await expect(groups.withdrawCard(card.id)).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+  world.backend.trouble.offline = false;
+  await groups.withdrawCard(card.id);
+  expect(await titlesOf(anna)).toEqual(['Work']);
+  expect(await titlesOf(ben)).toEqual(['Work']);
+});
+
 test.each([
   ['a push message', device => device.pushChannel.deliver()],
   ['a return to the app', device => device.wake()],

@@ -76,6 +76,13 @@ export default {
   withdrawTitle: 'Withdraw this request?',
   withdrawText:
     'It leaves everyone’s inbox, with its updates. Copies that members saved to their cards stay with them.',
+  deleteCard: {
+    title: 'Withdraw its request too?',
+    text: 'This card is shared with {{names}}. The request stays in their inbox until you withdraw it. Copies that members saved stay with them.',
+    both: 'Withdraw and delete',
+    cardOnly: 'Delete only the card',
+    stillShared: 'Card deleted. Its request is still shared.',
+  },
   errors: {
     chooseGroup: 'Choose a friend or group first.',
     tooLong: 'A shared text can hold 5,000 characters. Shorten this one.',

@@ -76,6 +76,13 @@ export default {
   withdrawTitle: '¿Retirar esta petición?',
   withdrawText:
     'Desaparece del buzón de todos, con sus novedades. Las copias que otros guardaron en sus tarjetas se conservan.',
+  deleteCard: {
+    title: '¿Retirar también su petición?',
+    text: 'Esta tarjeta está compartida con {{names}}. La petición sigue en su buzón hasta que la retires. Las copias que otros guardaron se conservan.',
+    both: 'Retirar y eliminar',
+    cardOnly: 'Eliminar solo la tarjeta',
+    stillShared: 'Tarjeta eliminada. Su petición sigue compartida.',
+  },
   errors: {
     chooseGroup: 'Elige primero un amigo o un grupo.',
     tooLong: 'Un texto compartido admite 5000 caracteres. Acórtalo.',

@@ -75,6 +75,13 @@ export default {
   withdrawTitle: 'Dra tillbaka böneämnet?',
   withdrawText:
     'Det försvinner ur allas inkorg, med sina uppdateringar. Kopior som medlemmar har sparat finns kvar hos dem.',
+  deleteCard: {
+    title: 'Dra tillbaka böneämnet också?',
+    text: 'Kortet är delat med {{names}}. Böneämnet ligger kvar i inkorgen tills du drar tillbaka det. Kopior som medlemmar har sparat finns kvar hos dem.',
+    both: 'Dra tillbaka och ta bort',
+    cardOnly: 'Ta bara bort kortet',
+    stillShared: 'Kortet är borttaget. Böneämnet är fortfarande delat.',
+  },
   errors: {
     chooseGroup: 'Välj först en vän eller grupp.',
     tooLong: 'En delad text rymmer 5 000 tecken. Korta ner den.',

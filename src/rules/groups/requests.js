@@ -39,3 +39,7 @@ export const toInbox = (groups, userId) =>
       }));
     })
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+
+/** The requests that the user has shared from a card. */
+export const requestsFrom = (inbox, cardId) =>
+  inbox.filter(request => request.isMine && request.cardId === cardId);

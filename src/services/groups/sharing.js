@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { LIMITS } from '../../constants/limits.js';
 import { Refusal } from '../../rules/Refusal.js';
+import { requestsFrom } from '../../rules/groups/requests.js';
 
 const urlOf = ({ groupId, id }) => `/groups/${groupId}/requests/${id}`;
 
@@ -32,15 +33,14 @@ export const createSharing = ({ backend, user, clock, rings }, inbox) => {
     });
   };
 
+  const withdraw = request => backend.call('delete', urlOf(request));
+
   return {
     /** Sharing a card with the same group again replaces its words, and keeps its updates. */
     share: async (groupId, { id: cardId, title, body, kind, verseRefs }) => {
       const words = { title, body, kind, verseRefs };
-      const earlier = inbox().find(
-        request =>
-          request.isMine &&
-          request.groupId === groupId &&
-          request.cardId === cardId,
+      const earlier = requestsFrom(inbox(), cardId).find(
+        request => request.groupId === groupId,
       );
       if (earlier) {
         return revise(earlier, () => words);
@@ -58,7 +58,11 @@ export const createSharing = ({ backend, user, clock, rings }, inbox) => {
         ({ updates }) => ({ updates: [...updates, { text, isAnswer, date }] }),
       ),
 
-    withdraw: request => backend.call('delete', urlOf(request)),
+    withdraw,
+
+    /** Withdraws a card's requests from every group. */
+    withdrawCard: cardId =>
+      Promise.all(requestsFrom(inbox(), cardId).map(withdraw)),
 
     markPrayed: request =>
       backend.call('post', `${urlOf(request)}/prayers`, { body: {} }),

@@ -14,6 +14,7 @@ import { ROUTES } from '../../../constants/routes.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
 import AnswerSheet from './AnswerSheet';
+import DeleteSharedCard from './DeleteSharedCard';
 import { useRequestsFrom } from './usePrayer.js';
 
 const CardActions = ({ card, onDeleting }) => {
@@ -25,6 +26,8 @@ const CardActions = ({ card, onDeleting }) => {
     .map(request => request.groupName)
     .join(', ');
   const [isAnswering, setIsAnswering] = useState(false);
+  // The names as they were when Delete was pressed, since withdrawing empties them.
+  const [askedAbout, setAskedAbout] = useState(null);
   const { id, status } = card;
 
   const archive = async () => {
@@ -32,9 +35,12 @@ const CardActions = ({ card, onDeleting }) => {
     toast.undoable(t('prayer.cardArchived'), () => prayer.reopen(id));
   };
 
-  const remove = async () => {
+  const remove = report => {
+    setAskedAbout(null);
     onDeleting?.();
-    toast.undoable(t('prayer.cardDeleted'), await prayer.removeCard(id));
+    prayer
+      .removeCard(id)
+      .then(undo => toast.undoable(report, undo), toast.error);
   };
 
   return (
@@ -70,11 +76,21 @@ const CardActions = ({ card, onDeleting }) => {
           icon={faTrash}
           tone="alarm"
           label={t('prayer.deleteCard')}
-          onPress={() => remove().catch(toast.error)}
+          onPress={() =>
+            names ? setAskedAbout(names) : remove(t('prayer.cardDeleted'))
+          }
         />
       </RowGroup>
       {isAnswering && (
         <AnswerSheet card={card} onClose={() => setIsAnswering(false)} />
+      )}
+      {askedAbout && (
+        <DeleteSharedCard
+          card={card}
+          names={askedAbout}
+          onDelete={remove}
+          onClose={() => setAskedAbout(null)}
+        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useApp } from '../../../context/AppContext';
 import { useRecords } from '../../../context/useRecords.js';
+import { requestsFrom } from '../../../rules/groups/requests.js';
 import { sortBy } from '../../../rules/prayer/cardRows.js';
 
 const useSorted = (collection, field) => {
@@ -18,8 +19,8 @@ export const useCards = () => useSorted('prayerCards', 'title');
 
 export const useLists = () => useSorted('prayerLists', 'name');
 
-/** The requests that the user has shared from a card. */
 export const useRequestsFrom = card =>
-  useStore(useApp().groups, state => state.inbox).filter(
-    request => request.isMine && request.cardId === card.id,
+  requestsFrom(
+    useStore(useApp().groups, state => state.inbox),
+    card.id,
   );
