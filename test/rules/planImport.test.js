@@ -49,6 +49,10 @@ describe.each(CASES)('$file', ({ text, language, days, unmatched }) => {
 test.each([
   ['1 John 1\n2 John 2\n3 John 3\n4 John 4', 'JHN.1 | JHN.2 | JHN.3 | JHN.4'],
   ['1 John 1\n1 John 2\n2 John\nJude', '1JN.1 | 1JN.2 | 2JN.1 | JUD.1'],
+  ['1-John 1\n2-John 2\n3-John 3\n4-John 4', 'JHN.1 | JHN.2 | JHN.3 | JHN.4'],
+  ['1-John 1\n1-John 2\nJude', '1JN.1 | 1JN.2 | JUD.1'],
+  ['Day 1-John 2\nDay 2: 1-John 2', 'JHN.2 | 1JN.2'],
+  ['Jan 1-John 1\nJan 2-John 2', 'JHN.1 | JHN.2'],
   ['Matt 28\nMar 1\nMar 2\nLuke 1', 'MAT.28 | MRK.1 | MRK.2 | LUK.1'],
   ['Day 1: Mar 1\nDay 2: Mar 2', 'MRK.1 | MRK.2'],
   ['Mar 1\nGen 1\nPs 1\nMar 2\nGen 2', 'GEN.1 PSA.1 | GEN.2'],

@@ -15,7 +15,7 @@ const WORD = `(?!${AND}|${THROUGH}|${CHAPTER}|${VERSE})${LETTER}{1,24}${WORD_END
 // A number that is part of a date or counts something: "3/1", "40 days".
 const NOT_A_PLACE = String.raw`(?!\d|/\d|-\d+-\d{4}|\.\d+\.\d{4}|(?:st|nd|rd|th)${WORD_END}| ?(?:days|years|weeks|times|min(?:s|utes|utos|uter)?|d[ií]as|años|dagar|år)${WORD_END})`;
 
-const NAME = sticky`(?:([1-5])(?:st|nd|rd|:[ae]|\.?[ºª°]|(?:e?r[ao]|er|d[ao]|[ao])(?=\.? \D))?\.? ?(?:de )?)?((?:(?:i{1,3}|st?)\. ?)?${WORD}(?: (?:according to|${WORD})){0,5})`;
+const NAME = sticky`(?:([1-5])(?:st|nd|rd|:[ae]|\.?[ºª°]|(?:e?r[ao]|er|d[ao]|[ao])(?=\.? \D))?\.?[ -]?(?:de )?)?((?:(?:i{1,3}|st?)\. ?|(?:i{1,3}|first|second|third)-)?${WORD}(?: (?:according to|${WORD})){0,5})`;
 const BEFORE_NUMBERS = sticky`\.?(?: ?${CHAPTER}\.?)?(?:"?[,;\t]"?(?=[\d:-]+(?:[",;\t]|$))|:? ?)(?=\d)`;
 const NUMBER = sticky`(?!\d{4}-\d+-)(\d+)${NOT_A_PLACE}(?:[a-d]${WORD_END})?`;
 const VERSE_MARK = sticky` ?: ?(?=\d)|\.(?=\d)|,? ?${VERSE}\.? ?(?=\d)`;
@@ -47,7 +47,7 @@ const readName = (text, position, { language }) => {
     return null;
   }
   const [, number = '', words] = match;
-  const book = bookNamed(number + words, language);
+  const book = bookNamed(number + words.replace('-', ' '), language);
   return book && { book, end: match.end };
 };
 
@@ -71,7 +71,12 @@ const readNumbers = (text, position, style, isVerse) => {
     }
   }
   const second = mark && matchAt(NUMBER, text, mark.end);
-  return second && !(mark[0][0] === ',' && readName(text, mark.end, style))
+  // "Sal 3,1 Juan 2" starts another book, and "Juan 1,1-Juan 2,3" is a range.
+  const startsName = () =>
+    mark[0][0] === ',' &&
+    text[second.end] !== '-' &&
+    readName(text, mark.end, style);
+  return second && !startsName()
     ? { ...alone, second: Number(second[1]), end: second.end }
     : alone;
 };

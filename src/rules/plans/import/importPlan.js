@@ -25,7 +25,7 @@ const looksNumbered = lines => {
     const place = tokens.findIndex(token => token.kind === 'citation');
     if (tokens[place - 1]?.kind === 'number') {
       sure += 1;
-    } else if (/^\d /.test(tokens[place]?.text)) {
+    } else if (/^\d[ -]/.test(tokens[place]?.text)) {
       unsure += 1;
     } else if (place >= 0) {
       plain += 1;

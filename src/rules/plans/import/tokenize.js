@@ -4,7 +4,7 @@ import { namesADay, readLabel } from './labels.js';
 
 const MARKS = sticky`(?:(?!${LETTER})\D|\b(?:and|y|e|och)(?= ))+`;
 const NUMBER = sticky`\d+(?:st|nd|rd|th)?`;
-const LIST_NUMBER = sticky`\d+(?:(\.) ?| )`;
+const LIST_NUMBER = sticky`\d+(?:(\.) ?|[ -])`;
 const WORD = sticky`${LETTER}+`;
 const READING_FOLLOWS = sticky`:?[ \t]\w`;
 const MARCH_OR_MARK = sticky`mar\.?[ -]?\d+(?!\d|[:-]\d{1,3}(?!\d| ?${LETTER}))`;
