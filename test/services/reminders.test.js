@@ -1,3 +1,4 @@
+import { setUpVault } from '../../dev/setUpVault.js';
 import { HABIT_KINDS, HABIT_SCREENS } from '../../src/constants/habits.js';
 import { settled } from '../support/settled.js';
 import { setTimeZone } from '../support/timeZone.js';
@@ -72,6 +73,24 @@ test('eleven habits fit the system’s limit and are topped up later', async () 
   const later = await waitingOn(phone);
   expect(later).toHaveLength(48);
   expect(new Date(later.at(-1).at)).toEqual(new Date('2027-01-14T18:00'));
+});
+
+test('habits never crowd out the end of a long fast', async () => {
+  const phone = await remindedAt('18:00', { kinds: HABIT_KINDS });
+  await setUpVault(phone.account);
+  const end = new Date('2027-01-28T18:00');
+  const fast = await phone.account.fasting.save({
+    kind: 'custom',
+    startsAt: phone.clock.stamp(),
+    endsAt: end.toISOString(),
+    reminds: true,
+  });
+  const waiting = await waitingOn(phone);
+  expect(waiting).toHaveLength(48);
+  expect(waiting.at(-1)).toMatchObject({
+    key: `fast/${fast.id}`,
+    at: end.getTime(),
+  });
 });
 
 test('another area’s reminders never crowd a habit out', async () => {

@@ -1,4 +1,5 @@
 import { listDays, shiftDay } from '../days.js';
+import { groupBy } from '../lists.js';
 
 // Android holds 50 waiting notifications, and iOS 64.
 const MAX_WAITING = 48;
@@ -23,13 +24,17 @@ export const habitReminders = ({ chosen, pending, today }) => {
   );
 };
 
-/** The soonest that fit. Each habit keeps its next one, however many others come first. */
+/**
+ * The soonest that fit. Each habit, and then each fast or other `key`, keeps its
+ * next one, however many others come first.
+ */
 export const pickWaiting = reminders => {
   const coming = [...reminders].sort((a, b) => a.at - b.at);
-  const isHabitsNext = reminder =>
-    reminder.kind &&
-    reminder === coming.find(({ kind }) => kind === reminder.kind);
-  return [...new Set([...coming.filter(isHabitsNext), ...coming])].slice(
+  const nextOfEach = Object.values(groupBy(coming, ({ key }) => key)).map(
+    ([next]) => next,
+  );
+  const ofHabits = nextOfEach.filter(({ kind }) => kind);
+  return [...new Set([...ofHabits, ...nextOfEach, ...coming])].slice(
     0,
     MAX_WAITING,
   );
