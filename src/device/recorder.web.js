@@ -1,7 +1,7 @@
 import { Refusal } from '../rules/Refusal.js';
 
-// An iPhone plays no WebM, so AAC is taken wherever the browser can make it.
-const AAC = 'audio/mp4;codecs=mp4a.40.2';
+// An iPhone plays no WebM, so MP4 is taken wherever the browser can make it, AAC first.
+const FORMATS = ['audio/mp4;codecs=mp4a.40.2', 'audio/mp4'];
 
 export const isMicrophoneDenied = () =>
   navigator.permissions.query({ name: 'microphone' }).then(
@@ -17,7 +17,7 @@ export const startRecording = async () => {
     });
   const recorder = new MediaRecorder(stream, {
     audioBitsPerSecond: 64000,
-    ...(MediaRecorder.isTypeSupported(AAC) && { mimeType: AAC }),
+    mimeType: FORMATS.find(format => MediaRecorder.isTypeSupported(format)),
   });
   const recorded = new Promise(resolve => {
     recorder.ondataavailable = event => resolve(event.data);

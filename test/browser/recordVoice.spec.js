@@ -82,7 +82,7 @@ test('a recording is sealed, synced and played in Verse Radio', async ({
     await page.evaluate(
       async () => (await (await fetch(window.firstHeard)).blob()).type,
     ),
-  ).toMatch(/^audio\/(webm|mp4)/);
+  ).toMatch(/^audio\/mp4/);
 
   const devTools = await page.context().browser().newBrowserCDPSession();
   const { browserContextIds } = await devTools.send(

@@ -202,6 +202,29 @@ test('three verses loop with their pauses while no JavaScript runs', async () =>
   ]);
 });
 
+test('the device’s voice stands in for a recording that will not play, and for that verse alone', async () => {
+  const account = await open();
+  await setUpVault(account);
+  const verse = await account.memory.add('web', 'GEN.1.1');
+  await account.memory.add('web', 'PSA.23.1');
+  await account.recordings.save(verse.id, {
+    bytes: new Uint8Array(9),
+    type: 'audio/webm',
+    durationMs: 4321,
+  });
+  const { item } = await play({ ...RADIO, voice: 'mine' });
+  phone.device.brokenAudio.add(item.uri);
+
+  await listen();
+  expect(await listen()).toMatchObject({
+    status: 'playing',
+    isStandIn: true,
+    item: { kind: 'speech', part: verse.id },
+  });
+  await account.player.skip(1);
+  expect((await listen()).item.subtitle).toBe('Test tone');
+});
+
 test('Verse Radio follows its playlist, voice, pause and repeats', async () => {
   const account = await open();
   const { memory, records, recordings, player } = account;

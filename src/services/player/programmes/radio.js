@@ -38,6 +38,11 @@ export const openRadio = async (account, prefs, failedParts) => {
     );
   };
 
+  // The user's own recording fails for its format, and a narrator's for the connection.
+  const isOffline = failedParts.some(
+    id => !(voice === 'mine' && verses.get(id)?.recordingKey),
+  );
+
   const byNarrator = async verse => {
     const narration = narrationFor(verse, voice, narrations);
     if (!narration) {
@@ -46,7 +51,6 @@ export const openRadio = async (account, prefs, failedParts) => {
     const passage = (await library.readNumbering(verse.translation)).toOwn(
       verse.ref,
     );
-    const isOffline = failedParts.length > 0;
     const stretches = await Promise.all(
       chaptersIn(passage).map(chapter =>
         narrate(account, narration, { chapter, passage, isOffline }),
