@@ -155,6 +155,28 @@ describe('reading together', () => {
     expect((await seenByOwner()).progress).toBeNull();
   });
 
+  test('the 200th reader joins, the next is refused, and members can still open the link', async () => {
+    const { db } = world.backend.server;
+    const rowOf = table => db.selectFrom(table).selectAll().executeTakeFirst();
+    const [user, reader] = [await rowOf('users'), await rowOf('planMembers')];
+    const ids = Array.from({ length: 197 }, (_, index) => `reader${index}`);
+    await db
+      .insertInto('users')
+      .values(ids.map(id => ({ ...user, id, email: loginOf(id).email })))
+      .execute();
+    await db
+      .insertInto('planMembers')
+      .values(ids.map(userId => ({ ...reader, userId })))
+      .execute();
+
+    await join(await addUser('last'));
+    const late = await addUser('late');
+    await expect(join(late)).rejects.toMatchObject({ code: 'planFull' });
+    expect(await late.account.records.list('plans')).toEqual([]);
+    expect((await join(member)).id).toBe(copy.id);
+    expect((await preview(plan.shareCode)).memberCount).toBe(200);
+  });
+
   test('a revoked link shows nothing and lets nobody in, and members stay', async () => {
     expect(await preview(plan.shareCode)).toEqual({
       plan: expect.objectContaining(JOHN),
