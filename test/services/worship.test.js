@@ -16,7 +16,12 @@ describe('on a phone with only the core library', () => {
   const world = setUpWorld();
 
   const orderOn = async ({ account }) =>
-    prepareOrder(account.library, await account.worship.choose({}), 'en');
+    prepareOrder(
+      account.library,
+      await account.worship.choose({}),
+      'en',
+      account.clock.today(),
+    );
   const hold = async phone =>
     phone.account.worship.finish(await orderOn(phone));
 
@@ -53,6 +58,28 @@ describe('on a phone with only the core library', () => {
     const next = await orderOn(phones[1]);
     expect(versesIn(next.passage)[0]).toBe(verseAfter(first.passage));
     expect(next.song.ref).toBe('PSA.23');
+  });
+
+  test('carols come round from Advent to Epiphany, or when the family picks one', async () => {
+    const { library, worship } = (await world.addPhone()).account;
+    const hymns = ['doxology', 'o-little-town', 'silent-night'].map(ref => ({
+      ref,
+    }));
+    const withHymns = {
+      ...library,
+      getState: () => ({ installed: { hymns: {} } }),
+      open: async () => ({ read: async () => hymns }),
+    };
+    const prefs = await worship.choose({ places: { hymns: 'o-little-town' } });
+    const sungOn = async (day, pickedSong) =>
+      (await prepareOrder(withHymns, { ...prefs, pickedSong }, 'en', day)).log
+        .song.ref;
+
+    expect(await sungOn('2027-11-26')).toBe('doxology');
+    expect(await sungOn('2027-11-27')).toBe('o-little-town');
+    expect(await sungOn('2028-01-06')).toBe('o-little-town');
+    expect(await sungOn('2028-01-07')).toBe('doxology');
+    expect(await sungOn('2028-07-01', 'o-little-town')).toBe('o-little-town');
   });
 
   test('places in packs that the phone lacks are kept', async () => {

@@ -11,6 +11,8 @@ export const worshipPrefs = {
     songbook: z.string().nullable(),
     // The next question of each catechism and song of each songbook, by its id.
     places: z.record(z.string(), z.string()),
+    // A song picked by hand for the next worship, which is sung in any season.
+    pickedSong: z.string().nullish(),
     memoryVerse: refField,
     cardIds: z.array(z.string()),
     weekdays: z.array(z.int().min(0).max(6)),

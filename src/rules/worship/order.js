@@ -1,7 +1,7 @@
 import { chapterOf } from '../bible/references.js';
 import { CREEDS_PACK, readCreed } from '../creeds/readCreeds.js';
 import { readingFrom, verseAfter } from './reading.js';
-import { BIBLE_PSALMS, listSongs, readSong } from './songs.js';
+import { BIBLE_PSALMS, isInSeason, listSongs, readSong } from './songs.js';
 
 export const NO_CATECHISM = 'none';
 
@@ -25,12 +25,24 @@ const placeIn = (items, ref) => {
   };
 };
 
+// A song out of season is passed over, unless the family picked it.
+const placeInSongs = (contents, ref, { pickedSong }, day) => {
+  let place = placeIn(contents, ref);
+  while (
+    place.present.ref !== pickedSong &&
+    !isInSeason(place.present.ref, day)
+  ) {
+    place = placeIn(contents, place.next.ref);
+  }
+  return place;
+};
+
 /**
  * The next worship, from the family's place and the packs on this device:
  * `{passage, catechism, songbook, songs, song, log, after}`. `catechism` is null
  * without one. Finishing saves `log` to the history and moves the place to `after`.
  */
-export const prepareOrder = async (library, prefs, language) => {
+export const prepareOrder = async (library, prefs, language, day) => {
   const { installed } = library.getState();
   const chosen = choicesOf(prefs, language);
   const songbook = installed[chosen.songbook] ? chosen.songbook : BIBLE_PSALMS;
@@ -51,7 +63,7 @@ export const prepareOrder = async (library, prefs, language) => {
     title: creed.title,
     ...placeIn(creed.units, prefs.places[creed.id]),
   };
-  const songs = placeIn(contents, prefs.places[songbook]);
+  const songs = placeInSongs(contents, prefs.places[songbook], prefs, day);
 
   return {
     passage,
@@ -66,6 +78,7 @@ export const prepareOrder = async (library, prefs, language) => {
     },
     after: {
       nextVerse: verseAfter(passage),
+      pickedSong: null,
       places: {
         ...(catechism && { [catechism.id]: catechism.next.ref }),
         [songbook]: songs.next.ref,

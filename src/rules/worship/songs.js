@@ -9,6 +9,24 @@ const SHORT_PSALMS = [
   15, 133, 95, 124, 111, 126, 61, 134, 146, 16, 138, 148,
 ].map(number => ({ ref: `PSA.${number}`, title: null }));
 
+const CAROLS = [
+  'hark-the-herald',
+  'joy-to-the-world',
+  'o-come-all-ye-faithful',
+  'o-little-town',
+  'silent-night',
+  'vom-himmel-hoch',
+  'wachet-auf',
+];
+const EARLIEST_ADVENT = '11-27';
+const EPIPHANY = '01-06';
+
+/** Carols belong to Advent and Christmas, and other songs to any day. */
+export const isInSeason = (ref, day) => {
+  const date = day.slice(5);
+  return !CAROLS.includes(ref) || date >= EARLIEST_ADVENT || date <= EPIPHANY;
+};
+
 /** A songbook's contents: `[{ref, title}]`. */
 export const listSongs = async (library, songbook) =>
   songbook === BIBLE_PSALMS

@@ -38,6 +38,7 @@ const WorshipSession = () => {
         onChooseSong={ref =>
           setPrefs({
             ...prefs,
+            pickedSong: ref,
             places: { ...prefs.places, [order.songbook]: ref },
           })
         }

@@ -101,7 +101,9 @@ const OrderRows = ({ prefs, order, onChoose }) => {
       {open === 'song' && (
         <SongSheet
           order={order}
-          onChange={moveIn(songbook)}
+          onChange={ref =>
+            onChoose({ places: { [songbook]: ref }, pickedSong: ref })
+          }
           onClose={onClose}
         />
       )}
