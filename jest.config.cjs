@@ -1,5 +1,17 @@
 // Packages that ship only ES modules or untranspiled source.
-const NEED_BABEL = ['@exodus', 'n2words', 'p-limit', 'uuid', 'yocto-queue'];
+const NEED_BABEL = [
+  '@exodus',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+  'n2words',
+  'p-limit',
+  'uuid',
+  'yocto-queue',
+];
 const NEED_BABEL_ON_SCREENS = [
   '@?react-native',
   '@react-navigation',

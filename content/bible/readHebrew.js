@@ -25,7 +25,8 @@ const readBook = xml => {
     } else if (word && pieces.at(-1)?.id === word.id) {
       pieces.at(-1).text += text;
     } else {
-      pieces.push({ text, id: word?.id, lemma: word?.lemma });
+      const { id, lemma, morph } = word ?? {};
+      pieces.push({ text, id, lemma, morph });
     }
   };
 
@@ -46,8 +47,8 @@ const readBook = xml => {
 };
 
 /**
- * The Hebrew verses as `{ref, pieces}`. A piece is a word, which has a `lemma`, or
- * what stands between words. `qere` is the margin's reading in place of the text.
+ * The Hebrew verses as `{ref, pieces}`. A piece is a word, with a `lemma` and `morph`,
+ * or what stands between words. `qere` is the margin's reading in place of the text.
  */
 export const readHebrew = files =>
   [...OSIS_BOOKS.keys()]

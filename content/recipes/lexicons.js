@@ -3,33 +3,41 @@ import { placeOfStrongs } from '../../src/rules/packs/studyPacks.js';
 import { HEBREW_NUMBERING } from '../bible/hebrewShifts.js';
 import { readGreekWords } from '../study/greekWords.js';
 import { readHebrewWords } from '../study/hebrewWords.js';
+import { readRenderings } from '../study/renderings.js';
 import { verseParts } from '../study/verseParts.js';
 
-const lexiconParts = ({ words, entries, shifts, renderingOf }) => {
+const lexiconParts = ({ words, entries, shifts, taggedEnglish = [] }) => {
   const { toEnglish, isTitle } = createNumbering({ verseCounts: {}, shifts });
-  const byNumber = new Map(entries.map(entry => [entry.strongs, entry]));
+  const verseWords = words
+    .filter(({ ref }) => !isTitle(ref))
+    .map(word => ({ ...word, ref: toEnglish(word.ref) }));
+  const renderings = readRenderings(taggedEnglish, verseWords);
+
+  const byNumber = new Map();
   const pages = {};
-  for (const entry of entries) {
+  for (const listed of entries) {
+    const entry = {
+      ...listed,
+      gloss: renderings.ofEntry(listed) ?? listed.gloss,
+    };
+    byNumber.set(entry.strongs, entry);
     (pages[placeOfStrongs(entry.strongs).key] ??= {})[entry.strongs] = entry;
   }
 
-  const rows = words
-    .filter(({ ref }) => !isTitle(ref))
-    .map(word => {
-      const ref = toEnglish(word.ref);
-      const entry = byNumber.get(word.strongs);
-      const gloss = renderingOf?.(ref, word) ?? word.gloss;
-      return [
-        ref,
-        [
-          word.text,
-          word.lemma ?? entry?.lemma ?? word.text,
-          entry?.translit ?? '',
-          gloss || (entry?.gloss ?? ''),
-          ...(entry ? [entry.strongs] : []),
-        ],
-      ];
-    });
+  const rows = verseWords.map(word => {
+    const entry = byNumber.get(word.strongs);
+    const gloss = renderings.ofWord(word) ?? word.gloss;
+    return [
+      word.ref,
+      [
+        word.text,
+        word.lemma ?? entry?.lemma ?? word.text,
+        entry?.translit ?? '',
+        gloss || (entry?.gloss ?? ''),
+        ...(entry ? [entry.strongs] : []),
+      ],
+    ];
+  });
   return [...verseParts(rows), ...Object.entries(pages)];
 };
 

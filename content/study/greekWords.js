@@ -4,6 +4,21 @@ import { GREEK_SHIFTS } from '../bible/shifts.js';
 import { textsOf } from '../sources/textsOf.js';
 import { child, entriesIn, textOf } from './xml.js';
 
+// Headwords that the digital Strong's misspells.
+const CORRECTIONS = {
+  234: { lemma: 'ἀλίσγημα', translit: 'alísgēma' },
+  1335: { lemma: 'διήγησις', translit: 'diḗgēsis' },
+  1942: { lemma: 'ἐπικάλυμμα', translit: 'epikálymma' },
+  2369: { lemma: 'θυμιατήριον', translit: 'thymiatḗrion' },
+  2571: { lemma: 'κάλυμμα', translit: 'kálymma' },
+  2707: { lemma: 'καταφρονητής', translit: 'kataphronētḗs' },
+  3338: { lemma: 'μεταμέλομαι', translit: 'metamélomai' },
+  3539: { lemma: 'νοέω', translit: 'noéō' },
+  4067: { lemma: 'περίψημα', translit: 'perípsēma' },
+  4767: { lemma: 'στυγητός', translit: 'stygētós' },
+  5381: { lemma: 'φιλοξενία', translit: 'philoxenía' },
+};
+
 // Dodson's plain English comes first; Strong adds the origin and the King James usage.
 const readEntries = (strong, dodson) => {
   const meanings = new Map(
@@ -26,6 +41,7 @@ const readEntries = (strong, dodson) => {
         definition: definition ?? textOf(child(entry, 'strongs_def')),
         origin: textOf(child(entry, 'strongs_derivation')).replace(/;$/, ''),
         usage: textOf(child(entry, 'kjv_def')).replace(/^[:\s-]+/, ''),
+        ...CORRECTIONS[number],
       };
     });
 };

@@ -1,8 +1,12 @@
 import { readHebrewShifts } from '../bible/hebrewShifts.js';
 import { readHebrew } from '../bible/readHebrew.js';
 import { textsOf } from '../sources/textsOf.js';
-import { readRenderings } from './renderings.js';
 import { child, entriesIn, textOf } from './xml.js';
+
+// In "HVqrmsc/Sp1cs", "Vqr" is a verb's stem and kind of participle, and "Vqrms"
+// adds gender and number. A noun has those too.
+const INFLECTION = /(V.[rs]|N.)../;
+const VERB_FORM = /V.[rs]?/;
 
 // A number that covers several words has a gloss for each: "1254 a", "1254 b".
 const readGlosses = xml => {
@@ -32,7 +36,7 @@ export const readHebrewWords = async readSource => {
   const lexicon = await readSource('lexicon-strongs-hebrew');
   const glosses = readGlosses(lexicon.get('LexicalIndex.xml'));
 
-  const toWord = (ref, { text, lemma }) => {
+  const toWord = (ref, { text, lemma, morph }) => {
     // Prefixes come before a slash, and a plus joins the words of a name.
     const key = lemma.split('/').at(-1).replace('+', '');
     const number = parseInt(key, 10);
@@ -40,7 +44,9 @@ export const readHebrewWords = async readSource => {
       ref,
       text,
       gloss: glosses[key],
-      sharesNumber: key.includes(' '),
+      sense: key,
+      inflection: (INFLECTION.exec(morph) ?? VERB_FORM.exec(morph))?.[0],
+      form: VERB_FORM.exec(morph)?.[0],
       strongs: number ? `H${number}` : undefined,
     };
   };
@@ -48,7 +54,7 @@ export const readHebrewWords = async readSource => {
   return {
     shifts: await readHebrewShifts(readSource),
     entries: readEntries(lexicon.get('HebrewStrong.xml'), glosses),
-    renderingOf: readRenderings(textsOf(await readSource('wordtags-bsb'))),
+    taggedEnglish: textsOf(await readSource('wordtags-bsb')),
     words: readHebrew(await readSource('bible-wlc')).flatMap(
       ({ ref, pieces }) =>
         pieces.filter(({ lemma }) => lemma).map(piece => toWord(ref, piece)),
