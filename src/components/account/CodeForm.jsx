@@ -22,12 +22,7 @@ const CodeForm = ({ form, submitLabel, onResend, children }) => {
     <>
       <CodeField {...form.field('code')} onSubmitEditing={form.submitForm} />
       {children}
-      <SubmitButton
-        form={form}
-        label={submitLabel}
-
-        className="mt-2"
-      />
+      <SubmitButton form={form} label={submitLabel} className="mt-2" />
       <Button
         kind="quiet"
         label={t('auth.sendAgain')}

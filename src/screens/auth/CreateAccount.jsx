@@ -57,7 +57,6 @@ const CreateAccount = () => {
       <SubmitButton
         form={form}
         label={t('auth.createAccount')}
-
         className="mt-2"
       />
       <Button

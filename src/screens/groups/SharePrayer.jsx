@@ -66,9 +66,7 @@ const ShareForm = ({ card }) => {
   return (
     <FormScreen
       form={form}
-
       header={<Header closes title={t('groups.shareTitle')} />}
-
       action={t(
         form.status?.code === 'unreachable' ? 'common.retry' : 'common.share',
       )}

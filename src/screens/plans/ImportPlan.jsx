@@ -61,9 +61,7 @@ const ImportPlan = () => {
   return (
     <FormScreen
       form={form}
-
       header={<Header title={t('plans.import.title')} />}
-
       action={t('plans.import.find')}
       disabled={!form.values.text.trim()}
     >

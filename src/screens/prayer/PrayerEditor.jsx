@@ -55,11 +55,7 @@ const CardForm = ({ heading, card }) => {
   });
 
   return (
-    <FormScreen
-      form={form}
-
-      header={<Header closes title={heading} />}
-    >
+    <FormScreen form={form} header={<Header closes title={heading} />}>
       <ChipGroup
         label={t('prayer.kind')}
         options={CARD_KINDS.map(value => ({

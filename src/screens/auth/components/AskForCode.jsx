@@ -21,12 +21,7 @@ const AskForCode = ({ title, onSubmit }) => {
   return (
     <AuthFrame title={title} text={t('auth.askText')} error={form.status}>
       <EmailField {...form.field('email')} onSubmitEditing={form.submitForm} />
-      <SubmitButton
-        form={form}
-        label={t('auth.sendCode')}
-
-        className="mt-2"
-      />
+      <SubmitButton form={form} label={t('auth.sendCode')} className="mt-2" />
     </AuthFrame>
   );
 };

@@ -67,7 +67,6 @@ const BookForm = ({ reading, found, isUnknown }) => {
   return (
     <FormScreen
       form={form}
-
       header={<Header closes title={t(book ? 'books.edit' : 'books.new')} />}
     >
       {isUnknown && (

@@ -79,9 +79,7 @@ const FastForm = ({ fast, kind }) => {
   return (
     <FormScreen
       form={form}
-
       header={<Header closes title={t(`fasting.kinds.${kind}`)} />}
-
       disabled={Boolean(faultInTimes(values))}
     >
       <FastTimes fast={values} onChange={change} />

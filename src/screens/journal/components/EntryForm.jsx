@@ -57,7 +57,6 @@ const EntryForm = ({ name, entry, date }) => {
   return (
     <FormScreen
       form={form}
-
       header={
         <Header
           closes
@@ -69,7 +68,6 @@ const EntryForm = ({ name, entry, date }) => {
           />
         </Header>
       }
-
       busy={adding.isPending}
     >
       <PromptPicker
