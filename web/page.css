@@ -38,11 +38,6 @@ textarea:focus-visible {
   font-display: swap;
 }
 @font-face {
-  font-family: Literata-Bold;
-  src: url('../assets/fonts/Literata-Bold.ttf');
-  font-display: swap;
-}
-@font-face {
   font-family: Literata-Italic;
   src: url('../assets/fonts/Literata-Italic.ttf');
   font-display: swap;

@@ -95,7 +95,6 @@ export const FONTS = {
   uiBold: 'RedditSans-Bold',
   book: 'Literata-Regular',
   bookItalic: 'Literata-Italic',
-  bookBold: 'Literata-Bold',
   greek: 'GentiumPlus',
   hebrew: 'EzraSIL',
 };
