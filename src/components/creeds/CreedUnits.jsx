@@ -1,6 +1,6 @@
 import LongList from '../common/LongList';
 import { useColumn } from '../common/useColumn.js';
-import { useOpenAtRow } from '../common/useOpenAtRow.js';
+import { useOpenAtRow } from '../common/useOpenAtRow';
 import CreedUnit from './CreedUnit';
 
 /** A scrolling run of units. The rest of its props go to the list. */

@@ -7,7 +7,7 @@ import ListCard from '../../components/common/ListCard';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import { useColumn } from '../../components/common/useColumn.js';
-import { useOpenAtRow } from '../../components/common/useOpenAtRow.js';
+import { useOpenAtRow } from '../../components/common/useOpenAtRow';
 import DayCheckbox from '../../components/plans/DayCheckbox';
 import { ROUTES } from '../../constants/routes.js';
 import { useFormat } from '../../context/useFormat.js';
