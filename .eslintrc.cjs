@@ -110,7 +110,8 @@ module.exports = {
     {
       files: ['src/**'],
       excludedFiles: ['*.web.js', '*.web.jsx'],
-      globals: { crypto: 'readonly' },
+      // On phones, src/device/polyfills.js provides these.
+      globals: { crypto: 'readonly', TextDecoder: 'readonly' },
       rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
     },
     {
