@@ -54,6 +54,15 @@ const offlineApp = VitePWA({
   },
 });
 
+// Left alone, the screens and their shared parts become some 250 scripts, and
+// fetching one costs more than running it. A group also takes whatever its modules
+// import, unless a group above it has it.
+const SCRIPTS = [
+  { name: 'start', tags: ['$initial'] },
+  { name: 'welcome', test: /src[\\/]screens[\\/](auth|onboarding)/ },
+  { name: id => id.match(/src[\\/]screens[\\/](\w+)/)?.[1] },
+];
+
 export default {
   root: 'web',
   // A CommonJS package's default import is its `exports.default`, as under Metro.
@@ -71,5 +80,6 @@ export default {
     outDir: path.resolve('build/web'),
     emptyOutDir: true,
     reportCompressedSize: false,
+    rolldownOptions: { output: { codeSplitting: { groups: SCRIPTS } } },
   },
 };
