@@ -23,7 +23,7 @@ const TabBar = ({ state, descriptors, navigation }) => {
   const isTucked =
     !isWide && descriptors[state.routes[state.index].key].options.isTucked;
   useReminderTaps(navigation);
-  useTabPreload(navigation);
+  useTabPreload(navigation, state.routes[state.index].name);
 
   // The chosen tab's stack answers the event by returning to its root.
   const press = route => {
