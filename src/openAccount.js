@@ -82,6 +82,8 @@ export const openAccount = async (app, { user, backend }) => {
   account.recordings = createRecordingsStore(account);
   account.player = createPlayerStore(account);
 
+  // Last, because the cipher is slow to load and Today does not need it.
+  account.vault.loadKeys();
   account.start();
   return account;
 };

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
+import { FormatProvider } from './FormatProvider';
 import { ThemeProvider } from './ThemeContext';
 import { ToastProvider } from './ToastContext';
 
@@ -39,7 +40,7 @@ export const AppProvider = ({ app, children }) => {
         <ToastProvider>
           {/* The key drops every screen and cached reply when the account changes. */}
           <AccountScope key={account?.accountId} stores={account ?? app}>
-            {children}
+            <FormatProvider device={app.device}>{children}</FormatProvider>
           </AccountScope>
         </ToastProvider>
       </ThemeProvider>

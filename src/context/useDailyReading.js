@@ -1,6 +1,6 @@
-import { READINGS_PACK } from '../stores/readings.js';
+import { DEVOTIONAL_PACK, READINGS_PACK } from '../stores/readings.js';
 import { useApp } from './AppContext';
-import { usePackQuery } from './useLibrary.js';
+import { useInstalledPacks, usePackQuery } from './useLibrary.js';
 
 const READERS = { verse: 'verseOn', vocab: 'wordOn', attribute: 'attributeOn' };
 
@@ -9,5 +9,16 @@ export const useDailyReading = (habit, date) => {
   const { readings } = useApp();
   return usePackQuery(READINGS_PACK, [habit, date], () =>
     readings[READERS[habit]](date),
+  );
+};
+
+/** The query for Spurgeon's reading, which waits until its pack is installed. */
+export const useDevotional = (date, part) => {
+  const { readings } = useApp();
+  return usePackQuery(
+    DEVOTIONAL_PACK,
+    [date, part],
+    () => readings.devotionalOn(date, part),
+    { enabled: Boolean(useInstalledPacks()[DEVOTIONAL_PACK]) },
   );
 };

@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 import { MINUTE_MS } from '../constants/time.js';
 import { describeRef } from '../rules/bible/describeRef.js';
 import { fromDay } from '../rules/days.js';
-import { useApp } from './AppContext';
 
 const STYLES = {
   full: { weekday: 'long', month: 'long', day: 'numeric' },
@@ -31,28 +29,24 @@ const formatIn = locale => (style, date) => {
   );
 };
 
-/** Words dates, times and references in the user's language. */
-export const useFormat = () => {
-  const { t, i18n } = useTranslation();
-  const { device } = useApp();
-  const { language } = i18n;
-
-  return useMemo(() => {
-    const locale = device.getLocale().startsWith(language)
-      ? device.getLocale()
-      : language;
-    const format = formatIn(locale);
-    return {
-      day: (day, style = 'short') => format(style, fromDay(day)),
-      /** `index` counts from Sunday as 0. */
-      weekday: (index, style = 'weekday') =>
-        format(style, new Date(2023, 0, 1 + index)),
-      /** A time of day written "HH:mm". */
-      time: (time, style = 'time') =>
-        format(style, new Date(2023, 0, 1, ...time.split(':').map(Number))),
-      moment: (moment, style = 'time') => format(style, new Date(moment)),
-      number: value => value.toLocaleString(locale),
-      ref: ref => describeRef(ref, t),
-    };
-  }, [device, language, t]);
+export const createFormat = (locale, t) => {
+  const format = formatIn(locale);
+  return {
+    day: (day, style = 'short') => format(style, fromDay(day)),
+    /** `index` counts from Sunday as 0. */
+    weekday: (index, style = 'weekday') =>
+      format(style, new Date(2023, 0, 1 + index)),
+    /** A time of day written "HH:mm". */
+    time: (time, style = 'time') =>
+      format(style, new Date(2023, 0, 1, ...time.split(':').map(Number))),
+    moment: (moment, style = 'time') => format(style, new Date(moment)),
+    number: value =>
+      (formatters[locale] ??= new Intl.NumberFormat(locale)).format(value),
+    ref: ref => describeRef(ref, t),
+  };
 };
+
+export const FormatContext = createContext(null);
+
+/** Words dates, times and references in the user's language. */
+export const useFormat = () => useContext(FormatContext);

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { pickTranslation } from '../rules/bible/translations.js';
@@ -17,20 +17,31 @@ export const useReadingTranslation = () => {
   return prefs && pickTranslation(installed, prefs.translation, i18n.language);
 };
 
-/** Reads from a pack with `read(library)`, and again when that pack is updated. */
-export const usePackQuery = (packId, key, read, options) => {
+const useQueryMaker = packId => {
   const { library } = useApp();
   const version = useInstalledPacks()[packId]?.version;
-  return useQuery({
+  return (key, read) => ({
     queryKey: ['pack', packId, version, ...key],
     queryFn: () => read(library),
     enabled: Boolean(packId),
     staleTime: Infinity,
-    ...options,
+  });
+};
+
+/** Reads from a pack with `read(library)`, and again when that pack is updated. */
+export const usePackQuery = (packId, key, read, options) =>
+  useQuery({ ...useQueryMaker(packId)(key, read), ...options });
+
+export const usePassages = (translation, refs = []) => {
+  const makeQuery = useQueryMaker(translation);
+  return useQueries({
+    queries: refs.map(ref =>
+      makeQuery(['passage', ref], library =>
+        library.readPassage(translation, ref),
+      ),
+    ),
   });
 };
 
 export const usePassage = (translation, ref) =>
-  usePackQuery(translation, ['passage', ref], library =>
-    library.readPassage(translation, ref),
-  );
+  usePassages(translation, [ref])[0];

@@ -148,8 +148,6 @@ export const openVaultStore = async ({
     });
   };
 
-  // Today does not wait for this. If it fails, the next sync tries again and says so.
-  inTurn(loadKeys).catch(() => {});
   syncEngine.onRun(() =>
     inTurn(() => !isChecked && held.codes[held.keyPublic] && check()),
   );
@@ -158,6 +156,8 @@ export const openVaultStore = async ({
 
   return {
     ...store,
+    /** If this fails, the next sync tries again and says so. */
+    loadKeys: () => inTurn(loadKeys).catch(() => {}),
     /** This user's keys, once they have loaded. */
     keys: () => inTurn(sealer.currentKeys),
     /** Asks the server whether another device has set or replaced the key. */

@@ -1,20 +1,15 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Later from './Later';
 
 // Local data comes sooner than this, and a flash of grey would only distract.
 const SHOW_AFTER_MS = 300;
 
 const Skeleton = ({ rows = 4, height = 72 }) => {
   const { t } = useTranslation();
-  const [isShown, setIsShown] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsShown(true), SHOW_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
-    isShown && (
+    <Later ms={SHOW_AFTER_MS}>
       <View
         accessible
         role="progressbar"
@@ -25,7 +20,7 @@ const Skeleton = ({ rows = 4, height = 72 }) => {
           <View key={row} className="rounded-2xl bg-well" style={{ height }} />
         ))}
       </View>
-    )
+    </Later>
   );
 };
 

@@ -36,10 +36,8 @@ const ChapterPicker = ({ reading: { chapter, chapters, go }, onClose }) => {
   };
   useLayoutEffect(showCurrent, [book, height, scroller, content, current]);
 
-  const pick = ref => {
-    onClose();
-    go(ref);
-  };
+  // The sheet goes in the same frame as the new chapter comes.
+  const pick = ref => go(ref).then(onClose);
   const cell = (key, isCurrent, props) => (
     <PickerCell
       key={key}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '../../../context/AppContext';
 import { useInstalledPacks } from '../../../context/useLibrary.js';
@@ -9,10 +10,14 @@ export const useRadioCoverage = (playlist, voice, narrations) => {
   const { i18n } = useTranslation();
   const { device } = useApp();
   const installed = useInstalledPacks();
-  const needed = playlist
-    .filter(verse => !(voice === 'mine' && verse.recordingKey))
-    .filter(verse => !narrationFor(verse, voice, narrations))
-    .map(verse => languageOf(verse, installed, i18n.language));
+  const needed = useMemo(
+    () =>
+      playlist
+        .filter(verse => !(voice === 'mine' && verse.recordingKey))
+        .filter(verse => !narrationFor(verse, voice, narrations))
+        .map(verse => languageOf(verse, installed, i18n.language)),
+    [playlist, voice, narrations, installed, i18n.language],
+  );
   const languages = [...new Set(needed)];
   const { data: hasVoices } = useQuery({
     queryKey: ['voices', languages],

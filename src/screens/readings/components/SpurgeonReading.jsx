@@ -6,26 +6,17 @@ import FeatureCard from '../../../components/common/FeatureCard';
 import Pending from '../../../components/common/Pending';
 import Text from '../../../components/common/Text';
 import Scripture from '../../../components/scripture/Scripture';
-import { useApp } from '../../../context/AppContext';
-import { usePackQuery } from '../../../context/useLibrary.js';
-import { DEVOTIONAL_PACK } from '../../../stores/readings.js';
+import { useDevotional } from '../../../context/useDailyReading.js';
+import { useModernTranslation } from '../../../context/useModernTranslation.js';
 import EnglishNote from './EnglishNote';
 import FinishButton from './FinishButton';
 import ListenButton from './ListenButton';
-import { useModernTranslation } from './useModernTranslation.js';
 
 const SpurgeonReading = ({ date, part }) => {
   const { t } = useTranslation();
-  const { readings } = useApp();
   const translation = useModernTranslation();
   const [isOriginal, setIsOriginal] = useState(false);
-  const {
-    data: reading,
-    error,
-    refetch,
-  } = usePackQuery(DEVOTIONAL_PACK, [date, part], () =>
-    readings.devotionalOn(date, part),
-  );
+  const { data: reading, error, refetch } = useDevotional(date, part);
 
   if (!reading) {
     return <Pending error={error} onRetry={refetch} rows={10} height={24} />;

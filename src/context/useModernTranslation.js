@@ -1,8 +1,5 @@
-import {
-  useInstalledPacks,
-  useReadingTranslation,
-} from '../../../context/useLibrary.js';
-import { pickTranslation } from '../../../rules/bible/translations.js';
+import { useInstalledPacks, useReadingTranslation } from './useLibrary.js';
+import { pickTranslation } from '../rules/bible/translations.js';
 
 const OLD_WORDING = [
   'asv',
