@@ -57,6 +57,6 @@ test('a crashed screen offers a way back, and its report holds no text', async (
   await expect(shown(page, 'This device')).toBeVisible();
 
   await expect.poll(() => sentry.reports.length).toBe(1);
-  expect(sentry.reports[0]).toMatch(/TypeError.*Devices-/);
+  expect(sentry.reports[0]).toMatch(/TypeError.*settings-/);
   expect(sentry.reports[0]).not.toMatch(/Mom|hospital|demo@|more\/settings/);
 });
