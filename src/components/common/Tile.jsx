@@ -7,16 +7,13 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A way into a part of the app. Under large text it is a list card. */
-const Tile = ({ icon, title, detail, chip, onPress }) =>
+const Tile = ({ icon, title, detail, onPress }) =>
   useLayout().isCramped ? (
-    <ListCard title={title} detail={detail} trailing={chip} onPress={onPress} />
+    <ListCard title={title} detail={detail} onPress={onPress} />
   ) : (
     <Touchable onPress={onPress} className="grow rounded-2xl">
       <Card className="min-h-[120px] grow justify-between gap-3">
-        <View className="flex-row items-start justify-between gap-2">
-          <IconDisc icon={icon} size={40} square />
-          {chip}
-        </View>
+        <IconDisc icon={icon} size={40} square />
         <View>
           <Text variant="item">{title}</Text>
           {Boolean(detail) && (
