@@ -104,6 +104,9 @@ test('Listen runs to its end at sunrise with no voice, and at sunset with one', 
     fill: ({ habits }) =>
       habits.choose([{ kind: 'morning' }, { kind: 'evening' }]),
   });
+  await press(page, /^Morning devotional/);
+  await press(page, /^Download/);
+  await expect(button(page, 'Listen')).toBeVisible();
   const listenTo = async (part, sky) => {
     await page.goto(`${server.url}/devotional?part=${part}`);
     await press(page, 'Listen');

@@ -5,6 +5,7 @@ import {
   press,
   shown,
   test,
+  waitForOfflineCopy,
 } from './support/fixtures.js';
 
 test('Today, the Reader and a review work after a reload with the server stopped', async ({
@@ -17,7 +18,7 @@ test('Today, the Reader and a review work after a reload with the server stopped
   });
   await openTab(page, 'Bible');
   await expect(shown(page, /^In the beginning was the Word/)).toBeVisible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForOfflineCopy(page);
   await server.stop();
 
   await page.goto(server.url);

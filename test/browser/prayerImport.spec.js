@@ -10,6 +10,7 @@ import {
   press,
   shown,
   test,
+  waitForOfflineCopy,
 } from './support/fixtures.js';
 import { giveFile } from './support/files.js';
 
@@ -26,7 +27,7 @@ test('a list is imported offline, each item to its own destination', async ({
       await account.prayer.saveCard({ title: 'Our church', kind: 'topic' });
     },
   });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForOfflineCopy(page);
   await page.context().setOffline(true);
   await openTab(page, 'Pray');
   await press(page, 'Import prayers');

@@ -7,6 +7,7 @@ import {
   press,
   shown,
   test,
+  waitForOfflineCopy,
 } from './support/fixtures.js';
 import { openChapter, switchTranslation, tab } from './support/readerSteps.js';
 
@@ -121,7 +122,7 @@ test('search works offline as you type, and Back returns to it', async ({
   const page = await openApp({ serviceWorkers: 'allow' });
   await openTab(page, 'Bible');
   await switchTranslation(page, /King James/);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForOfflineCopy(page);
   await page.context().setOffline(true);
   await press(page, 'Search the Bible');
   const query = field(page, 'Words or a reference');

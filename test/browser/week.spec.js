@@ -5,6 +5,7 @@ import {
   shown,
   signIn,
   test,
+  waitForOfflineCopy,
 } from './support/fixtures.js';
 import * as walk from './support/walk.js';
 
@@ -72,7 +73,7 @@ test('one button leads through eleven habits, in a week with a day offline, a mi
   });
 
   await test.step('day 2 is offline', async () => {
-    await phone.waitForFunction(() => navigator.serviceWorker.controller);
+    await waitForOfflineCopy(phone);
     await phone.context().setOffline(true);
     await wakeOn(phone, 2);
     await phone.reload();

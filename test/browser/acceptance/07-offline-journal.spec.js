@@ -12,6 +12,7 @@ import {
   press,
   shown,
   test as base,
+  waitForOfflineCopy,
 } from '../support/fixtures.js';
 import { cameraPhoto, giveFile } from '../support/files.js';
 
@@ -52,7 +53,7 @@ test('an entry written offline is kept, syncs later, and leaves the device only 
     sent +=
       request.url() + (request.postDataBuffer()?.toString('latin1') ?? '');
   });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForOfflineCopy(page);
   await page.context().setOffline(true);
 
   await press(page, /^Gratitude journal/);

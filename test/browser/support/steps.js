@@ -55,3 +55,10 @@ export const unlockVault = async (page, phone) => {
     await tabs.first().click();
   }
 };
+
+/** Waits until the service worker has stored the whole app. */
+export const waitForOfflineCopy = page =>
+  page.waitForFunction(() => navigator.serviceWorker.controller, null, {
+    timeout: 90000,
+    polling: 200,
+  });
