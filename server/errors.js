@@ -30,12 +30,10 @@ export const answerError = (error, request, reply) => {
   }
   if (status === 413) {
     const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
-    return reply
-      .code(413)
-      .send({
-        code: 'tooLarge',
-        message: `The request is larger than the limit of ${megabytes} MB`,
-      });
+    return reply.code(413).send({
+      code: 'tooLarge',
+      message: `The request is larger than the limit of ${megabytes} MB`,
+    });
   }
   if (status < 500) {
     const code = hasZodFastifySchemaValidationErrors(error)
