@@ -19,11 +19,12 @@ const Sheet = ({
   children,
 }) => {
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
   const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const centred = isTablet && !clear;
   const paddingBottom = 12 + (centred ? 0 : insets.bottom);
+  const foot = footer && <View className="gap-1 px-6 py-3">{footer}</View>;
 
   return (
     <Overlay
@@ -61,8 +62,9 @@ const Sheet = ({
           {...scrollProps}
         >
           <View className="gap-3 px-6 pb-3 pt-1">{children}</View>
+          {isShort && foot}
         </ScrollView>
-        {footer && <View className="gap-1 px-6 py-3">{footer}</View>}
+        {!isShort && foot}
       </View>
     </Overlay>
   );

@@ -1,13 +1,14 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useLayout } from '../../context/useLayout.js';
 import Text from './Text';
 import Touchable from './Touchable';
 
 const ROW_HEIGHT = 52;
-const ROWS_ABOVE = 2;
 
 /** A column of `options` whose middle row is the chosen one. Scroll it, or tap a row. */
 const Wheel = ({ label, options, value, onChange }) => {
+  const rowsAbove = useLayout().isShort ? 1 : 2;
   const scroller = useRef(null);
   const chosen = options.findIndex(option => option.value === value);
   const centre = index =>
@@ -24,11 +25,11 @@ const Wheel = ({ label, options, value, onChange }) => {
   return (
     <View
       className="flex-1"
-      style={{ height: (2 * ROWS_ABOVE + 1) * ROW_HEIGHT }}
+      style={{ height: (2 * rowsAbove + 1) * ROW_HEIGHT }}
     >
       <View
         className="absolute inset-x-0 rounded-2xl bg-wash"
-        style={{ top: ROWS_ABOVE * ROW_HEIGHT, height: ROW_HEIGHT }}
+        style={{ top: rowsAbove * ROW_HEIGHT, height: ROW_HEIGHT }}
       />
       <ScrollView
         ref={scroller}
@@ -41,7 +42,7 @@ const Wheel = ({ label, options, value, onChange }) => {
         onScroll={followScroll}
         onContentSizeChange={() => centre(chosen)}
         className="web:snap-y web:snap-mandatory"
-        contentContainerStyle={{ paddingVertical: ROWS_ABOVE * ROW_HEIGHT }}
+        contentContainerStyle={{ paddingVertical: rowsAbove * ROW_HEIGHT }}
       >
         {options.map((option, index) => (
           <Touchable

@@ -26,7 +26,7 @@ export default {
   minute: 'Minuto',
   setTime: 'Fijar: {{time}}',
   step: 'Paso {{step}} de {{steps}}',
-  percent: '{{value}} %',
+  percent: '{{value}}\u00a0%',
   less: 'Reducir: {{label}}',
   more: 'Aumentar: {{label}}',
   previousMonth: 'Mes anterior',

@@ -34,7 +34,7 @@ export default {
     hbo: 'Hebreo',
   },
   megabytes: '{{size}}\u00a0MB',
-  progress: '{{value}} % de {{size}}',
+  progress: '{{value}}\u00a0% de {{size}}',
   download: 'Descargar {{title}}',
   update: 'Actualizar {{title}}',
   cancel: 'Cancelar la descarga de {{title}}',

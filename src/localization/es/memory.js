@@ -47,7 +47,7 @@ export default {
   oftenMissed: 'Lo que más se escapa',
   missedTimes_one: '{{word}}, {{count}} fallo',
   missedTimes_other: '{{word}}, {{count}} fallos',
-  goal: 'Meta {{value}} %',
+  goal: 'Meta {{value}}\u00a0%',
   mode: 'Modo de repaso',
   modes: {
     firstLetter: 'Inicial',
@@ -102,7 +102,7 @@ export default {
     forNewVerses: 'Para versículos nuevos',
     pattern: 'Ritmo',
     goal: 'Meta de aciertos',
-    goalText: 'Un repaso se supera con el {{value}} % de las palabras.',
+    goalText: 'Un repaso se supera con el {{value}}\u00a0% de las palabras.',
     apply_one: 'Usar también en {{count}} versículo que ya tienes',
     apply_other: 'Usar también en {{count}} versículos que ya tienes',
     applied_one: 'Se cambió {{count}} versículo',

@@ -129,7 +129,7 @@ export default {
     spread_one: 'Añadir al último día',
     spread_other: 'Repartir en {{count}} días',
     spreadText:
-      'Cerca de un {{percent}} % más al día, con la misma fecha final.',
+      'Cerca de un {{percent}}\u00a0% más al día, con la misma fecha final.',
     skip: 'Ir a la lectura de hoy',
     skipText: 'Los días anteriores quedan sin leer en Todos los días.',
     done: 'Estás al día',
@@ -147,7 +147,7 @@ export default {
     showProgress: 'Dejar que los demás vean mi progreso',
     you: '{{name}} (tú)',
     readToday: 'Leyó hoy',
-    percent: '{{percent}} % del plan',
+    percent: '{{percent}}\u00a0% del plan',
     hidden: 'Progreso privado',
     remove: 'Quitar a {{name}}',
     removeText:

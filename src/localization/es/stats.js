@@ -59,8 +59,8 @@ export default {
   },
   accuracy: {
     title: 'Precisión en los repasos',
-    summary_one: '{{accuracy}} % en {{count}} repaso',
-    summary_other: '{{accuracy}} % en {{count}} repasos',
+    summary_one: '{{accuracy}}\u00a0% en {{count}} repaso',
+    summary_other: '{{accuracy}}\u00a0% en {{count}} repasos',
     empty: 'Repasa un versículo y aquí verás tu precisión.',
   },
   prayers: {

@@ -26,7 +26,7 @@ export default {
   minute: 'Minut',
   setTime: 'Välj {{time}}',
   step: 'Steg {{step}} av {{steps}}',
-  percent: '{{value}} %',
+  percent: '{{value}}\u00a0%',
   less: 'Minska: {{label}}',
   more: 'Öka: {{label}}',
   previousMonth: 'Föregående månad',

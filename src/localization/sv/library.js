@@ -35,7 +35,7 @@ export default {
     hbo: 'Hebreiska',
   },
   megabytes: '{{size}}\u00a0MB',
-  progress: '{{value}} % av {{size}}',
+  progress: '{{value}}\u00a0% av {{size}}',
   download: 'Ladda ned {{title}}',
   update: 'Uppdatera {{title}}',
   cancel: 'Avbryt nedladdningen av {{title}}',

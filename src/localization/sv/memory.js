@@ -47,7 +47,7 @@ export default {
   oftenMissed: 'Missas oftast',
   missedTimes_one: '{{word}}, missat {{count}} gång',
   missedTimes_other: '{{word}}, missat {{count}} gånger',
-  goal: 'Mål {{value}} %',
+  goal: 'Mål {{value}}\u00a0%',
   mode: 'Sätt att repetera',
   modes: {
     firstLetter: 'Initial',
@@ -101,7 +101,7 @@ export default {
     forNewVerses: 'För nya verser',
     pattern: 'Mönster',
     goal: 'Mål för rätt ord',
-    goalText: 'En repetition är godkänd med {{value}} % av orden rätt.',
+    goalText: 'En repetition är godkänd med {{value}}\u00a0% av orden rätt.',
     apply_one: 'Använd också för {{count}} vers du har',
     apply_other: 'Använd också för {{count}} verser du har',
     applied_one: '{{count}} vers ändrades',

@@ -128,7 +128,7 @@ export default {
     shiftText: 'Dag {{number}} blir dagens, och du blir klar {{date}}.',
     spread_one: 'Lägg på sista dagen',
     spread_other: 'Fördela på {{count}} dagar',
-    spreadText: 'Cirka {{percent}} % mer om dagen, med samma slutdatum.',
+    spreadText: 'Cirka {{percent}}\u00a0% mer om dagen, med samma slutdatum.',
     skip: 'Gå till dagens läsning',
     skipText: 'Tidigare dagar ligger kvar olästa under Alla dagar.',
     done: 'Du är ikapp',
@@ -146,7 +146,7 @@ export default {
     showProgress: 'Låt de andra se mina framsteg',
     you: '{{name}} (du)',
     readToday: 'Har läst i dag',
-    percent: '{{percent}} % av planen',
+    percent: '{{percent}}\u00a0% av planen',
     hidden: 'Framstegen är privata',
     remove: 'Ta bort {{name}}',
     removeText:

@@ -58,8 +58,8 @@ export default {
   },
   accuracy: {
     title: 'Träffsäkerhet',
-    summary_one: '{{accuracy}} % på {{count}} repetition',
-    summary_other: '{{accuracy}} % på {{count}} repetitioner',
+    summary_one: '{{accuracy}}\u00a0% på {{count}} repetition',
+    summary_other: '{{accuracy}}\u00a0% på {{count}} repetitioner',
     empty: 'Repetera en vers så syns din träffsäkerhet här.',
   },
   prayers: {

@@ -55,12 +55,11 @@ const JournalSearch = () => {
               </Text>
             }
             footer={
-              found.length === 0 &&
-              query !== '' && (
+              found.length === 0 && (
                 <EmptyState
                   icon={faMagnifyingGlass}
                   title={t('journal.noMatch')}
-                  text={t('journal.noMatchText')}
+                  text={t(query ? 'journal.noMatchText' : 'journal.emptyText')}
                 />
               )
             }

@@ -24,6 +24,7 @@ const RecordVoice = ({ route }) => {
       <Screen
         column="form"
         header={<Header title={title} />}
+        pinsFooter
         footer={verse && <RecordingControls verse={verse} />}
       >
         {verse === null && (

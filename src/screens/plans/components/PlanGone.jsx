@@ -7,6 +7,7 @@ const PlanGone = ({ isLoading }) => {
 
   return (
     <GoneScreen
+      heading={t('plans.title')}
       column="list"
       isLoading={isLoading}
       icon={faBookOpen}
