@@ -18,6 +18,7 @@ export default {
   emptyDay: 'A day to give thanks for',
   emptyText: 'One line or one photo is enough. Only you can read it.',
   search: 'Search the journal',
+  noEntries: 'No entries yet',
   noMatch: 'No entry has those words',
   noMatchText: 'Try fewer words, or the start of one.',
   gone: 'This entry is not here',

@@ -18,6 +18,7 @@ export default {
   emptyDay: 'Un día para dar gracias',
   emptyText: 'Basta una línea o una foto. Solo tú puedes verla.',
   search: 'Buscar en el diario',
+  noEntries: 'Aún no hay entradas',
   noMatch: 'Ninguna entrada tiene esas palabras',
   noMatchText: 'Prueba con menos palabras o con el principio de una.',
   gone: 'Esta entrada no está aquí',

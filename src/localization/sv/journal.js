@@ -18,6 +18,7 @@ export default {
   emptyDay: 'En dag att tacka för',
   emptyText: 'En rad eller ett foto räcker. Bara du kan läsa det.',
   search: 'Sök i dagboken',
+  noEntries: 'Inga inlägg än',
   noMatch: 'Inget inlägg har de orden',
   noMatchText: 'Pröva färre ord, eller början av ett.',
   gone: 'Inlägget finns inte här',

@@ -58,7 +58,7 @@ const JournalSearch = () => {
               found.length === 0 && (
                 <EmptyState
                   icon={faMagnifyingGlass}
-                  title={t('journal.noMatch')}
+                  title={t(query ? 'journal.noMatch' : 'journal.noEntries')}
                   text={t(query ? 'journal.noMatchText' : 'journal.emptyText')}
                 />
               )
