@@ -106,7 +106,7 @@ test('Listen runs to its end at sunrise with no voice, and at sunset with one', 
   });
   await press(page, /^Morning devotional/);
   await press(page, /^Download/);
-  await expect(button(page, 'Listen')).toBeVisible();
+  await expect(button(page, 'Show original')).toBeVisible();
   const listenTo = async (part, sky) => {
     await page.goto(`${server.url}/devotional?part=${part}`);
     await press(page, 'Listen');
