@@ -83,7 +83,9 @@ test('bad requests are refused, and each user has a limit of their own', async (
 test('a question outlasts a refusal and a restart, and nothing else is sent with it', async () => {
   const first = await world.addPhone();
   await setUpVault(first.account);
-  await first.account.records.save('prayerCards', { title: 'Hope for Anna' });
+  await first.account.records.save('prayerCards', {
+    title: 'Hope for a friend',
+  });
   const thread = await first.account.study.ask(
     { persona: 'teacher' },
     'What is hope?',

@@ -53,11 +53,11 @@ test('a request is shared, prayed for, updated, answered, saved and withdrawn', 
 });
 
 test('a card is withdrawn from every group, and offline that fails aloud', async () => {
-  const { anna, ben, id } = group;
-  const { groups } = anna.account;
-  const card = await shareCard(anna, id, 'Mom');
+  const { owner, member, id } = group;
+  const { groups } = owner.account;
+  const card = await shareCard(owner, id, 'Mom');
   await groups.share(await groups.create({ name: 'Choir' }), card);
-  await shareCard(anna, id, 'Work');
+  await shareCard(owner, id, 'Work');
 
   world.backend.trouble.offline = true;
   await expect(groups.withdrawCard(card.id)).rejects.toMatchObject({
@@ -65,8 +65,8 @@ test('a card is withdrawn from every group, and offline that fails aloud', async
   });
   world.backend.trouble.offline = false;
   await groups.withdrawCard(card.id);
-  expect(await titlesOf(anna)).toEqual(['Work']);
-  expect(await titlesOf(ben)).toEqual(['Work']);
+  expect(await titlesOf(owner)).toEqual(['Work']);
+  expect(await titlesOf(member)).toEqual(['Work']);
 });
 
 test.each([
