@@ -3,7 +3,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const base = getDefaultConfig(__dirname);
 
-const withSvgComponents = mergeConfig(base, {
+const config = mergeConfig(base, {
+  // Cached modules hold absolute paths, so two checkouts must not share them.
+  cacheVersion: __dirname,
   transformer: {
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),
@@ -14,7 +16,7 @@ const withSvgComponents = mergeConfig(base, {
   },
 });
 
-module.exports = withNativeWind(withSvgComponents, {
+module.exports = withNativeWind(config, {
   input: './global.css',
   configPath: './tailwind.config.cjs',
   // A browser's rem is 16; NativeWind's default is 14.
