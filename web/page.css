@@ -14,6 +14,25 @@ body {
 #root {
   display: flex;
 }
+.scene {
+  display: flex;
+  flex-direction: column;
+  position: absolute;
+  inset: 0;
+  contain: strict;
+  background: var(--page);
+}
+.scene[aria-hidden='true'] {
+  z-index: -1;
+}
+.covered {
+  content-visibility: hidden;
+}
+@supports not (content-visibility: hidden) {
+  .covered {
+    visibility: hidden;
+  }
+}
 /* The white inner ring shows on the green cards and the sky. */
 :focus-visible {
   box-shadow: 0 0 0 2px white;

@@ -5,7 +5,6 @@ import {
   faHandsPraying,
   faHouse,
 } from '@fortawesome/free-solid-svg-icons';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TABS } from '../constants/routes.js';
 import BibleStack from './BibleStack.js';
 import MemorizeStack from './MemorizeStack.js';
@@ -15,13 +14,14 @@ import TodayStack from './TodayStack.js';
 import InboxBadge from './components/InboxBadge';
 import TabBar from './components/TabBar';
 import TabScene from './components/TabScene';
+import { createTabNavigator } from './navigators';
 
 const tab = (screen, labelKey, icon, Badge) => ({
   screen,
-  options: { labelKey, icon, Badge },
+  options: { button: { labelKey, icon, Badge } },
 });
 
-export default createBottomTabNavigator({
+export default createTabNavigator({
   screenOptions: { headerShown: false },
   screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
   tabBar: props => <TabBar {...props} />,

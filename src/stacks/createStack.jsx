@@ -1,7 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from 'react-error-boundary';
 import { reportCrash } from '../device/crashReports';
 import CrashedScreen from './components/CrashedScreen';
+import { createStackNavigator } from './navigators';
 
 const guardScreen = ({ children }) => (
   <ErrorBoundary FallbackComponent={CrashedScreen} onError={reportCrash}>
@@ -14,7 +14,7 @@ const guardScreen = ({ children }) => (
  * screen stays underneath when a link opens a later one.
  */
 export const createStack = (initialRouteName, screens) =>
-  createNativeStackNavigator({
+  createStackNavigator({
     initialRouteName,
     screenOptions: {
       headerShown: false,

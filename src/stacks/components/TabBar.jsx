@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import Tuck from '../../components/common/Tuck';
 import { LAYOUT } from '../../constants/tokens.js';
@@ -5,6 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout.js';
 import TabButton from './TabButton';
 import { useIsKeyboardShown } from './useIsKeyboardShown.js';
+import { usePlayerToasts } from './usePlayerToasts.js';
 import { useReminderTaps } from './useReminderTaps.js';
 import { useTabPreload } from './useTabPreload.js';
 
@@ -22,18 +24,18 @@ const TabBar = ({ state, descriptors, navigation }) => {
   const isKeyboardShown = useIsKeyboardShown();
   const isTucked =
     !isWide && descriptors[state.routes[state.index].key].options.isTucked;
+  usePlayerToasts();
   useReminderTaps(navigation);
   useTabPreload(navigation, state.routes[state.index].name);
 
   // The chosen tab's stack answers the event by returning to its root.
-  const press = route => {
-    navigation.emit({
-      type: 'tabPress',
-      target: route.key,
-      canPreventDefault: true,
-    });
-    navigation.navigate(route.name);
-  };
+  const press = useCallback(
+    (target, name) => {
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   if (isKeyboardShown && !isWide) {
     return null;
@@ -56,12 +58,14 @@ const TabBar = ({ state, descriptors, navigation }) => {
           className={`flex-1 web:transition-[visibility] web:duration-200 ${isTucked ? 'web:invisible' : ''} rounded-full border border-rim bg-paper ${isWide ? 'py-4' : 'flex-row px-2'}`}
           style={shadows.floating}
         >
-          {state.routes.map((route, index) => (
+          {state.routes.map(({ key, name }, index) => (
             <TabButton
-              key={route.key}
-              options={descriptors[route.key].options}
+              key={key}
+              routeKey={key}
+              name={name}
+              {...descriptors[key].options.button}
               isChosen={index === state.index}
-              onPress={() => press(route)}
+              onPress={press}
             />
           ))}
         </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Icon from '../../components/common/Icon';
@@ -5,7 +6,11 @@ import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 
 const TabButton = ({
-  options: { labelKey, icon, Badge },
+  routeKey,
+  name,
+  labelKey,
+  icon,
+  Badge,
   isChosen,
   onPress,
 }) => {
@@ -16,7 +21,7 @@ const TabButton = ({
     <Touchable
       role="tab"
       aria-selected={isChosen}
-      onPress={onPress}
+      onPress={() => onPress(routeKey, name)}
       className="flex-1 items-center justify-center gap-0.5 rounded-3xl"
     >
       <View
@@ -37,4 +42,4 @@ const TabButton = ({
   );
 };
 
-export default TabButton;
+export default memo(TabButton);

@@ -1,5 +1,4 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import MiniPlayer from '../../components/listening/MiniPlayer';
 import { TABS } from '../../constants/routes.js';
 import {
@@ -9,23 +8,18 @@ import {
 import { usePlayer } from '../../context/usePlayer.js';
 import { isActive } from '../../stores/player.js';
 
-// A browser keeps every visited tab in the page, where the keyboard would reach it.
 const TabScene = ({ children }) => {
-  const { key, name } = useRoute();
-  const isChosen = useNavigationState(
-    state => state.routes[state.index].key === key,
-  );
+  const { name } = useRoute();
+  const isFocused = useIsFocused();
   // The Reader has an audio bar of its own.
   const hasPlayer = usePlayer(isActive) && name !== TABS.bible;
 
   return (
     <UnderTabsContext.Provider value>
-      <View className={`flex-1 ${isChosen ? '' : 'web:invisible'}`}>
-        <UnderPlayerContext.Provider value={hasPlayer}>
-          {children}
-          {isChosen && <MiniPlayer isShown={hasPlayer} />}
-        </UnderPlayerContext.Provider>
-      </View>
+      <UnderPlayerContext.Provider value={hasPlayer}>
+        {children}
+        {isFocused && hasPlayer && <MiniPlayer />}
+      </UnderPlayerContext.Provider>
     </UnderTabsContext.Provider>
   );
 };
