@@ -14,6 +14,25 @@ module.exports = {
   content: ['./App.jsx', './src/**/*.jsx', './web/**/*.jsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Each of these would set variables on every element, which slows a browser.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+    // These read the variables of `transform`. Write `[transform:scale(2)]` instead.
+    rotate: false,
+    scale: false,
+    skew: false,
+    translate: false,
+  },
   theme: {
     // ThemeScope gives these variables their light or dark values.
     colors: {

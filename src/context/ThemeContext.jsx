@@ -1,21 +1,19 @@
 import { vars } from 'nativewind';
 import { createContext, useContext } from 'react';
-import { StatusBar, View, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, View, useColorScheme } from 'react-native';
 import { FIXED_COLORS, PALETTES, SHADOWS } from '../constants/tokens.js';
+
+const SHADOW_STYLES = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SHADOWS).map(([level, boxShadow]) => [level, { boxShadow }]),
+  ),
+);
 
 const buildTheme = name => ({
   isDark: name === 'dark',
   colors: { ...FIXED_COLORS, ...PALETTES[name] },
   // Styles by name. In the dark a card has a rim instead.
-  shadows:
-    name === 'dark'
-      ? {}
-      : Object.fromEntries(
-          Object.entries(SHADOWS).map(([level, boxShadow]) => [
-            level,
-            { boxShadow },
-          ]),
-        ),
+  shadows: name === 'dark' ? {} : SHADOW_STYLES,
   variables: vars(PALETTES[name]),
 });
 

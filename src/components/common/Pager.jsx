@@ -1,11 +1,11 @@
-import { Children, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
 const styles = StyleSheet.create({ pager: { flex: 1 } });
 
-/** Swipes between its children. `page` is the index of the one in view. */
-const Pager = ({ page, onChange, children }) => {
+/** Swipes between `count` pages, drawn by `children(index)` when near the `page` in view. */
+const Pager = ({ count, page, onChange, children }) => {
   const pager = useRef(null);
   const firstPage = useRef(page).current;
   useEffect(() => pager.current.setPage(page), [page]);
@@ -19,9 +19,9 @@ const Pager = ({ page, onChange, children }) => {
         nativeEvent.position !== page && onChange(nativeEvent.position)
       }
     >
-      {Children.toArray(children).map(child => (
-        <View key={child.key} collapsable={false}>
-          {child}
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} collapsable={false}>
+          {Math.abs(index - page) <= 1 && children(index)}
         </View>
       ))}
     </PagerView>

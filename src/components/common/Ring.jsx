@@ -2,6 +2,8 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import Arc from './Arc';
 
+const FROM_THE_TOP = { transform: [{ rotate: '-90deg' }] };
+
 const STROKES = { 48: 3, 64: 8, 120: 11, 180: 20 };
 
 /** Progress from 0 to 1 round its children, which state the number in words. */
@@ -30,7 +32,7 @@ const Ring = ({
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
-      <View aria-hidden className="absolute inset-0 -rotate-90">
+      <View aria-hidden className="absolute inset-0" style={FROM_THE_TOP}>
         <Arc
           size={size}
           track={{ ...circle, stroke: colors[track] }}

@@ -28,7 +28,7 @@ const Touchable = ({
       disabled={disabled}
       onPress={onPress && (() => onPress())}
       onKeyDown={TOGGLES.includes(role) ? pressOnSpace : undefined}
-      className={`min-h-12 ${narrow ? '' : 'min-w-12'} native:scale-100 active:scale-[0.97] active:opacity-80 web:motion-safe:transition-transform web:motion-safe:duration-100 ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-12 ${narrow ? '' : 'min-w-12'} native:[transform:scale(1)] active:opacity-80 active:[transform:scale(0.97)] web:motion-safe:transition-transform web:motion-safe:duration-100 ${disabled ? 'opacity-50' : ''} ${className}`}
       {...props}
     />
   );

@@ -41,7 +41,7 @@ const Wheel = ({ label, options, value, onChange }) => {
         scrollEventThrottle={32}
         onScroll={followScroll}
         onContentSizeChange={() => centre(chosen)}
-        className="web:snap-y web:snap-mandatory"
+        className="web:[scroll-snap-type:y_mandatory]"
         contentContainerStyle={{ paddingVertical: rowsAbove * ROW_HEIGHT }}
       >
         {options.map((option, index) => (

@@ -8,6 +8,8 @@ import ReaderHeader from './header/ReaderHeader';
 import ChapterSwipe from './text/ChapterSwipe';
 import ChapterText from './text/ChapterText';
 import NoText from './text/NoText';
+import PageTurn from './text/PageTurn';
+import { useAnnotations } from './useAnnotations.js';
 import { useTuckedTabBar } from './useTuckedTabBar.js';
 
 const MARGIN = 24;
@@ -15,12 +17,7 @@ const HEADER = { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 };
 
 const useHeight = initial => {
   const [height, setHeight] = useState(initial);
-  // A screen underneath another measures as nothing in a browser.
-  return [
-    height,
-    ({ nativeEvent: { layout } }) =>
-      layout.width > 0 && setHeight(layout.height),
-  ];
+  return [height, ({ nativeEvent }) => setHeight(nativeEvent.layout.height)];
 };
 
 /** The text, with the bars that float over it. */
@@ -39,6 +36,7 @@ const ReadingPane = ({
   const [barHeight, measureBar] = useHeight(0);
   const [dockHeight, measureDock] = useHeight(0);
   const [tuckedVisit, setTuckedVisit] = useState(null);
+  const annotations = useAnnotations(reading.translation);
 
   const hasDock = Boolean(focus.selection) || panes.isDrawer;
   const isTucked = tuckedVisit === reading.visit && !isWide && !spoken;
@@ -69,19 +67,22 @@ const ReadingPane = ({
       <View className="flex-1 overflow-hidden">
         <ChapterSwipe reading={reading}>
           {reading.text?.verses.length > 0 ? (
-            <ChapterText
-              key={`${reading.translation} ${reading.visit}`}
-              reading={reading}
-              focus={focus}
-              underlined={
-                focus.selection ?? (panes.isDrawer ? focus.studied : null)
-              }
-              opened={opened}
-              spoken={spoken}
-              frame={frame}
-              width={panes.textFrame.width - 2 * margin}
-              onTuck={tucks => setTuckedVisit(tucks ? reading.visit : null)}
-            />
+            <PageTurn>
+              <ChapterText
+                key={`${reading.translation} ${reading.visit}`}
+                reading={reading}
+                focus={focus}
+                annotations={annotations}
+                underlined={
+                  focus.selection ?? (panes.isDrawer ? focus.studied : null)
+                }
+                opened={opened}
+                spoken={spoken}
+                frame={frame}
+                width={panes.textFrame.width - 2 * margin}
+                onTuck={tucks => setTuckedVisit(tucks ? reading.visit : null)}
+              />
+            </PageTurn>
           ) : (
             <NoText reading={reading} frame={frame} />
           )}

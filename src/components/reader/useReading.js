@@ -43,22 +43,15 @@ export const useReading = ({ start, spoken, onMove }) => {
   const text = useMemo(
     () =>
       blocks &&
-      layOutChapter(
-        blocks,
-        number => numbering.toEnglish(`${chapter}.${number}`),
-        byVerse,
-      ),
+      layOutChapter(blocks, numbering.englishVersesIn(chapter), byVerse),
     [blocks, numbering, chapter, byVerse],
   );
 
+  const visit = useRef(0);
   const move = (target, visits) => {
     const ref = numbering?.toEnglish(target) ?? target;
-    setPlace(({ visit }) => ({
-      ref,
-      ownRef: target,
-      translation,
-      visit: visit + visits,
-    }));
+    visit.current += visits;
+    setPlace({ ref, ownRef: target, translation, visit: visit.current });
     onMove?.(ref);
   };
 
@@ -94,7 +87,9 @@ export const useReading = ({ start, spoken, onMove }) => {
     toOwn: ref => numbering?.toOwn(ref) ?? ref,
     /** Jumps to a chapter once it is read, so that the page is never blank between two. */
     go: target => load(target).then(() => move(target, 1)),
-    /** Notes the verse that was scrolled to; without one, the chapter's top. */
-    see: verse => move(verse ? `${chapter}.${verse.number}` : chapter, 0),
+    /** Notes the verse that was scrolled to, or the chapter's top, unless the page has turned since. */
+    see: verse =>
+      visit.current === place.visit &&
+      move(verse ? `${chapter}.${verse.number}` : chapter, 0),
   };
 };

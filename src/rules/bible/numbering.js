@@ -68,6 +68,8 @@ export const createNumbering = ({ verseCounts, shifts }) => {
       : formatRef(first, last);
   };
 
+  const toEnglish = convert(own, english);
+
   return {
     chapters: Object.keys(verseCounts),
     verseCounts,
@@ -76,7 +78,15 @@ export const createNumbering = ({ verseCounts, shifts }) => {
     isReachable: verse =>
       verse in englishes || (!owns[verse] && refExists(verse)),
     toOwn: convert(english, own),
-    toEnglish: convert(own, english),
+    toEnglish,
+    /** `toEnglish` by verse number, which is quick for the many verses that keep theirs. */
+    englishVersesIn: chapter => {
+      const count = countVerses(pointOf(chapter));
+      return number => {
+        const verse = `${chapter}.${number}`;
+        return verse in englishes || number > count ? toEnglish(verse) : verse;
+      };
+    },
     /** The translation's verses that hold an English one; none if its number means another. */
     ownVersesOf: verse => owns[verse] ?? (englishes[verse] ? [] : [verse]),
   };

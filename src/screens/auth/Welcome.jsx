@@ -19,7 +19,11 @@ import { useLayout } from '../../context/useLayout.js';
 import LanguagePill from './components/LanguagePill';
 import PageDots from './components/PageDots';
 
-const PAGES = { read: faBookBible, remember: faBrain, private: faShieldHalved };
+const PAGES = Object.entries({
+  read: faBookBible,
+  remember: faBrain,
+  private: faShieldHalved,
+});
 
 // In a lower window the picture would push the words onto the bright horizon.
 const PICTURE_FROM_HEIGHT = 700;
@@ -38,6 +42,22 @@ const Welcome = () => {
     }
   }, [navigation, session]);
 
+  const drawPage = (name, icon) => (
+    <ScrollView>
+      <View className={`gap-3 ${isShort ? 'pt-2' : 'pt-8'}`} style={sides}>
+        {height >= PICTURE_FROM_HEIGHT && !isCramped && (
+          <View className="mb-2 h-16 w-16 items-center justify-center rounded-2xl bg-groveTrack">
+            <Icon icon={icon} size={28} tone="white" />
+          </View>
+        )}
+        <Text variant="display" tone="white" level={2}>
+          {t(`auth.welcome.${name}.title`)}
+        </Text>
+        <Text tone="white">{t(`auth.welcome.${name}.text`)}</Text>
+      </View>
+    </ScrollView>
+  );
+
   return (
     <SkyScene>
       <View
@@ -49,32 +69,11 @@ const Welcome = () => {
         </Text>
         <LanguagePill />
       </View>
-      <Pager page={page} onChange={setPage}>
-        {Object.entries(PAGES).map(([name, icon]) => (
-          <ScrollView key={name}>
-            <View
-              className={`gap-3 ${isShort ? 'pt-2' : 'pt-8'}`}
-              style={sides}
-            >
-              {height >= PICTURE_FROM_HEIGHT && !isCramped && (
-                <View className="mb-2 h-16 w-16 items-center justify-center rounded-2xl bg-groveTrack">
-                  <Icon icon={icon} size={28} tone="white" />
-                </View>
-              )}
-              <Text variant="display" tone="white" level={2}>
-                {t(`auth.welcome.${name}.title`)}
-              </Text>
-              <Text tone="white">{t(`auth.welcome.${name}.text`)}</Text>
-            </View>
-          </ScrollView>
-        ))}
+      <Pager count={PAGES.length} page={page} onChange={setPage}>
+        {index => drawPage(...PAGES[index])}
       </Pager>
       <View className="gap-1" style={content}>
-        <PageDots
-          count={Object.keys(PAGES).length}
-          page={page}
-          onChange={setPage}
-        />
+        <PageDots count={PAGES.length} page={page} onChange={setPage} />
         <Button
           kind="white"
           label={t('auth.createAccount')}

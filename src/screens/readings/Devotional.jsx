@@ -58,14 +58,8 @@ const Devotional = ({ route }) => {
         </View>
       }
     >
-      <Pager key={middle} page={page} onChange={setPage}>
-        {Array.from({ length: 2 * REACH + 2 }, (_, index) => (
-          <View key={index} className="flex-1">
-            {Math.abs(index - page) <= 1 && (
-              <DevotionalPage {...readingAfter(middle, index - REACH)} />
-            )}
-          </View>
-        ))}
+      <Pager key={middle} count={2 * REACH + 2} page={page} onChange={setPage}>
+        {index => <DevotionalPage {...readingAfter(middle, index - REACH)} />}
       </Pager>
     </Screen>
   );

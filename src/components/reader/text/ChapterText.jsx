@@ -29,6 +29,7 @@ const useTaps = focus => {
 const ChapterText = ({
   reading,
   focus,
+  annotations,
   underlined,
   opened,
   spoken,
@@ -47,7 +48,8 @@ const ChapterText = ({
 
   // An opened passage stands out from its chapter until the reader scrolls on.
   const [dims, setDims] = useState(() => Boolean(verseOf(opened)));
-  const markOf = useMarks(reading.translation, {
+  const markOf = useMarks({
+    ...annotations,
     underlined,
     opened,
     spoken,
@@ -112,7 +114,7 @@ const ChapterText = ({
   return (
     <ScrollView
       testID="chapter"
-      className="web:touch-pan-y web:[overflow-anchor:none]"
+      className="web:[touch-action:pan-y] web:[overflow-anchor:none]"
       contentContainerStyle={frame}
       {...scroll.props}
     >
