@@ -3,6 +3,7 @@ import path from 'node:path';
 import babel from '@babel/core';
 import { transform as svgToComponent } from '@svgr/core';
 import tailwind from 'tailwindcss';
+import { normalizePath } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
@@ -30,6 +31,17 @@ const likeMetro = {
           sourceMaps: true,
           presets: ['nativewind/babel'],
         })
+      : null,
+};
+
+// The `rnw` plugin has renamed 'react-native' by the time this is asked.
+const leanElements = {
+  name: 'lean-elements',
+  enforce: 'pre',
+  resolveId: (source, importer) =>
+    source === 'react-native-web' &&
+    importer?.startsWith(normalizePath(path.resolve('src')))
+      ? normalizePath(path.resolve('web/elements/index.js'))
       : null,
 };
 
@@ -70,6 +82,7 @@ export default {
   resolve: { extensions: ['.web.jsx'] },
   plugins: [
     likeMetro,
+    leanElements,
     rnw({ jsxImportSource: 'nativewind' }),
     offlineApp,
     copyRecognizer,

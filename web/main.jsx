@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import App from '../App.jsx';
 import { name } from '../app.json';
+import './elements/elements.css';
 import './page.css';
 
 AppRegistry.registerComponent(name, () => App);

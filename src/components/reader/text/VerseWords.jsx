@@ -1,5 +1,4 @@
 import { Text } from 'react-native';
-import PressableWords from '../../common/PressableWords';
 import FootnoteMark from './FootnoteMark';
 
 const HIGHLIGHTS = {
@@ -48,17 +47,21 @@ const VerseWords = ({
       span.text
     );
   });
+  const select = () => taps.verse(verse);
   const shade = isDimmed ? 'text-inkFaint' : '';
 
   return (
     <>
       {verse ? (
-        <PressableWords
-          onPress={() => taps.verse(verse)}
+        <Text
+          suppressHighlighting
+          selectable={false}
+          onPress={select}
+          onLongPress={select}
           className={`${color ? `${HUG} ${HIGHLIGHTS[color]}` : shade} ${isUnderlined ? UNDERLINE : ''}`}
         >
           {words}
-        </PressableWords>
+        </Text>
       ) : (
         words
       )}
