@@ -8,6 +8,7 @@ import ChoiceTile from './ChoiceTile';
 import Instruction from './Instruction';
 import RecallCard from './RecallCard';
 import RecallText from './RecallText';
+import WordCount from './WordCount';
 import { useOnce } from './useOnce.js';
 import { useVocabulary } from './useVocabulary.js';
 
@@ -50,11 +51,13 @@ const ChoiceRecall = ({
     <>
       <RecallCard
         heading={heading}
-        count={t('memory.wordCount', {
-          position: filled,
-          total: blanks.length,
-          missed: missed.length,
-        })}
+        count={
+          <WordCount
+            position={filled}
+            total={blanks.length}
+            missed={missed.length}
+          />
+        }
       >
         <RecallText
           words={words}

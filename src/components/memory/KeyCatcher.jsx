@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { Pressable, TextInput } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { keepFieldShort } from '../../rules/memory/shortField.js';
 
 const holdCaret = event => {
   if (/^(Arrow|Home)/.test(event.nativeEvent.key)) {
@@ -13,7 +14,10 @@ const holdCaret = event => {
  * The unseen field that takes the keys. A tap on the verse brings the keyboard
  * back, but never lands in the field, whose caret must stay at the end.
  */
-const KeyCatcher = ({ input, label, ...props }) => {
+const KeyCatcher = ({ input, label, onText, ...props }) => {
+  const [report] = useState(() =>
+    keepFieldShort({ clear: () => input.current.clear(), onText }),
+  );
   useFocusEffect(useCallback(() => input.current?.focus(), [input]));
 
   // Android opens a dismissed keyboard only for a field that gains focus.
@@ -37,8 +41,9 @@ const KeyCatcher = ({ input, label, ...props }) => {
         blurOnSubmit={false}
         enterKeyHint="next"
         keyboardAppearance={useTheme().isDark ? 'dark' : 'light'}
+        onChangeText={report}
         onKeyPress={holdCaret}
-        className="absolute left-0 top-0 h-9 w-px p-0 text-[16px] text-transparent web:outline-none"
+        className="absolute left-0 top-0 h-9 w-px p-0 text-[16px] text-transparent web:outline-none web:[contain:strict]"
         {...props}
       />
       <Pressable

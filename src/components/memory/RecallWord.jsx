@@ -5,12 +5,13 @@ import VerseText from './VerseText';
 
 const blankClasses = (isCurrent, isMissed) => {
   if (!isCurrent) {
-    return 'border border-line bg-well';
+    return 'border-line bg-well';
   }
-  return isMissed
-    ? 'border-2 border-alarm bg-alarmWash'
-    : 'border-2 border-leaf bg-wash';
+  return isMissed ? 'border-alarm bg-alarmWash' : 'border-leaf bg-wash';
 };
+
+const wordClasses = (isCurrent, isMissed) =>
+  isCurrent || isMissed ? 'underline' : '';
 
 const TONES = { said: 'ink', ahead: 'inkFaint', current: 'leaf' };
 
@@ -26,13 +27,17 @@ const RecallWord = ({ word, place, isHidden, isMissed, inside, name }) => (
       tone={isMissed ? 'alarm' : TONES[place]}
       aria-hidden={isHidden}
       selectable={false}
-      className={`${isHidden ? 'opacity-0' : ''} ${isMissed || place === 'current' ? 'underline' : ''}`}
+      className={
+        isHidden
+          ? 'native:opacity-0 web:invisible'
+          : wordClasses(place === 'current', isMissed)
+      }
     />
     {/* It stays when the word appears, so that the lines need no new layout. */}
     <View
       {...(isHidden &&
         name && { accessible: true, role: 'img', 'aria-label': name })}
-      className={`absolute -inset-x-0.5 inset-y-1 rounded-lg ${isHidden ? blankClasses(place === 'current', isMissed) : ''}`}
+      className={`absolute -inset-x-0.5 inset-y-1 rounded-lg border-2 ${isHidden ? blankClasses(place === 'current', isMissed) : 'border-transparent'}`}
     />
     {isHidden && Boolean(inside) && (
       <VerseText

@@ -13,6 +13,7 @@ import KeyCatcher from './KeyCatcher';
 import RecallCard from './RecallCard';
 import RecallText from './RecallText';
 import ShowWordButton from './ShowWordButton';
+import WordCount from './WordCount';
 import { useOnce } from './useOnce.js';
 
 /** Recall by typing: `mode` is firstLetter or full. */
@@ -51,11 +52,13 @@ const TypedRecall = ({
     <>
       <RecallCard
         heading={heading}
-        count={t('memory.wordCount', {
-          position: cursor.position,
-          total: words.length,
-          missed: missed.length,
-        })}
+        count={
+          <WordCount
+            position={cursor.position}
+            total={words.length}
+            missed={missed.length}
+          />
+        }
         action={!isFinished(attempt) && <ShowWordButton onPress={reveal} />}
       >
         <RecallText
@@ -69,7 +72,7 @@ const TypedRecall = ({
         <KeyCatcher
           input={input}
           label={prompt}
-          onChangeText={read}
+          onText={read}
           onSubmitEditing={enter}
         />
       </RecallCard>
