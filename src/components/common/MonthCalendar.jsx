@@ -2,7 +2,7 @@ import {
   faChevronLeft,
   faChevronRight,
 } from '@fortawesome/free-solid-svg-icons';
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -15,13 +15,12 @@ import Touchable from './Touchable';
 
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-// The library draws the header and the days itself, so their props go by context.
+// The library draws the days itself, so their props go by context.
 const CalendarProps = createContext(null);
 
-const MonthHeader = ({ firstDay }) => {
+const MonthHeader = ({ month, firstDay, onMonthChange }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { month, onMonthChange } = useContext(CalendarProps);
 
   return (
     <View className="gap-1">
@@ -65,9 +64,8 @@ const MonthHeader = ({ firstDay }) => {
 };
 
 const DayCell = ({ date: { dateString: day, day: number } }) => {
-  const format = useFormat();
-  const today = useToday();
-  const { chosen, markOf, canChoose, onChoose } = useContext(CalendarProps);
+  const { format, today, chosen, markOf, canChoose, onChoose } =
+    useContext(CalendarProps);
   const mark = markOf?.(day);
   const idleTone = day === today ? 'leaf' : 'ink';
   const idleFill = day === today ? 'bg-wash' : 'bg-transparent';
@@ -82,39 +80,59 @@ const DayCell = ({ date: { dateString: day, day: number } }) => {
       className="w-full items-center justify-center rounded-full"
     >
       <View
-        className={`rounded-full border-2 p-px ${day === chosen ? 'border-leaf' : 'border-transparent'}`}
+        className={`h-8 w-8 items-center justify-center rounded-full ${mark ? 'bg-leaf' : idleFill}`}
       >
-        <View
-          className={`h-8 w-8 items-center justify-center rounded-full ${mark ? 'bg-leaf' : idleFill}`}
+        <Text
+          variant="label"
+          tone={mark ? 'onFill' : idleTone}
+          maxFontSizeMultiplier={1.3}
         >
-          <Text
-            variant="label"
-            tone={mark ? 'onFill' : idleTone}
-            maxFontSizeMultiplier={1.3}
-          >
-            {number}
-          </Text>
-        </View>
+          {number}
+        </Text>
+        {day === chosen && (
+          <View className="absolute -inset-[3px] rounded-full border-2 border-leaf" />
+        )}
       </View>
     </Touchable>
   );
 };
 
+const NoHeader = () => null;
+
+// With `initialDate` the library would draw each month twice, and announce it in English.
+const Days = memo(({ month, firstDay }) => (
+  <Calendar
+    key={month}
+    current={`${month}-01`}
+    firstDay={firstDay}
+    hideExtraDays
+    theme={THEME}
+    customHeader={NoHeader}
+    dayComponent={DayCell}
+  />
+));
+
 /**
  * One `month` ("2027-01"). `markOf(day)` gives the words for a day that is
  * filled with leaf, such as "done". Also: chosen, canChoose, onChoose, onMonthChange.
  */
-const MonthCalendar = props => (
-  <CalendarProps.Provider value={props}>
-    <Calendar
-      initialDate={`${props.month}-01`}
-      firstDay={useWeekStart()}
-      hideExtraDays
-      theme={THEME}
-      customHeader={MonthHeader}
-      dayComponent={DayCell}
-    />
-  </CalendarProps.Provider>
-);
+const MonthCalendar = ({ month, onMonthChange, ...days }) => {
+  const firstDay = useWeekStart();
+  const format = useFormat();
+  const today = useToday();
+
+  return (
+    <View>
+      <MonthHeader
+        month={month}
+        firstDay={firstDay}
+        onMonthChange={onMonthChange}
+      />
+      <CalendarProps.Provider value={{ ...days, format, today }}>
+        <Days month={month} firstDay={firstDay} />
+      </CalendarProps.Provider>
+    </View>
+  );
+};
 
 export default MonthCalendar;

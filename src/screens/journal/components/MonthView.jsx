@@ -66,6 +66,7 @@ const MonthView = ({ column }) => {
   const list = (
     <EntryList
       entries={shown}
+      firstCount={isWide ? undefined : 1}
       padding={isWide ? { ...content, paddingLeft: HALF_GAP } : content}
       header={
         <>
