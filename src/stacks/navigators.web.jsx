@@ -10,16 +10,22 @@ import {
 import { useEffect } from 'react';
 import Scene from './components/Scene.web';
 
-const drawScenes = ({ state, descriptors }, isWanted) =>
-  state.routes.map(({ key }, index) => (
-    <Scene key={key} isInFront={index === state.index} isWanted={isWanted(key)}>
-      {descriptors[key].render()}
-    </Scene>
-  ));
+const drawScene = (state, { route: { key }, render }, isWanted) => (
+  <Scene
+    key={key}
+    isInFront={key === state.routes[state.index].key}
+    isWanted={isWanted}
+  >
+    {render()}
+  </Scene>
+);
+
+// A scene that moved in the page would be laid out again.
+const byKey = (a, b) => (a.key < b.key ? -1 : 1);
 
 const Stack = props => {
-  const built = useNavigationBuilder(StackRouter, props);
-  const { navigation } = built;
+  const { state, descriptors, describe, navigation, render } =
+    useNavigationBuilder(StackRouter, props);
 
   useEffect(
     () =>
@@ -32,16 +38,30 @@ const Stack = props => {
     [navigation],
   );
 
-  return built.render(drawScenes(built, () => true));
+  return render(
+    [...state.routes, ...state.preloadedRoutes]
+      .sort(byKey)
+      .map(route =>
+        drawScene(state, descriptors[route.key] ?? describe(route, true), true),
+      ),
+  );
 };
 
 const Tabs = ({ tabBar, ...props }) => {
-  const built = useNavigationBuilder(TabRouter, props);
-  const { state, descriptors, navigation } = built;
+  const { state, descriptors, navigation, render } = useNavigationBuilder(
+    TabRouter,
+    props,
+  );
 
-  return built.render(
+  return render(
     <>
-      {drawScenes(built, key => state.preloadedRouteKeys.includes(key))}
+      {state.routes.map(({ key }) =>
+        drawScene(
+          state,
+          descriptors[key],
+          state.preloadedRouteKeys.includes(key),
+        ),
+      )}
       {tabBar({ state, descriptors, navigation })}
     </>,
   );

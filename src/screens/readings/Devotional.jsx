@@ -6,6 +6,7 @@ import Pager from '../../components/common/Pager';
 import Screen from '../../components/common/Screen';
 import Segments from '../../components/common/Segments';
 import { useApp } from '../../context/AppContext';
+import { useToday } from '../../context/useCalendar.js';
 import { useFormat } from '../../context/useFormat.js';
 import { partAt, readingAfter } from '../../rules/readings/calendar.js';
 import DateButton from './components/DateButton';
@@ -21,7 +22,8 @@ const Devotional = ({ route }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { clock } = useApp();
-  const [middle, setMiddle] = useState(clock.today);
+  const today = useToday();
+  const [middle = today, setMiddle] = useState();
   const [page, setPage] = useState(() =>
     pageOf(route.params?.part ?? partAt(clock.now().getHours())),
   );

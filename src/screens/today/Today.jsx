@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import WeekStrip from '../../components/WeekStrip';
 import SyncStatus from '../../components/account/SyncStatus';
-import Later from '../../components/common/Later';
 import Screen from '../../components/common/Screen';
 import LockBanner from '../../components/focus/LockBanner';
 import { useApp } from '../../context/AppContext';
@@ -11,19 +10,18 @@ import { useLayout } from '../../context/useLayout.js';
 import DaySummary from './components/DaySummary';
 import Greeting from './components/Greeting';
 import HabitList from './components/HabitList';
-import ReadAhead from './components/ReadAhead';
-
-const READ_AHEAD_AFTER_MS = 900;
+import { useHabitPreload } from './components/useHabitPreload.js';
 
 const Today = () => {
   const { habits } = useApp();
   const { isWide } = useLayout();
-  const { today, recentDays, pending } = useStore(habits);
+  const { today, recentDays } = useStore(habits);
   const [pastDate, setPastDate] = useState(null);
   const dayOn = date => recentDays.find(each => each.date === date);
   const day = dayOn(pastDate) ?? dayOn(today);
   // Choosing the strip's first day slides it back to the others that can be ticked.
   const midWeek = recentDays[3].date;
+  useHabitPreload();
 
   return (
     <Screen header={<Greeting />}>
@@ -44,11 +42,6 @@ const Today = () => {
           <HabitList day={day} isToday={day.date === today} />
         </View>
       </View>
-      <Later ms={READ_AHEAD_AFTER_MS}>
-        {pending.map(kind => (
-          <ReadAhead key={kind} kind={kind} />
-        ))}
-      </Later>
     </Screen>
   );
 };

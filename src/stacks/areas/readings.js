@@ -2,10 +2,14 @@ import { ROUTES } from '../../constants/routes.js';
 import { lazyScreen } from '../lazyScreen';
 
 export const root = {
-  [ROUTES.devotional]: lazyScreen(
-    'devotional',
-    () => import('../../screens/readings/Devotional'),
-  ),
+  [ROUTES.devotional]: {
+    ...lazyScreen(
+      'devotional',
+      () => import('../../screens/readings/Devotional'),
+    ),
+    // The morning and the evening are each drawn ahead.
+    getId: ({ params }) => params?.part,
+  },
   [ROUTES.dailyVerse]: lazyScreen(
     'daily-verse',
     () => import('../../screens/readings/DailyVerse'),

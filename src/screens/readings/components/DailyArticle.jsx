@@ -14,7 +14,8 @@ import FinishButton from './FinishButton';
 const DailyArticle = ({ habit, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const [date, setDate] = useState(useToday());
+  const today = useToday();
+  const [date = today, setDate] = useState();
   const { data: entry, error, refetch } = useDailyReading(habit, date);
 
   return (

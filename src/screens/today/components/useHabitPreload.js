@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { HABIT_SCREENS } from '../../../constants/habits.js';
+import { useApp } from '../../../context/AppContext';
+import { useSpareMoments } from '../../../context/useSpareMoments.js';
+
+// Between the moments in which the tabs are drawn.
+const FIRST_AFTER_MS = 950;
+// Their screens do nothing until they are touched.
+const QUIET_HABITS = [
+  'verse',
+  'morning',
+  'evening',
+  'vocab',
+  'attribute',
+  'gratitude',
+];
+
+/** Draws the screens of today's undone readings and journal ahead of time. */
+export const useHabitPreload = () => {
+  const navigation = useNavigation();
+  const { habits, vault } = useApp();
+  const isUnlocked = useStore(vault, state => state.status === 'unlocked');
+  const pending = useStore(
+    habits,
+    useShallow(state => state.pending),
+  );
+
+  const listJobs = useCallback(
+    () =>
+      pending
+        .filter(kind => QUIET_HABITS.includes(kind))
+        .filter(kind => isUnlocked || kind !== 'gratitude')
+        .map(kind => () => navigation.preload(...HABIT_SCREENS[kind])),
+    [navigation, pending, isUnlocked],
+  );
+
+  useSpareMoments(listJobs, FIRST_AFTER_MS);
+};
