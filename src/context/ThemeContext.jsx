@@ -24,8 +24,8 @@ const ThemeContext = createContext(THEMES.light);
 export const useTheme = () => useContext(ThemeContext);
 
 /** Gives colour classes their values. A modal needs its own, being outside the page. */
-export const ThemeScope = ({ children }) => (
-  <View className="flex-1" style={useTheme().variables}>
+export const ThemeScope = ({ className = '', children }) => (
+  <View className={`flex-1 ${className}`} style={useTheme().variables}>
     {children}
   </View>
 );

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { MOTION_MS } from '../../constants/tokens.js';
 import { ThemeScope } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout.js';
 import Eased from './Eased';
+import { ClosedContext } from './QuickClosing';
+import { UNSEEN } from './unseen';
 
 const RISE = 32;
 const PANEL = { width: '100%', maxHeight: '85%' };
@@ -14,6 +16,7 @@ const SHORT_PANEL = { ...PANEL, maxHeight: '94%' };
 const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
   // The browser's Back can leave a tab, which stays mounted, with a sheet open.
   const isFocused = useIsFocused();
+  const isClosed = useContext(ClosedContext);
   const { isShort } = useLayout();
   const [translateY, setTranslateY] = useState(RISE);
   useEffect(() => {
@@ -31,7 +34,7 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <ThemeScope>
+      <ThemeScope className={isClosed ? UNSEEN : ''}>
         <Pressable
           aria-hidden
           tabIndex={-1}

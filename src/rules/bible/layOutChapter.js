@@ -1,6 +1,8 @@
 import { sumBy } from '../lists.js';
 
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+// The part of a line that is left beside poetry's indent.
+const POETRY_SHARE = 0.9;
 
 const groupByVerse = spans => {
   const groups = [];
@@ -101,7 +103,11 @@ export const openingOffset = (rows, verse, lineLength) => {
 
 /** The rows, `[first, end]`, that fill a screen of so many `lines` from `offset`. */
 export const screenful = (rows, offset, { lines, lineLength }) => {
-  const linesOf = row => Math.ceil((row.end - row.start) / lineLength);
+  const linesOf = row =>
+    Math.ceil(
+      (row.end - row.start) /
+        (lineLength * (row.kind === 'poetry' ? POETRY_SHARE : 1)),
+    );
   let first = rowIndexAt(rows, offset);
   let end = first + 1;
   let left = lines - (rows[first].end - offset) / lineLength;

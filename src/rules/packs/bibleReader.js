@@ -4,10 +4,14 @@ import { versesIn } from '../bible/references.js';
 
 const chapterOfVerse = ref => ref.slice(0, ref.lastIndexOf('.'));
 
-export const createBibleReader = ({ readPart, oncePerVersion }) => {
+export const createBibleReader = ({ open, readPart, oncePerVersion }) => {
   /** A chapter's blocks, in the translation's own numbering; none if it lacks the chapter. */
   const readChapter = async (id, chapterRef) =>
     (await readPart(id, chapterRef)) ?? [];
+
+  /** Readies neighbouring chapters, one of which is about to be read. */
+  const readyChapters = async (id, chapters) =>
+    (await open(id)).readAhead(chapters[0], chapters.at(-1));
 
   const readNumbering = oncePerVersion(async id =>
     createNumbering(await readPart(id, 'numbering')),
@@ -41,5 +45,5 @@ export const createBibleReader = ({ readPart, oncePerVersion }) => {
     });
   };
 
-  return { readChapter, readNumbering, readTexts, readPassage };
+  return { readChapter, readyChapters, readNumbering, readTexts, readPassage };
 };

@@ -60,6 +60,22 @@ export const openPack = async readRange => {
     offsets.push(offsets[place] + lengths[place]);
   });
 
+  let ahead = { offset: 0, bytes: new Uint8Array() };
+
+  /** Reads the parts from one key to another before they are asked for, in place of the last such. */
+  const readAhead = async (firstKey, lastKey) => {
+    const offset = offsets[places.get(firstKey)];
+    const end = offsets[places.get(lastKey) + 1];
+    ahead = { offset, bytes: await readRange(offset, end - offset) };
+  };
+
+  const readAt = (offset, count) => {
+    const from = offset - ahead.offset;
+    return from >= 0 && from + count <= ahead.bytes.length
+      ? ahead.bytes.subarray(from, from + count)
+      : readRange(offset, count);
+  };
+
   /** A raw part, or `length` bytes of it from `start`; null if there is none. */
   const readBytes = async (key, start = 0, length = Infinity) => {
     const place = places.get(key);
@@ -67,9 +83,7 @@ export const openPack = async readRange => {
       return null;
     }
     const count = Math.min(length, lengths[place] - start);
-    return count > 0
-      ? readRange(offsets[place] + start, count)
-      : new Uint8Array();
+    return count > 0 ? readAt(offsets[place] + start, count) : new Uint8Array();
   };
 
   /** A JSON part; null if there is none. */
@@ -78,5 +92,12 @@ export const openPack = async readRange => {
     return bytes && JSON.parse(utf8toString(inflateSync(bytes)));
   };
 
-  return { meta, keys, has: key => places.has(key), read, readBytes };
+  return {
+    meta,
+    keys,
+    has: key => places.has(key),
+    read,
+    readBytes,
+    readAhead,
+  };
 };

@@ -27,7 +27,7 @@ export const createPackReader = ({ packFiles, findEntry }) => {
   return {
     open,
     ...createPackSearch({ open }),
-    ...createBibleReader({ readPart, oncePerVersion }),
+    ...createBibleReader({ open, readPart, oncePerVersion }),
     ...createStudyReader({ readPart, oncePerVersion }),
   };
 };

@@ -1,3 +1,5 @@
+import { PARTS } from '../search/indexFormat.js';
+
 /** Searches installed packs. One index is open at a time, which bounds the memory held. */
 export const createPackSearch = ({ open }) => {
   let latest = null;
@@ -12,5 +14,12 @@ export const createPackSearch = ({ open }) => {
     return latest.index.search(text, options);
   };
 
-  return { search };
+  /** Reads what a search for words needs, before the first is typed. */
+  const readySearch = async id => {
+    await (await open(id)).readAhead(PARTS.words, PARTS.documents);
+    // The patterns that know every alphabet are compiled on their first use.
+    await search(id, 'and “and”');
+  };
+
+  return { search, readySearch };
 };

@@ -2,7 +2,7 @@ import ReaderView from '../../components/reader/ReaderView';
 import { useReaderPrefs } from '../../components/reader/useReaderPrefs.js';
 
 // Long enough for a new chapter to be drawn first.
-const SAVE_AFTER_MS = 100;
+const SAVE_AFTER_MS = 300;
 
 /** The Bible tab, which opens where the reader left off. */
 const Reader = () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Header from '../../components/common/Header';
@@ -11,6 +11,12 @@ import SearchResults from './components/SearchResults';
 import SearchScope from './components/SearchScope';
 import { useTypedRefs } from './components/useTypedRefs.js';
 import { useVerseSearch } from './components/useVerseSearch.js';
+
+const SearchHeader = memo(({ title }) => (
+  <Header title={title}>
+    <TranslationPill />
+  </Header>
+));
 
 const Search = () => {
   const { t } = useTranslation();
@@ -33,9 +39,7 @@ const Search = () => {
       scrolls={false}
       header={
         <View className="gap-1">
-          <Header title={t('common.search')}>
-            <TranslationPill />
-          </Header>
+          <SearchHeader title={t('common.search')} />
           <SearchField
             label={t('bible.search.field')}
             value={text}

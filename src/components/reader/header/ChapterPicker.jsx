@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TESTAMENTS } from '../../../constants/canon.js';
+import { useApp } from '../../../context/AppContext';
 import { useLayout } from '../../../context/useLayout.js';
 import Grid from '../../common/Grid';
 import IconButton from '../../common/IconButton';
@@ -20,8 +21,12 @@ const topWithin = (element, ancestor) =>
     : 0;
 
 /** The translation's books and then a book's chapters, each opened at the present one. */
-const ChapterPicker = ({ reading: { chapter, chapters, go }, onClose }) => {
+const ChapterPicker = ({
+  reading: { translation, chapter, chapters, go },
+  onClose,
+}) => {
   const { t } = useTranslation();
+  const { library } = useApp();
   const { width, height, isTablet } = useLayout();
   const [book, setBook] = useState(null);
   const [scroller, content, current] = [useRef(), useRef(), useRef()];
@@ -54,11 +59,17 @@ const ChapterPicker = ({ reading: { chapter, chapters, go }, onClose }) => {
       onPress: () => pick(ref),
     });
 
+  const openBook = code => {
+    setBook(code);
+    // What fails here fails again when the chapter is read, which reports it.
+    library.readyChapters(translation, chaptersOf(code)).catch(() => {});
+  };
+
   const bookCell = code =>
     cell(code, chapter.startsWith(code), {
       text: t(`canon.${code}`),
       onPress: () =>
-        chaptersOf(code).length > 1 ? setBook(code) : pick(`${code}.1`),
+        chaptersOf(code).length > 1 ? openBook(code) : pick(`${code}.1`),
     });
 
   const testament = ([name, books]) =>

@@ -12,6 +12,7 @@ import { useFormat } from '../../../context/useFormat.js';
 import { useLayout } from '../../../context/useLayout.js';
 import IconButton from '../../common/IconButton';
 import MenuPill from '../../common/MenuPill';
+import QuickClosing from '../../common/QuickClosing';
 import { usePush } from '../../scripture/usePush.js';
 import ChapterPicker from './ChapterPicker';
 import ReaderOptions from './ReaderOptions';
@@ -77,9 +78,11 @@ const ReaderHeader = ({ leading, reading, panes }) => {
           onPress={() => setSheet('options')}
         />
       </View>
-      {sheet === 'chapter' && (
-        <ChapterPicker reading={reading} onClose={close} />
-      )}
+      <QuickClosing>
+        {sheet === 'chapter' && (
+          <ChapterPicker reading={reading} onClose={close} />
+        )}
+      </QuickClosing>
       {sheet === 'options' && (
         <ReaderOptions tools={tools.slice(shown)} onClose={close} />
       )}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { UNSEEN } from '../../common/unseen';
 import { usePainted } from '../../common/usePainted.js';
 
 /** Taking a long chapter down is slow, so a child with a new key is shown first. */
@@ -10,7 +11,7 @@ const PageTurn = ({ children: page }) => {
       key={each.key}
       collapsable={false}
       aria-hidden={each !== page}
-      className={`absolute inset-0 ${each === page ? '' : 'opacity-0 web:[content-visibility:hidden]'}`}
+      className={`absolute inset-0 ${each === page ? '' : UNSEEN}`}
     >
       {each}
     </View>

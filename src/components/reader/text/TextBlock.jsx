@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
+import { View, Text as Words } from 'react-native';
 import Text from '../../common/Text';
 import CitingText from './CitingText';
 import VerseNumber from './VerseNumber';
@@ -37,7 +37,13 @@ const TextBlock = ({
   const words = runs.map((run, at) => (
     <Fragment key={at}>
       {at > 0 && ' '}
-      {run.isFirst && !(hangs && at === 0) && numberOf(at)}
+      {run.isFirst && !(hangs && at === 0) && (
+        // A browser would break the line after a button, and leave the number behind.
+        <Words className="web:whitespace-nowrap">
+          {numberOf(at)}
+          {'\u202f'}
+        </Words>
+      )}
       <VerseWords run={run} mark={marks[at]} look={look} taps={taps} />
     </Fragment>
   ));
@@ -94,14 +100,14 @@ const TextBlock = ({
       }
       return (
         <View
-          className={`pt-1 ${look.isRtl ? 'flex-row-reverse' : 'flex-row'}`}
+          className={`items-baseline pt-1 ${look.isRtl ? 'flex-row-reverse' : 'flex-row'}`}
         >
-          <Text
-            variant="reading"
-            style={[look.type.style, { minWidth: margin }]}
+          <View
+            className={look.isRtl ? 'items-end' : 'items-start'}
+            style={{ minWidth: margin }}
           >
             {numberOf(0)}
-          </Text>
+          </View>
           {line('flex-1')}
         </View>
       );

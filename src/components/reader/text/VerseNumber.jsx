@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import { MOST_TEXT_SCALE } from '../../../constants/tokens.js';
 
 /** The number is also how a keyboard or a screen reader reaches the verse's menu. */
 const VerseNumber = ({
@@ -15,20 +16,17 @@ const VerseNumber = ({
   ];
   const tone = hasNote ? 'text-leaf' : 'text-inkSoft';
 
-  // A browser would break the line after a button, and leave the number behind.
   return (
-    <Text className="web:whitespace-nowrap">
-      <Text
-        role="button"
-        aria-label={label.filter(Boolean).join(', ')}
-        aria-current={isOpened || undefined}
-        onPress={() => taps.verse(verse)}
-        className={`rounded font-uiBold web:leading-snug ${isOpened ? 'bg-leaf text-onFill' : tone}`}
-        style={look.smallType}
-      >
-        {`\u202f${verse.number}${hasNote ? '•' : ''}\u202f`}
-      </Text>
-      {'\u202f'}
+    <Text
+      role="button"
+      aria-label={label.filter(Boolean).join(', ')}
+      aria-current={isOpened || undefined}
+      onPress={() => taps.verse(verse)}
+      className={`rounded font-uiBold web:leading-snug ${isOpened ? 'bg-leaf text-onFill' : tone}`}
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      style={look.smallType}
+    >
+      {`\u202f${verse.number}${hasNote ? '•' : ''}\u202f`}
     </Text>
   );
 };

@@ -1,10 +1,4 @@
-import {
-  startTransition,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useLayout } from '../../../context/useLayout.js';
 import {
   openingOffset,
@@ -15,6 +9,8 @@ import { createScroller } from './chapterScroller.js';
 // A letter's width, as a share of the text size.
 const LETTER_WIDTH = 0.5;
 const REST_AFTER_MS = 120;
+const ROWS_AT_ONCE = 24;
+const PAUSE_MS = 10;
 const SETTLE_MS = 200;
 // For this long after a touch, scrolling is the reader's own and nothing overrides it.
 const HAND_MS = 3000;
@@ -46,23 +42,29 @@ export const useChapterScroll = ({
       scroller: createScroller(offset),
       firstRows: screenful(rows, offset, {
         lineLength,
-        lines: height / (lineHeight * fontScale),
+        lines: (height - frame.paddingTop) / (lineHeight * fontScale),
       }),
     };
   });
 
-  const [isWhole, setIsWhole] = useState(false);
-  const latest = useRef({ touchedAt: -Infinity, viewHeight: height }).current;
+  const [reach, setReach] = useState(0);
+  const first = Math.max(firstRows[0] - reach, 0);
+  const end = Math.min(firstRows[1] + reach, rows.length);
+  const isWhole = first === 0 && end === rows.length;
+  // A few rows at a time, since a tap waits for the rows that are being drawn.
   useEffect(() => {
     const timer = setTimeout(
-      () => startTransition(() => setIsWhole(true)),
-      REST_AFTER_MS,
+      () => setReach(isWhole ? Infinity : reach + ROWS_AT_ONCE),
+      reach === 0 ? REST_AFTER_MS : PAUSE_MS,
     );
-    return () => [timer, latest.settling].forEach(id => clearTimeout(id));
-  }, [latest]);
+    return () => clearTimeout(timer);
+  }, [reach, isWhole]);
+
+  const latest = useRef({ touchedAt: -Infinity, viewHeight: height }).current;
+  useEffect(() => () => clearTimeout(latest.settling), [latest]);
   useLayoutEffect(
     () => scroller.onRows(rows),
-    [scroller, rows, isWhole, look, width],
+    [scroller, rows, reach, look, width],
   );
 
   const isInHand = () => Date.now() - latest.touchedAt < HAND_MS;
@@ -93,7 +95,7 @@ export const useChapterScroll = ({
 
   return {
     isWhole,
-    range: isWhole ? [0, rows.length] : firstRows,
+    range: [first, end],
     rowRef: scroller.rowRef,
     reveal: verse => {
       latest.touchedAt = -Infinity;

@@ -43,10 +43,8 @@ const SearchResults = ({ found, error, refetch, fetchNextPage, typedRefs }) => {
       />
     );
 
-  // A list draws its first rows at once only when it mounts with them.
   return (
     <ColumnList
-      key={found?.count > 0}
       ref={list}
       data={found?.verses}
       renderItem={renderVerse}

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useApp } from '../../../context/AppContext';
 import {
   useInstalledPacks,
@@ -13,10 +13,13 @@ const LATER_PAGES = 30;
 const KEEP_MS = 10000;
 
 const readPage = async (library, { id, language }, { text, scope, start }) => {
+  const searching = library.search(id, text, { isTyping: true });
   const [everywhere, { count, clauses, keys, groups }, numbering] =
     await Promise.all([
-      library.search(id, text, { isTyping: true }),
-      library.search(id, text, { isTyping: true, within: booksIn(scope) }),
+      searching,
+      scope === 'wholeBible'
+        ? searching
+        : library.search(id, text, { isTyping: true, within: booksIn(scope) }),
       library.readNumbering(id),
     ]);
   const end = start + (start === 0 ? FIRST_PAGE : LATER_PAGES);
@@ -60,6 +63,11 @@ export const useVerseSearch = (text, scope) => {
     staleTime: Infinity,
     gcTime: KEEP_MS,
   });
+
+  useEffect(() => {
+    // What fails here fails again in the search, which reports it.
+    library.readySearch(id).catch(() => {});
+  }, [library, id]);
 
   const found = useMemo(
     () =>
