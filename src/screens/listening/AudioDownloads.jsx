@@ -1,5 +1,4 @@
 import { faHeadphones } from '@fortawesome/free-solid-svg-icons';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import Header from '../../components/common/Header';
+import LongList from '../../components/common/LongList';
 import Screen from '../../components/common/Screen';
 import Skeleton from '../../components/common/Skeleton';
 import Text from '../../components/common/Text';
@@ -55,7 +55,7 @@ const AudioDownloads = () => {
       scrolls={false}
       header={<Header title={t('listening.downloads.title')} />}
     >
-      <FlashList
+      <LongList
         data={rows}
         renderItem={renderRow}
         keyExtractor={({ entry, recordings }) => entry.id + recordings.book}

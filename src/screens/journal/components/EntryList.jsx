@@ -3,17 +3,9 @@ import LongList from '../../../components/common/LongList';
 import EntryCard from './EntryCard';
 
 /** Draws only the entries in view, so that only their photos are fetched and opened. */
-const EntryList = ({
-  entries,
-  firstCount = 5,
-  padding,
-  header,
-  footer,
-  ...card
-}) => (
+const EntryList = ({ entries, padding, header, footer, ...card }) => (
   <LongList
     data={entries}
-    initialNumToRender={firstCount}
     keyExtractor={entry => entry.id}
     renderItem={({ item }) => (
       <View className="pb-2">

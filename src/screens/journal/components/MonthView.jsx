@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Card from '../../../components/common/Card';
@@ -66,7 +66,6 @@ const MonthView = ({ column }) => {
   const list = (
     <EntryList
       entries={shown}
-      firstCount={isWide ? undefined : 1}
       padding={isWide ? { ...content, paddingLeft: HALF_GAP } : content}
       header={
         <>
@@ -113,4 +112,4 @@ const MonthView = ({ column }) => {
   );
 };
 
-export default MonthView;
+export default memo(MonthView);
