@@ -1,4 +1,5 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { pickTranslation } from '../rules/bible/translations.js';
@@ -45,3 +46,14 @@ export const usePassages = (translation, refs = []) => {
 
 export const usePassage = (translation, ref) =>
   usePassages(translation, [ref])[0];
+
+/** Calls `ready(library, signal)`, and aborts the signal when `ready` changes or the screen goes. */
+export const useReadAhead = ready => {
+  const { library } = useApp();
+  useEffect(() => {
+    const wanted = new AbortController();
+    // What fails here fails again in the read itself, which reports it.
+    ready(library, wanted.signal)?.catch(() => {});
+    return () => wanted.abort();
+  }, [library, ready]);
+};

@@ -59,3 +59,12 @@ test.each([
     );
   expect(lost).toEqual([]);
 });
+
+test('a verse has the same English reference by its number', () => {
+  for (const [chapter, count] of Object.entries(hebrew.verseCounts)) {
+    const numbers = Array.from({ length: count }, (_, index) => index + 1);
+    expect(numbers.map(hebrew.englishVersesIn(chapter))).toEqual(
+      numbers.map(number => hebrew.toEnglish(`${chapter}.${number}`)),
+    );
+  }
+});

@@ -132,3 +132,14 @@ test('a name is found with or without the hyphen that the text gives it', async 
   });
   expect((await index.search('"at bethel"')).keys()).toEqual(['line.3']);
 });
+
+test('a phrase is found on either side of a very common word', async () => {
+  const texts = ['amen first', 'so amen '.repeat(11000), 'last amen so last'];
+  const index = await indexOf(documentsOf(texts), 'en');
+  const find = async phrase => (await index.search(`"${phrase}"`)).keys();
+  expect(await find('amen first')).toEqual(['line.1']);
+  expect(await find('amen so')).toEqual(['line.2', 'line.3']);
+  expect(await find('last amen')).toEqual(['line.3']);
+  expect(await find('so amen so amen first')).toEqual([]);
+  expect(await find('so last amen')).toEqual([]);
+});

@@ -9,9 +9,9 @@ export const createBibleReader = ({ open, readPart, oncePerVersion }) => {
   const readChapter = async (id, chapterRef) =>
     (await readPart(id, chapterRef)) ?? [];
 
-  /** Readies neighbouring chapters, one of which is about to be read. */
-  const readyChapters = async (id, chapters) =>
-    (await open(id)).readAhead(chapters[0], chapters.at(-1));
+  /** Holds neighbouring chapters, one of which is about to be read, until `signal` aborts. */
+  const readyChapters = async (id, chapters, signal) =>
+    (await open(id)).readAhead(chapters[0], chapters.at(-1), signal);
 
   const readNumbering = oncePerVersion(async id =>
     createNumbering(await readPart(id, 'numbering')),

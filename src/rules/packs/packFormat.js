@@ -60,20 +60,26 @@ export const openPack = async readRange => {
     offsets.push(offsets[place] + lengths[place]);
   });
 
-  let ahead = { offset: 0, bytes: new Uint8Array() };
+  const stretches = new Set();
 
-  /** Reads the parts from one key to another before they are asked for, in place of the last such. */
-  const readAhead = async (firstKey, lastKey) => {
-    const offset = offsets[places.get(firstKey)];
+  /** Holds the parts from one key to another in memory, until `signal` aborts. */
+  const readAhead = async (firstKey, lastKey, signal) => {
+    const start = offsets[places.get(firstKey)];
     const end = offsets[places.get(lastKey) + 1];
-    ahead = { offset, bytes: await readRange(offset, end - offset) };
+    const stretch = { start, end, bytes: await readRange(start, end - start) };
+    if (!signal.aborted) {
+      stretches.add(stretch);
+      signal.addEventListener('abort', () => stretches.delete(stretch));
+    }
   };
 
   const readAt = (offset, count) => {
-    const from = offset - ahead.offset;
-    return from >= 0 && from + count <= ahead.bytes.length
-      ? ahead.bytes.subarray(from, from + count)
-      : readRange(offset, count);
+    for (const { start, end, bytes } of stretches) {
+      if (offset >= start && offset + count <= end) {
+        return bytes.subarray(offset - start, offset - start + count);
+      }
+    }
+    return readRange(offset, count);
   };
 
   /** A raw part, or `length` bytes of it from `start`; null if there is none. */
@@ -99,5 +105,6 @@ export const openPack = async readRange => {
     read,
     readBytes,
     readAhead,
+    bytesAhead: () => sumBy([...stretches], ({ bytes }) => bytes.length),
   };
 };

@@ -14,9 +14,10 @@ export const createPackSearch = ({ open }) => {
     return latest.index.search(text, options);
   };
 
-  /** Reads what a search for words needs, before the first is typed. */
-  const readySearch = async id => {
-    await (await open(id)).readAhead(PARTS.words, PARTS.documents);
+  /** Holds a Bible's text and word lists until `signal` aborts, so that a key waits for no read. */
+  const readySearch = async (id, signal) => {
+    const pack = await open(id);
+    await pack.readAhead(pack.keys[0], PARTS.documents, signal);
     // The patterns that know every alphabet are compiled on their first use.
     await search(id, 'and “and”');
   };

@@ -8,10 +8,13 @@ import {
   lowerBound,
 } from './numberSets.js';
 
-const CACHE_BYTES = 3 * 1024 * 1024;
+// The cache shares this with what the pack has read ahead, but keeps some for itself.
+const MOST_BYTES = 4000000;
+const LEAST_CACHE_BYTES = 500000;
 // Roughly what an entry weighs besides its bytes, and what JSON grows by when parsed.
 const ENTRY_BYTES = 512;
 const JSON_GROWTH = 3;
+const COMMON_FROM = 10000;
 const AFTER_EVERY_LETTER = '\uffff';
 
 // Copied, because the bytes need not start where a wider number may.
@@ -24,7 +27,10 @@ export const openIndexReader = async pack => {
 
   const cached = (name, load) => {
     if (!cache.has(name)) {
-      if (heldBytes > CACHE_BYTES) {
+      if (
+        heldBytes > LEAST_CACHE_BYTES &&
+        heldBytes + pack.bytesAhead() > MOST_BYTES
+      ) {
         cache.clear();
         heldBytes = 0;
       }
@@ -103,8 +109,12 @@ export const openIndexReader = async pack => {
     const words = await readTerm('places', term);
     const room = new Uint32Array(sumBy(words, bytes => bytes.length));
     const count = words.reduce((at, bytes) => decodePlaces(bytes, room, at), 0);
-    const places = hold(room.slice(0, count));
-    return words.length > 1 ? places.sort() : places;
+    const list = hold(room.slice(0, count));
+    const last = (words.length > 1 ? list.sort() : list).at(-1);
+    // A very common word is quicker to look for in a bitmap.
+    return count > COMMON_FROM
+      ? { list, bitmap: hold(addToBitmap(emptyBitmap(last + 1), { list })) }
+      : { list };
   };
 
   const byTerm = (part, load) => term =>

@@ -65,14 +65,15 @@ export const keepListed = (few, many, shift = 0) => {
   return kept.subarray(0, count);
 };
 
-const keepMapped = (list, bitmap) => {
+/** The numbers of `list` that, with `shift` added, are in the bitmap. */
+export const keepMapped = (list, bitmap, shift = 0) => {
   const { length } = list;
   const kept = new list.constructor(length);
   let count = 0;
   for (let at = 0; at < length; at++) {
-    const number = list[at];
+    const number = list[at] + shift;
     if (bitmap[number >> 5] & (1 << number)) {
-      kept[count++] = number;
+      kept[count++] = number - shift;
     }
   }
   return kept.subarray(0, count);
@@ -107,7 +108,7 @@ export const intersect = sets => {
     return listBits(bitmaps.reduce(commonBits));
   }
   return bitmaps.reduce(
-    keepMapped,
+    (kept, bitmap) => keepMapped(kept, bitmap),
     lists
       .sort((a, b) => a.length - b.length)
       .reduce((few, many) => keepListed(few, many)),

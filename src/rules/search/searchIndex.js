@@ -1,6 +1,6 @@
 import { sumBy } from '../lists.js';
 import { openIndexReader } from './indexReader.js';
-import { intersect, keepListed, lowerBound } from './numberSets.js';
+import { intersect, keepListed, keepMapped, lowerBound } from './numberSets.js';
 import { parseQuery } from './query.js';
 
 const ENDS_A_WORD = /[\s"“”«»*]$/;
@@ -19,18 +19,24 @@ const documentsAt = (places, starts) => {
 };
 
 // The rarest word's places are kept where each other word stands at its distance.
+// Bitmaps go first, as they are the quickest to ask.
 const findPhrase = async (reader, terms) => {
   const [starts, ...lists] = await Promise.all([
     reader.readStarts(),
     ...terms.map(reader.placesOf),
   ]);
   const [rarest, ...others] = lists
-    .map((places, step) => ({ places, step }))
-    .sort((a, b) => a.places.length - b.places.length);
-  const found = others.reduce(
-    (kept, { places, step }) => keepListed(kept, places, step - rarest.step),
-    rarest.places,
-  );
+    .map(({ list, bitmap }, step) => ({ list, bitmap, step }))
+    .sort((a, b) => a.list.length - b.list.length);
+  const found = others
+    .sort((a, b) => !a.bitmap - !b.bitmap)
+    .reduce(
+      (kept, { list, bitmap, step }) =>
+        bitmap
+          ? keepMapped(kept, bitmap, step - rarest.step)
+          : keepListed(kept, list, step - rarest.step),
+      rarest.list,
+    );
   return { list: documentsAt(found, starts) };
 };
 

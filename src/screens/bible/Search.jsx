@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
+import Trailing from '../../components/common/Trailing';
 import TranslationPill from '../../components/reader/header/TranslationPill';
 import { usePush } from '../../components/scripture/usePush.js';
 import { ROUTES } from '../../constants/routes.js';
@@ -47,11 +48,13 @@ const Search = () => {
             onSubmitEditing={submit}
             autoFocus
           />
-          <SearchScope
-            value={scope}
-            counts={search.found?.counts}
-            onChange={setScope}
-          />
+          <Trailing>
+            <SearchScope
+              value={scope}
+              counts={search.found?.counts}
+              onChange={setScope}
+            />
+          </Trailing>
         </View>
       }
     >

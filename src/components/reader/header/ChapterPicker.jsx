@@ -1,10 +1,10 @@
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TESTAMENTS } from '../../../constants/canon.js';
-import { useApp } from '../../../context/AppContext';
 import { useLayout } from '../../../context/useLayout.js';
+import { useReadAhead } from '../../../context/useLibrary.js';
 import Grid from '../../common/Grid';
 import IconButton from '../../common/IconButton';
 import Sheet from '../../common/Sheet';
@@ -26,12 +26,22 @@ const ChapterPicker = ({
   onClose,
 }) => {
   const { t } = useTranslation();
-  const { library } = useApp();
   const { width, height, isTablet } = useLayout();
   const [book, setBook] = useState(null);
   const [scroller, content, current] = [useRef(), useRef(), useRef()];
-  const chaptersOf = code => chapters.filter(ref => ref.startsWith(code));
+  const chaptersOf = useCallback(
+    code => chapters.filter(ref => ref.startsWith(code)),
+    [chapters],
+  );
   const present = new Set(chapters.map(ref => ref.slice(0, 3)));
+
+  useReadAhead(
+    useCallback(
+      (library, signal) =>
+        book && library.readyChapters(translation, chaptersOf(book), signal),
+      [translation, chaptersOf, book],
+    ),
+  );
 
   const showCurrent = () => {
     const y = topWithin(current.current, content.current) - height / 3;
@@ -59,17 +69,11 @@ const ChapterPicker = ({
       onPress: () => pick(ref),
     });
 
-  const openBook = code => {
-    setBook(code);
-    // What fails here fails again when the chapter is read, which reports it.
-    library.readyChapters(translation, chaptersOf(code)).catch(() => {});
-  };
-
   const bookCell = code =>
     cell(code, chapter.startsWith(code), {
       text: t(`canon.${code}`),
       onPress: () =>
-        chaptersOf(code).length > 1 ? openBook(code) : pick(`${code}.1`),
+        chaptersOf(code).length > 1 ? setBook(code) : pick(`${code}.1`),
     });
 
   const testament = ([name, books]) =>

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import Chip from '../../../components/common/Chip';
 import ChipStrip from '../../../components/common/ChipStrip';
 import ChoiceSheet from '../../../components/common/ChoiceSheet';
-import { usePainted } from '../../../components/common/usePainted.js';
 import { BOOKS } from '../../../constants/canon.js';
 import { useFormat } from '../../../context/useFormat.js';
 import { WIDE_SCOPES, countIn } from '../../../rules/search/scopes.js';
 
-const ScopeChips = memo(({ value, counts, onChange }) => {
+/** Limits a search to a testament or a book, and shows how many verses each has. */
+const SearchScope = ({ value, counts, onChange }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [isPicking, setIsPicking] = useState(false);
@@ -56,12 +56,6 @@ const ScopeChips = memo(({ value, counts, onChange }) => {
       )}
     </View>
   );
-});
+};
 
-/** Limits a search to a testament or a book, and shows how many verses each has. */
-const SearchScope = ({ counts, ...props }) => (
-  // The verses are drawn first.
-  <ScopeChips counts={usePainted(counts)} {...props} />
-);
-
-export default SearchScope;
+export default memo(SearchScope);

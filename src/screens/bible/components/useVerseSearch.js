@@ -1,8 +1,9 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useApp } from '../../../context/AppContext';
 import {
   useInstalledPacks,
+  useReadAhead,
   useReadingTranslation,
 } from '../../../context/useLibrary.js';
 import { booksIn } from '../../../rules/search/scopes.js';
@@ -64,10 +65,9 @@ export const useVerseSearch = (text, scope) => {
     gcTime: KEEP_MS,
   });
 
-  useEffect(() => {
-    // What fails here fails again in the search, which reports it.
-    library.readySearch(id).catch(() => {});
-  }, [library, id]);
+  useReadAhead(
+    useCallback((packs, signal) => packs.readySearch(id, signal), [id]),
+  );
 
   const found = useMemo(
     () =>
