@@ -12,11 +12,16 @@ const RISE = 32;
 const PANEL = { width: '100%', maxHeight: '85%' };
 const SHORT_PANEL = { ...PANEL, maxHeight: '94%' };
 
+const Layer = ({ children }) => (
+  <ThemeScope className={useContext(ClosedContext) ? UNSEEN : ''}>
+    {children}
+  </ThemeScope>
+);
+
 /** The scrim and rising panel under Sheet and Dialog. Mount it to open it. */
 const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
   // The browser's Back can leave a tab, which stays mounted, with a sheet open.
   const isFocused = useIsFocused();
-  const isClosed = useContext(ClosedContext);
   const { isShort } = useLayout();
   const [translateY, setTranslateY] = useState(RISE);
   useEffect(() => {
@@ -34,7 +39,7 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <ThemeScope className={isClosed ? UNSEEN : ''}>
+      <Layer>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -62,7 +67,7 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
             </Eased>
           </View>
         </KeyboardAvoidingView>
-      </ThemeScope>
+      </Layer>
     </Modal>
   );
 };

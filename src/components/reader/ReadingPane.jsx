@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { LAYOUT } from '../../constants/tokens.js';
 import { useLayout } from '../../context/useLayout.js';
+import Trailing from '../common/Trailing';
 import Tuck from '../common/Tuck';
 import ReaderDock from './ReaderDock';
 import ReaderHeader from './header/ReaderHeader';
@@ -55,15 +56,17 @@ const ReadingPane = ({
 
   return (
     <View className="overflow-hidden" style={panes.textFrame}>
-      <Tuck isTucked={isTucked} distance={-headerHeight} style={HEADER}>
-        <View
-          className="bg-page px-4"
-          onLayout={measureHeader}
-          onFocus={() => setTuckedVisit(null)}
-        >
-          <ReaderHeader leading={leading} reading={reading} panes={panes} />
-        </View>
-      </Tuck>
+      <Trailing>
+        <Tuck isTucked={isTucked} distance={-headerHeight} style={HEADER}>
+          <View
+            className="bg-page px-4"
+            onLayout={measureHeader}
+            onFocus={() => setTuckedVisit(null)}
+          >
+            <ReaderHeader leading={leading} reading={reading} panes={panes} />
+          </View>
+        </Tuck>
+      </Trailing>
       <View className="flex-1 overflow-hidden">
         <ChapterSwipe reading={reading}>
           {reading.text?.verses.length > 0 ? (
@@ -87,23 +90,25 @@ const ReadingPane = ({
             <NoText reading={reading} frame={frame} />
           )}
         </ChapterSwipe>
-        {bar && (
-          <View
-            pointerEvents="box-none"
-            className="absolute inset-x-4"
-            style={{ bottom: floor }}
-          >
-            <Tuck isTucked={isTucked} distance={floor + barHeight}>
-              <View
-                pointerEvents="box-none"
-                className="w-full max-w-[696px] self-center pb-2"
-                onLayout={measureBar}
-              >
-                {bar}
-              </View>
-            </Tuck>
-          </View>
-        )}
+        <Trailing>
+          {bar && (
+            <View
+              pointerEvents="box-none"
+              className="absolute inset-x-4"
+              style={{ bottom: floor }}
+            >
+              <Tuck isTucked={isTucked} distance={floor + barHeight}>
+                <View
+                  pointerEvents="box-none"
+                  className="w-full max-w-[696px] self-center pb-2"
+                  onLayout={measureBar}
+                >
+                  {bar}
+                </View>
+              </Tuck>
+            </View>
+          )}
+        </Trailing>
       </View>
       {footer && (
         <View

@@ -8,13 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ROUTES } from '../../../constants/routes.js';
 import { HEADER_TEXT_SCALE } from '../../../constants/tokens.js';
-import { useFormat } from '../../../context/useFormat.js';
 import { useLayout } from '../../../context/useLayout.js';
 import IconButton from '../../common/IconButton';
-import MenuPill from '../../common/MenuPill';
-import QuickClosing from '../../common/QuickClosing';
 import { usePush } from '../../scripture/usePush.js';
-import ChapterPicker from './ChapterPicker';
+import PassagePill from './PassagePill';
 import ReaderOptions from './ReaderOptions';
 import TranslationPill from './TranslationPill';
 
@@ -25,10 +22,7 @@ const ReaderHeader = ({ leading, reading, panes }) => {
   const { t } = useTranslation();
   const push = usePush();
   const { fontScale } = useLayout();
-  const [sheet, setSheet] = useState(null);
-  const close = () => setSheet(null);
-  const passage = useFormat().ref(reading.chapter);
-  const [, book, number] = /^(.+?)(?: (\d+))?$/.exec(passage);
+  const [hasOptions, setHasOptions] = useState(false);
 
   const tools = [
     {
@@ -56,12 +50,7 @@ const ReaderHeader = ({ leading, reading, panes }) => {
     <View className="min-h-14 flex-row items-center">
       {leading && <View className="-ml-1 mr-1">{leading}</View>}
       <View className="flex-1 flex-row gap-1.5 pr-0.5">
-        <MenuPill
-          label={book}
-          suffix={number}
-          name={t('bible.pickPassage', { passage })}
-          onPress={() => setSheet('chapter')}
-        />
+        <PassagePill reading={reading} />
         <TranslationPill />
       </View>
       {tools
@@ -75,16 +64,14 @@ const ReaderHeader = ({ leading, reading, panes }) => {
           kind="bare"
           icon={faEllipsisVertical}
           label={t('bible.options.title')}
-          onPress={() => setSheet('options')}
+          onPress={() => setHasOptions(true)}
         />
       </View>
-      <QuickClosing>
-        {sheet === 'chapter' && (
-          <ChapterPicker reading={reading} onClose={close} />
-        )}
-      </QuickClosing>
-      {sheet === 'options' && (
-        <ReaderOptions tools={tools.slice(shown)} onClose={close} />
+      {hasOptions && (
+        <ReaderOptions
+          tools={tools.slice(shown)}
+          onClose={() => setHasOptions(false)}
+        />
       )}
     </View>
   );
