@@ -22,11 +22,11 @@ const THIRD_PERSON = words(`
 
 // Verbs that occur with -est.
 const SECOND_PERSON = words(`
-  behold believe belong bend bleed call carry change choose come contend crave dare
-  deserve desire do dream dwell fall feed feel forgive gad get glory go hear hold
-  know lack lie live long look love magnify need owe pass profess put reach read
-  remember renew require say see sleep speak stand think wait wake walk want wave
-  weep`);
+  ask behold believe belong bend bleed call carry change choose come contend crave
+  dare deserve desire die do dream dwell fall feed feel forgive gad get glory go hear
+  hold know lack lie live long look love magnify need owe pass profess put reach read
+  remember renew require say see seek sleep speak stand think wait wake walk want
+  wave weep`);
 
 const DOUBLING = words(
   'acquit blot forget gad get put run set shut sit skim win',
@@ -79,5 +79,5 @@ export const BEFORE_THE_NOUN_ART = words('heavenly his no rarest the');
 // A command drops its pronoun: "be thou exalted", "praise ye the Lord".
 export const COMMANDS = words(`
   be believe brook come cry do dwell enter fear fly follow gather go help hold hope
-  keep know learn leave marvel meet open praise quicken rest see seek serve set sit
-  talk think trust tune wait walk`);
+  keep know learn leave marvel meet open praise quicken rest say see seek serve set
+  sit talk think trust tune wait walk`);

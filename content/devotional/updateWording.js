@@ -31,6 +31,11 @@ const PHRASES = [
     phrase('(what|why) (say|stand) ye'),
     (asking, verb) => `${asking} do you ${verb}`,
   ],
+  [phrase('received ye'), () => 'did you receive'],
+  [phrase('how darest thou'), () => 'how dare you'],
+  // The source has "has" for "hast", and "doest" for "dost", once each.
+  [phrase('thou has'), () => 'you have'],
+  [phrase('doest thou(?= feed)'), () => 'do you'],
   [phrase('dost not thou'), () => 'do you not'],
   [
     phrase('(be|come) not thou|(fear) thou not'),

@@ -6,6 +6,12 @@ test.each([
     'He has said that he cares for you.',
   ],
   ['He trieth, searcheth and sitteth.', 'He tries, searches and sits.'],
+  ['Thou askest, thou seekest, and diest.', 'You ask, you seek, and die.'],
+  [
+    'Thou has gone. Where doest thou feed?',
+    'You have gone. Where do you feed?',
+  ],
+  ['Say ye to him, Received ye it?', 'Say to him, Did you receive it?'],
   ['Seest thou not what thou owest?', 'Do you not see what you owe?'],
   [
     'Thou art skilled in the art of prayer.',
