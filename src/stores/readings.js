@@ -1,3 +1,4 @@
+import { groupBy } from '../rules/lists.js';
 import { placeInYear } from '../rules/readings/calendar.js';
 
 export const READINGS_PACK = 'readings';
@@ -5,10 +6,21 @@ export const DEVOTIONAL_PACK = 'morning-evening';
 
 /** The readings that the calendar appoints for a date. */
 export const createReadingsStore = ({ library }) => {
+  const seriesByPack = new WeakMap();
+  const listSeries = pack => {
+    if (!seriesByPack.has(pack)) {
+      seriesByPack.set(
+        pack,
+        groupBy(pack.keys, key => key.split('/')[0]),
+      );
+    }
+    return seriesByPack.get(pack);
+  };
+
   // A series shorter than the year starts again when it ends.
   const entryOf = series => async date => {
     const pack = await library.open(READINGS_PACK);
-    const keys = pack.keys.filter(key => key.startsWith(`${series}/`));
+    const keys = listSeries(pack)[series];
     return pack.read(keys[placeInYear(date) % keys.length]);
   };
 
