@@ -26,13 +26,33 @@ test('an export keeps its wording, labels and level', () => {
   });
 });
 
-test('an export saved by a spreadsheet reads the same', () => {
-  const text =
-    'My verses\r\n\r\nPASSAGE;reference\r\nJesus wept.;John 11:35\r\n;\r\n';
+test.each([
+  'My verses\r\n\r\nPASSAGE;reference\r\nPray, always.;1 Thess 5:17\r\n;\r\n',
+  'By reference, with the passage\nReference\tPassage\n1 Thess 5:17\tPray, always.',
+  'Reference, Passage\n1 Thess 5:17, "Pray, always."',
+  '| Reference | Passage |\n|---|:--|\n| 1 Thess 5:17 | Pray, always. |',
+])('the export %j reads as a clean one does', text => {
   expect(readVerseList(text, 'en')).toMatchObject({
-    items: [{ ref: 'JHN.11.35', text: 'Jesus wept.' }],
+    items: [{ ref: '1TH.5.17', text: 'Pray, always.' }],
     unread: [],
   });
+});
+
+test('a verse that an unquoted comma cuts short is listed, not kept', () => {
+  expect(
+    readVerseList('Reference,Passage\n1 Thess 5:17,Pray, always.', 'en'),
+  ).toEqual({ items: [], unread: ['1 Thess 5:17, Pray, always.'] });
+});
+
+test.each([
+  'John 3:16,KJV',
+  'John 3:16;KJV',
+  'John 3:16\tKJV',
+  '"John 3:16","KJV"',
+  'John 3:16 – KJV',
+  'Reference,Translation\nJohn 3:16,KJV',
+])('%j names its translation', text => {
+  expect(named(text)).toEqual(['JHN.3.16 KJV']);
 });
 
 test('a pasted list may have numbers, several to a line and the words after them', () => {
@@ -55,6 +75,11 @@ test.each([
   ['1 John 1:9\n2 John 6\n3 John 4', '1JN.1.9 2JN.1.6 3JN.1.4'],
   ['Book,Chapter,Verse\r\nJohn,3,16\r\n', 'JHN.3.16'],
   ['Verse,Times reviewed\r\nJohn 3:16,5\r\n', 'JHN.3.16'],
+  ['Mar 3\tJohn 3:16\nMar 4\tMar 1:15', 'JHN.3.16 MRK.1.15'],
+  ['Mar 3\nMar 4; John 3:16', 'MRK.3 MRK.4 JHN.3.16'],
+  ['John 3:16,13 Jan 2027', 'JHN.3.16'],
+  ['Week 1\tJohn 3:16\tRom 8:28', 'JHN.3.16 ROM.8.28'],
+  ['John 11:35\tJesus wept. See also Luke 19:41', 'JHN.11.35'],
 ])('%j is not read as another passage', (text, refs) => {
   expect(
     readVerseList(text, 'en')
@@ -63,12 +88,15 @@ test.each([
   ).toBe(refs);
 });
 
-test('a line that is read only in part is listed too', () => {
-  expect(readVerseList('John 3:16; Mark 23:1', 'en')).toMatchObject({
-    items: [{ ref: 'JHN.3.16' }],
-    unread: ['John 3:16; Mark 23:1'],
-  });
-});
+test.each(['John 3:16; Mark 23:1', 'John 3:16\tMark 23:1'])(
+  '%j is read only in part, and is listed too',
+  line => {
+    expect(readVerseList(line, 'en')).toMatchObject({
+      items: [{ ref: 'JHN.3.16' }],
+      unread: [line],
+    });
+  },
+);
 
 test('lines that cannot be read are listed', () => {
   expect(
@@ -79,10 +107,7 @@ test('lines that cannot be read are listed', () => {
 test.each([
   ['John 3:16\n'.repeat(5001), 'memory.errors.tooMany'],
   ['a'.repeat(3 * 1024 * 1024), 'errors.fileTooLarge'],
-  [
-    'Reference,Passage\nJohn 1:1,"In\nJohn 1:2,He',
-    'memory.errors.brokenQuotes',
-  ],
+  ['Reference,Passage\nJohn 1:1,"In\nJohn 1:2,He', 'errors.brokenQuotes'],
 ])('refusal %#', (text, key) => {
   expect(() => readVerseList(text, 'en')).toThrow(key);
 });

@@ -62,6 +62,9 @@ test.each([
     'GEN.1 | GEN.2 | GEN.3',
   ],
   ['Gen 1,2027-01-05\nGen 2,1/6', 'GEN.1 | GEN.2'],
+  ['Gen 1,13 Mar 2027\nGen 2;14-Jan\nJude,15 Jan', 'GEN.1 | GEN.2 | JUD.1'],
+  ['Day 1: Gen 1, 13 Mar 2', 'GEN.1 GEN.13 MRK.2'],
+  ['Day, Reading, Notes\n1, "Gen 1, 2", Compare Job 3', 'GEN.1 GEN.2'],
   ['Reading,Day,Minutes\nGen 1,1,5\nGen 2,2,6', 'GEN.1 | GEN.2'],
   ['Day,Book,Chapter\n1,John,1-3\n2,1 John,4', 'JHN.1-JHN.3 | 1JN.4'],
   ['1,John,1-3\n2,John,4', 'JHN.1-JHN.3 | JHN.4'],
@@ -165,8 +168,15 @@ test('a title with a comma is not the header of a table', () => {
   });
 });
 
+test('a file that has lost its accents is refused, not read in part', () => {
+  const bytes = new Uint8Array(Buffer.from('Génesis 1\nJuan 1', 'latin1'));
+  expect(() => decodeImport(bytes)).toThrow('errors.encoding');
+});
+
 test('input past the limits is refused', () => {
   expect(() => importPlan('Gen 1\n'.repeat(5001), 'en')).toThrow('tooLong');
+  const crowded = `${'Gen 1;'.repeat(100)}\n`.repeat(251);
+  expect(() => importPlan(crowded, 'en')).toThrow('tooLong');
   expect(() => importPlan('x'.repeat(2 ** 21 + 1), 'en')).toThrow('TooLarge');
 });
 

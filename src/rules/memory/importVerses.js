@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { LIMITS } from '../../constants/limits.js';
 import { Refusal } from '../Refusal.js';
 import { findRefs } from '../bible/findRefs.js';
@@ -7,15 +6,19 @@ import { flattenTable } from '../plans/import/flattenTable.js';
 import { isCitation, isWord } from '../plans/import/sortCitations.js';
 import { tokenize } from '../plans/import/tokenize.js';
 import { refuseLargeFile } from '../refuseLargeFile.js';
+import { findInAnyLanguage } from '../search/typedRefs.js';
+import { cellsOf, findHeader, hasWords, rowsOf } from '../tables.js';
 import { foldLetters } from './words.js';
 
-const HEADER = /^(?=.*\bpassage\b)(?=.*[,;\t|]).*\breference\b/im;
 // Anki opens its exports with settings, and a spreadsheet may name its separator.
 const SETTING = /^(#[a-z ]+:\S+|sep=.)$/;
-const TRANSLATION = /^[\s,(-]*([A-Z]{2,6}\d{0,4})\b(?! [a-z])/i;
+const TRANSLATION = /^[\s,;|"([-]*([A-Z]{2,6}\d{0,4})\b(?! \w)/i;
+const NAME_AND_NUMBER = /\p{L}\.? ?\d/u;
 // A line's references end with the last number that stands by itself.
 const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?/i;
 const SEARCHED_CHARACTERS = 5000;
+const LONGEST_REFERENCE = 200;
+const SAMPLE_LINES = 12;
 const LONGEST_INTERVAL = 64;
 
 const tidy = (text = '') => text.replace(/\s+/g, ' ').trim();
@@ -26,48 +29,61 @@ const refuseMany = count => {
   }
 };
 
-/** The references of the first language, starting with the user's, whose reading `isGood`. */
-const readRefs = (text, language, isGood, find = findRefs) => {
-  for (const candidate of new Set([language, 'en', 'es', 'sv'])) {
-    const refs = find(text, candidate);
-    if (isGood(refs)) {
-      return refs;
-    }
-  }
-  return [];
-};
-
-/** The references that someone typed, in any of the app's languages. */
-export const readTypedRefs = (text, language) =>
-  readRefs(text, language, refs => refs.length > 0);
+export { findTypedRefs as readTypedRefs } from '../search/typedRefs.js';
 
 // As in a plan, "Week 2 John 1:1" and "1. John 3:16" are from the Gospel. Among a
 // verse's own words, "is" and "mark" are no books. What does not exist is null.
 const findCited = (text, options) => {
-  const tokens = tokenize(tidyText(text), options);
-  const hasWords = tokens.some(isWord);
+  const tokens = tokenize(text, options);
+  const isProse = tokens.some(isWord);
   return tokens
-    .filter(token => isCitation(token) && !(token.isBare && hasWords))
+    .filter(isCitation)
+    .filter(token => !(isProse && (token.isBare || options.skipsProse)))
     .flatMap(token => token.refs);
 };
 
-const readLine = (line, { language, isNumbered }) => {
-  // An Anki note has its reference on the front and its words on the back.
-  const cell =
-    line.split('\t').find(text => /\p{L}\.? ?\d/u.test(text)) ?? line;
-  const [references = ''] = REFERENCES.exec(cell) ?? [];
-  const source = TRANSLATION.exec(cell.slice(references.length))?.[1];
-  return readRefs(
-    references,
-    language,
-    refs => refs.some(Boolean),
-    (text, candidate) => findCited(text, { language: candidate, isNumbered }),
-  ).map(ref => ({ ref, source }));
+// A reference that exists in no language still gives its null, to be listed.
+const readCell = (text, options) => {
+  const refs = findInAnyLanguage(
+    options.language,
+    language => findCited(text, { ...options, language }),
+    found => found.some(Boolean),
+  );
+  return refs.length > 0 ? refs : findCited(text, options);
 };
 
-const listLines = (text, language) => {
-  const lines = text
-    .split(/\r\n|\r|\n/)
+const readLine = (given, options) => {
+  const line = tidyText(given);
+  const cells = NAME_AND_NUMBER.test(line) ? line.split('\t') : [line];
+  const items = [];
+  cells.forEach((cell, place) => {
+    const [references = ''] = REFERENCES.exec(cell) ?? [];
+    const after = `${cell.slice(references.length)}\t${cells[place + 1] ?? ''}`;
+    const source = TRANSLATION.exec(after)?.[1];
+    // An Anki note has its reference on the front and its words on the back.
+    const refs = readCell(references, {
+      ...options,
+      skipsProse: items.some(item => item.ref),
+    });
+    items.push(...refs.map(ref => ({ ref, source })));
+  });
+  return items;
+};
+
+// Where most lines have a date beside their reference, "Mar 3" is not Mark.
+const looksDated = (lines, language) => {
+  const sample = lines.slice(0, SAMPLE_LINES);
+  const dated = sample.filter(line => {
+    const tokens = tokenize(tidyText(line), { language, hasMarch: true });
+    return (
+      tokens.some(({ kind }) => kind === 'date') && tokens.some(isCitation)
+    );
+  });
+  return dated.length > Math.max(sample.length / 2, 1);
+};
+
+const listLines = (given, language) => {
+  const lines = given
     .map(line => line.replace(/(<[^<>]*>|&nbsp;|[^\S\t])+/g, ' ').trim())
     .filter(line => foldLetters(line) && !SETTING.test(line));
   refuseMany(lines.length - 1);
@@ -75,14 +91,19 @@ const listLines = (text, language) => {
   const isNumbered = ['3', '4'].every(number =>
     lines.some(line => line.startsWith(`${number} `) && !/^\d mos/i.test(line)),
   );
-  return flattenTable(
+  const rows = flattenTable(
     lines.map(line => line.slice(0, SEARCHED_CHARACTERS)),
     language,
-  ).flatMap((row, index) =>
+  );
+  const hasMarch = looksDated(
+    rows.map(row => row.text),
+    language,
+  );
+  return rows.flatMap((row, index) =>
     row.text
       ? {
           line: lines[index],
-          read: () => readLine(row.text, { language, isNumbered }),
+          read: () => readLine(row.text, { language, isNumbered, hasMarch }),
         }
       : [],
   );
@@ -92,8 +113,17 @@ const listLines = (text, language) => {
 const intervalAt = level =>
   level > 0 ? Math.min(2 ** (level - 1), LONGEST_INTERVAL) : 0;
 
+const readReference = (text, preferred) =>
+  text.length > LONGEST_REFERENCE
+    ? []
+    : findInAnyLanguage(
+        preferred,
+        language => findRefs(text, language),
+        refs => refs.length === 1,
+      );
+
 const readRow = ({ reference, passage, source, level, labels }, language) =>
-  readRefs(tidy(reference), language, refs => refs.length === 1).map(ref => ({
+  readReference(tidy(reference), language).map(ref => ({
     ref,
     source: tidy(source).normalize('NFKC').replace(/\.$/, '') || undefined,
     text: foldLetters(tidy(passage)) ? tidy(passage) : undefined,
@@ -101,23 +131,30 @@ const readRow = ({ reference, passage, source, level, labels }, language) =>
     interval: intervalAt(parseInt(tidy(level).normalize('NFKC'), 10)),
   }));
 
-const listRows = (table, language) => {
-  const { data, errors } = Papa.parse(table.replace(/\r\n?/g, '\n'), {
-    delimiter: /[,;\t|]/.exec(table)[0],
-    skipEmptyLines: 'greedy',
-  });
-  if (errors.length > 0) {
-    throw new Refusal('memory.errors.brokenQuotes');
-  }
-  const [names, ...rows] = data;
-  const keys = names.map(foldLetters);
+const readExportColumns = ({ line, delimiter }) => {
+  const keys = cellsOf(line.slice(0, SEARCHED_CHARACTERS), delimiter).map(
+    foldLetters,
+  );
+  return keys.includes('reference') && keys.includes('passage') && keys;
+};
+
+const listRows = (lines, { index, delimiter, columns }, language) => {
+  // The lines above are left empty, so that a refusal names the right row.
+  const table = lines.map((line, place) => (place > index ? line : ''));
+  const rows = rowsOf(table.join('\n'), delimiter);
+  refuseMany(rows.length);
   return rows.map(cells => ({
     line: tidy(cells.filter(Boolean).join(', ')),
+    // A cell too many means that an unquoted comma has cut the verse short.
     read: () =>
-      readRow(
-        Object.fromEntries(keys.map((key, column) => [key, cells[column]])),
-        language,
-      ),
+      cells.slice(columns.length).some(hasWords)
+        ? []
+        : readRow(
+            Object.fromEntries(
+              columns.map((key, place) => [key, cells[place]]),
+            ),
+            language,
+          ),
   }));
 };
 
@@ -128,11 +165,11 @@ const listRows = (table, language) => {
  */
 export const readVerseList = (given, language) => {
   refuseLargeFile(given.length, LIMITS.importBytes);
-  const text = given.normalize();
-  const header = HEADER.exec(text);
+  const lines = given.normalize().split(/\r\n?|\n/);
+  const header = findHeader(lines, readExportColumns);
   const entries = header
-    ? listRows(text.slice(header.index), language)
-    : listLines(text, language);
+    ? listRows(lines, header, language)
+    : listLines(lines, language);
   refuseMany(entries.length);
 
   const items = [];

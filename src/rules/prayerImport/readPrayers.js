@@ -7,21 +7,10 @@ import { readFields } from './readFields.js';
 import { readOutline } from './readOutline.js';
 import { readTable } from './readTable.js';
 
-const DOCUMENT = /^\s*(%PDF-|\{\\rtf|<(\?xml|!doctype|html))/i;
 const JSON_START = /^\s*(\{\s*["}]|\[\s*["{]|\[\]\s*$)/;
 // What a chat or an editor puts round a list: code fences and comments.
 const WRAPPING = /^(```|\/\/ ).*\n?/gm;
 const SHORTENED_TITLE = 80;
-
-const refuseUnreadable = text => {
-  refuseLargeFile(text.length, LIMITS.importBytes);
-  if (text.includes('\0') || DOCUMENT.test(text)) {
-    throw new Refusal('prayerImport.errors.notText');
-  }
-  if (text.includes('\ufffd')) {
-    throw new Refusal('prayerImport.errors.encoding');
-  }
-};
 
 const oneLine = text => (text ?? '').replace(/\s+/g, ' ').trim();
 
@@ -55,7 +44,7 @@ const toItem = ({ title, notes, list, isArchived = false }) => {
  * a table's `unusedColumns`.
  */
 export const readPrayers = given => {
-  refuseUnreadable(given);
+  refuseLargeFile(given.length, LIMITS.importBytes);
   const text = given
     .normalize()
     .replace(/[\ufeff\u200b]/g, '')

@@ -1,36 +1,24 @@
-import Papa from 'papaparse';
 import { Refusal } from '../Refusal.js';
+import {
+  DELIMITERS,
+  HEADER_WITHIN,
+  hasWords,
+  rowsOf,
+  sampleRows,
+} from '../tables.js';
 import { nameColumns, readRows } from './columns.js';
 import { refuseMany } from './limits.js';
 import { readLine } from './readLine.js';
 
-const DELIMITERS = ['\t', ';', '|', ','];
-const SAMPLE_ROWS = 12;
 const SAMPLE_CHARACTERS = 20000;
 const LONE_HEADER =
   /^(names?|full name|title|subject|nombres?|título|namn|titel)$/i;
-// A spreadsheet may name its separator, and Markdown rules off its header.
+// A spreadsheet may name its separator.
 const SETTING = /^"?sep=.+\n/i;
-const hasWords = cell => /[^\s:-]/.test(cell);
-
-const parse = (text, delimiter) => {
-  // A quote opens a cell only where it touches the separator.
-  const padding = new RegExp(`(^|[${delimiter}]) +(?="[^"])`, 'gm');
-  const { data, errors } = Papa.parse(text.replace(padding, '$1'), {
-    delimiter,
-    newline: '\n',
-  });
-  return { rows: data.filter(cells => cells.some(hasWords)), errors };
-};
 
 const parseWhole = (text, delimiter) => {
-  const { rows, errors } = parse(`${text}\n`, delimiter);
-  if (errors.length > 0) {
-    throw new Refusal('prayerImport.errors.brokenQuotes', {
-      row: errors[0].row + 1,
-    });
-  }
-  refuseMany(rows.length - SAMPLE_ROWS);
+  const rows = rowsOf(text, delimiter);
+  refuseMany(rows.length - HEADER_WITHIN);
   return rows;
 };
 
@@ -83,10 +71,7 @@ export const readTable = given => {
   const text = given.replace(SETTING, '');
   const samples = DELIMITERS.map(delimiter => ({
     delimiter,
-    rows: parse(text.slice(0, SAMPLE_CHARACTERS), delimiter).rows.slice(
-      0,
-      SAMPLE_ROWS,
-    ),
+    rows: sampleRows(text.slice(0, SAMPLE_CHARACTERS), delimiter),
   }));
 
   const [header] = samples

@@ -1,13 +1,21 @@
 import { LANGUAGES } from '../../constants/languages.js';
 import { findRefs } from '../bible/findRefs.js';
 
-/** The references in a text, read in the `preferred` language or else in another of the app's. */
-export const findTypedRefs = (text, preferred) => {
+/** What `find(language)` gives in the first language, from `preferred` on, where it `isGood`. */
+export const findInAnyLanguage = (preferred, find, isGood) => {
   for (const language of new Set([preferred, ...Object.keys(LANGUAGES)])) {
-    const refs = findRefs(text, language);
-    if (refs.length > 0) {
-      return [...new Set(refs)];
+    const refs = find(language);
+    if (isGood(refs)) {
+      return refs;
     }
   }
   return [];
 };
+
+/** The references in a text, read in the `preferred` language or else in another of the app's. */
+export const findTypedRefs = (text, preferred) =>
+  findInAnyLanguage(
+    preferred,
+    language => [...new Set(findRefs(text, language))],
+    refs => refs.length > 0,
+  );

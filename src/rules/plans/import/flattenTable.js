@@ -1,9 +1,7 @@
-import Papa from 'papaparse';
 import { findRefs } from '../../bible/findRefs.js';
+import { cellsOf, findHeader } from '../../tables.js';
 import { describeColumn, settleColumns, wordCell } from './tableColumns.js';
 
-const DELIMITERS = ['\t', '|', ';', ','];
-const HEADER_WITHIN = 12;
 const LONGEST_HEADING = 40;
 
 const QUOTED_CELL = /(^|[,;\t])"[^"]{0,500}"(?=[,;\t]|$)/gm;
@@ -11,13 +9,6 @@ const QUOTED_CELL = /(^|[,;\t])"[^"]{0,500}"(?=[,;\t]|$)/gm;
 /** Puts a spreadsheet cell that holds several lines back on its row's line. */
 export const joinCellLines = text =>
   text.replace(QUOTED_CELL, cell => cell.replace(/[\r\n]+/g, '; '));
-
-// A row is parsed alone, so that one stray quote cannot swallow the lines below it.
-const cellsOf = (line, delimiter) =>
-  (line.includes('"')
-    ? Papa.parse(line, { delimiter }).data[0]
-    : line.split(delimiter)
-  ).map(cell => cell.trim());
 
 const readHeader = (line, delimiter, language) => {
   const cells = cellsOf(line, delimiter);
@@ -49,25 +40,19 @@ const readHeader = (line, delimiter, language) => {
     : null;
 };
 
-const findHeader = (lines, language) => {
-  for (const [index, line] of lines.slice(0, HEADER_WITHIN).entries()) {
-    for (const delimiter of DELIMITERS) {
-      const columns = readHeader(line, delimiter, language);
-      const fits = row => cellsOf(row, delimiter).length === columns.length;
-      if (columns && lines.slice(index + 1, index + 4).some(fits)) {
-        return { index, line, delimiter, columns };
-      }
-    }
-  }
-  return null;
-};
+const findPlanHeader = (lines, language) =>
+  findHeader(lines, ({ index, line, delimiter }) => {
+    const columns = readHeader(line, delimiter, language);
+    const fits = row => cellsOf(row, delimiter).length === columns.length;
+    return columns && lines.slice(index + 1, index + 4).some(fits) && columns;
+  });
 
 /**
  * Rewrites the rows under a header as plain lines, with tabs between their
  * readings: `[{text, isRow}]`, one for each line. The header becomes empty.
  */
 export const flattenTable = (lines, language) => {
-  const header = findHeader(lines, language);
+  const header = findPlanHeader(lines, language);
   const rows = lines.map((line, index) =>
     index > header?.index ? cellsOf(line, header.delimiter) : [],
   );

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '../../../constants/languages.js';
 import { LIMITS } from '../../../constants/limits.js';
 import { Refusal } from '../../Refusal.js';
+import { sumBy } from '../../lists.js';
 import { refuseLargeFile } from '../../refuseLargeFile.js';
 import { MOST_READINGS } from '../limits.js';
 import { carryBooks } from './carryBooks.js';
@@ -13,6 +14,12 @@ import { tokenize } from './tokenize.js';
 
 // A longer line is no day's reading, and is listed without being searched.
 const LONGEST_LINE = 1000;
+
+const refuseOver = (most, count) => {
+  if (count > most) {
+    throw new Refusal('plans.errors.tooLong');
+  }
+};
 
 const isMarch = token => token.kind === 'date' && /^mar\b/i.test(token.text);
 
@@ -35,9 +42,12 @@ const looksNumbered = lines => {
 };
 
 const readLines = (rows, options) => {
+  let readings = 0;
   const lines = rows.map(({ source, text, isRow }) => {
     const tokens = tokenize(text, options);
     const entries = readEntries(tokens, isRow);
+    readings += sumBy(entries, entry => entry.refs.length);
+    refuseOver(MOST_READINGS, readings);
     entries[0].indent = source.search(/\S/);
     entries[0].isUnmatched ||=
       source.length > LONGEST_LINE ||
@@ -79,9 +89,7 @@ export const importPlan = (text, language) => {
   const sources = joinCellLines(text)
     .split(/[\r\n\u2028\f]/)
     .filter(line => line.trim());
-  if (sources.length > LIMITS.importItems) {
-    throw new Refusal('plans.errors.tooLong');
-  }
+  refuseOver(LIMITS.importItems, sources.length);
   const flat = flattenTable(
     sources.map(source => (source.length > LONGEST_LINE ? '' : source)),
     language,
@@ -103,9 +111,7 @@ export const importPlan = (text, language) => {
   }
 
   const days = inOrder(plan).map(day => day.refs);
-  if (days.length > LIMITS.importItems || days.flat().length > MOST_READINGS) {
-    throw new Refusal('plans.errors.tooLong');
-  }
+  refuseOver(LIMITS.importItems, days.length);
   return {
     days,
     unmatched: plan.lines

@@ -7,7 +7,9 @@ const NUMBER = sticky`\d+(?:st|nd|rd|th)?`;
 const LIST_NUMBER = sticky`\d+(?:(\.) ?|[ -])`;
 const WORD = sticky`${LETTER}+`;
 const READING_FOLLOWS = sticky`:?[ \t]\w`;
+const NUMBERS_FOLLOW = sticky`[ :]?\d`;
 const MARCH_OR_MARK = sticky`mar\.?[ -]?\d+(?!\d|[:-]\d{1,3}(?!\d| ?${LETTER}))`;
+const LAST_LISTED_NUMBER = /[,;] ?(\d\d?)$/;
 
 /**
  * Cuts a repaired line into `{kind, before, ...}`: citations, labels, numbers and
@@ -41,12 +43,23 @@ export const tokenize = (text, { language, isNumbered, hasMarch }) => {
     return date && (!seen.has('date') || opensColumn()) ? date : null;
   };
 
+  // In "Gen 1,13 Jan 2027" the 13 opens a date, and is no chapter.
+  const readUpToDate = position => {
+    const citation = readCitation(text, position, style);
+    const last =
+      citation && LAST_LISTED_NUMBER.exec(text.slice(position, citation.end));
+    const date = last && readLabel(text, citation.end - last[1].length);
+    return date?.value && !matchAt(NUMBERS_FOLLOW, text, date.end)
+      ? readCitation(text.slice(0, position + last.index), position, style)
+      : citation;
+  };
+
   const readToken = position => {
     const early = readMarch(position) ?? readListNumber(position);
     if (early) {
       return early;
     }
-    const citation = readCitation(text, position, style);
+    const citation = readUpToDate(position);
     // "Jue" alone is Thursday, and "Jue 4" is Judges.
     const label = (!citation || citation.isBare) && readLabel(text, position);
     if (label || citation) {
