@@ -1,9 +1,12 @@
+import { parseShifts } from '../../content/bible/shifts.js';
 import { versesIn } from '../../src/rules/bible/references.js';
 import { mostMissed } from '../../src/rules/memory/misses.js';
 import { STARTER_SETS } from '../../src/rules/memory/starterSets.js';
+import { setUpShelf } from '../support/tempShelf.js';
 import { setUpWorld } from '../support/world.js';
 
 const world = setUpWorld();
+const packs = setUpShelf();
 const PASS = { mode: 'firstLetter', accuracy: 100 };
 let memory;
 let records;
@@ -105,6 +108,27 @@ test('a translation that is not installed names only words that the user brought
     { translation: 'web' },
   );
   expect(verses.map(verse => verse.translation)).toEqual(['web', 'esv']);
+});
+
+test('a typed reference means the verse that its Bible prints under that number', async () => {
+  await packs.addBible(
+    'own',
+    String.raw`\id JUD \c 1 \p \v 1 First. \v 2 Second.`,
+    parseShifts('JUD.1.2-3=1.1-2'),
+  );
+  const { account } = await world.addPhone({ shelves: [packs.shelf] });
+  const lookUp = isTyped =>
+    account.memory.lookUp([{ ref: 'JUD.1.2' }], {
+      translation: 'own',
+      isTyped,
+    });
+
+  expect(await lookUp(true)).toMatchObject([
+    { ref: 'JUD.1.3', text: 'Second.' },
+  ]);
+  expect(await lookUp(false)).toMatchObject([
+    { ref: 'JUD.1.2', text: 'First.' },
+  ]);
 });
 
 test('every passage of the twelve starter sets can be added', async () => {

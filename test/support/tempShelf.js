@@ -9,7 +9,13 @@ import { openShelf } from '../../content/packShelf.js';
 export const setUpShelf = () => {
   const packs = {
     add: (id, kind, parts) =>
-      packs.shelf.build({ id, kind, title: id, readParts: () => parts }),
+      packs.shelf.build({
+        id,
+        kind,
+        title: id,
+        abbreviation: id,
+        readParts: () => parts,
+      }),
     addBible: (id, usfm, shifts) =>
       packs.add(
         id,

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../constants/limits.js';
-import { versesIn } from '../../rules/bible/references.js';
+import { chaptersIn, versesIn } from '../../rules/bible/references.js';
 import { listTranslations } from '../../rules/bible/translations.js';
 
 // No run of this many verses fits in one text, so it is refused unread.
@@ -9,12 +9,13 @@ const TOO_MANY_VERSES = 2000;
  * Finds the text of each item, `{ref, source?, text?}`, in the translation that
  * `source` names or else in `translation`. Gives verses ready to add; one that
  * cannot be added has a `problem`, the key of its message. `apart` makes a verse
- * of its own of each verse in a range.
+ * of its own of each verse in a range. References are in English numbering unless
+ * `isTyped`: people type the numbers that their own Bible prints.
  */
 export const lookUpVerses = async (
   { library, records },
   items,
-  { translation: chosen, apart },
+  { translation: chosen, apart, isTyped },
 ) => {
   const packs = listTranslations(library.getState().installed);
 
@@ -27,8 +28,21 @@ export const lookUpVerses = async (
     return pack?.id ?? (text ? (name ?? '') : chosen);
   };
 
+  const inEnglishNumbering = async (translation, ref) => {
+    if (!isTyped || !packs.some(({ id }) => id === translation)) {
+      return ref;
+    }
+    const { verseCounts, toEnglish } = await library.readNumbering(translation);
+    return chaptersIn(ref).at(-1) in verseCounts ? toEnglish(ref) : ref;
+  };
+
   const read = async ({ source, ...item }) => {
-    const verse = { ...item, translation: translationOf({ source, ...item }) };
+    const translation = translationOf({ source, ...item });
+    const verse = {
+      ...item,
+      translation,
+      ref: await inEnglishNumbering(translation, item.ref),
+    };
     if (verse.text) {
       return [verse];
     }

@@ -43,14 +43,17 @@ export const openRadio = async (account, prefs, failedParts) => {
     id => !(voice === 'mine' && verses.get(id)?.recordingKey),
   );
 
+  const ownRefOf = async ({ translation, ref }) =>
+    library.getState().installed[translation]
+      ? (await library.readNumbering(translation)).toOwn(ref)
+      : ref;
+
   const byNarrator = async verse => {
     const narration = narrationFor(verse, voice, narrations);
     if (!narration) {
       return null;
     }
-    const passage = (await library.readNumbering(verse.translation)).toOwn(
-      verse.ref,
-    );
+    const passage = await ownRefOf(verse);
     const stretches = await Promise.all(
       chaptersIn(passage).map(chapter =>
         narrate(account, narration, { chapter, passage, isOffline }),
@@ -76,7 +79,7 @@ export const openRadio = async (account, prefs, failedParts) => {
     return reading
       ? asTrack(withPauses(reading.items, verse.ref, prefs), {
           part: id,
-          title: describeRef(verse.ref, i18n.t),
+          title: describeRef(await ownRefOf(verse), i18n.t),
           subtitle: reading.subtitle,
         })
       : [];
