@@ -7,7 +7,7 @@ import {
   createNavigatorFactory,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import Scene from './components/Scene.web';
 
 const drawScene = (state, { route: { key }, render }, isWanted) => (
@@ -20,12 +20,21 @@ const drawScene = (state, { route: { key }, render }, isWanted) => (
   </Scene>
 );
 
-// A scene that moved in the page would be laid out again.
-const byKey = (a, b) => (a.key < b.key ? -1 : 1);
+// A scene that moved in the page would be laid out again. A new one goes last, where
+// the Tab key leads from the control that opened it.
+const useOldestFirst = routes => {
+  const [known] = useState(() => new Map());
+  known.forEach(
+    (_, key) => routes.some(route => route.key === key) || known.delete(key),
+  );
+  routes.forEach(route => known.set(route.key, route));
+  return [...known.values()];
+};
 
 const Stack = props => {
   const { state, descriptors, describe, navigation, render } =
     useNavigationBuilder(StackRouter, props);
+  const routes = useOldestFirst([...state.routes, ...state.preloadedRoutes]);
 
   useEffect(
     () =>
@@ -39,11 +48,9 @@ const Stack = props => {
   );
 
   return render(
-    [...state.routes, ...state.preloadedRoutes]
-      .sort(byKey)
-      .map(route =>
-        drawScene(state, descriptors[route.key] ?? describe(route, true), true),
-      ),
+    routes.map(route =>
+      drawScene(state, descriptors[route.key] ?? describe(route, true), true),
+    ),
   );
 };
 

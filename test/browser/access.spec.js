@@ -49,3 +49,13 @@ test("text follows the browser's font size, and tiles make room", async ({
   const { width } = await button(page, 'Reading plans').boundingBox();
   expect(width).toBeGreaterThan(page.viewportSize().width * 0.9);
 });
+
+test('Tab leads into a screen that has just opened', async ({ openApp }) => {
+  const page = await openApp();
+  await openTab(page, 'More');
+  await button(page, /journal/i).press('Enter');
+  await button(page, 'Back').waitFor();
+
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Back')).toBeFocused();
+});
