@@ -1,10 +1,12 @@
 import {
   DefaultTheme,
   createStaticNavigation,
+  getStateFromPath,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTheme } from '../context/ThemeContext';
+import { isBrowser } from '../device/links';
 import { APP_SCHEME, parseInviteLink } from '../rules/inviteLinks.js';
 import { preloadScreens } from './lazyScreen';
 import { ROOT_STACKS } from './rootStacks.js';
@@ -17,6 +19,12 @@ import { useUpdateOffer } from './useUpdateOffer.js';
 const PRELOAD_AFTER_MS = 500;
 const TITLE = { enabled: false };
 
+// A browser's Back can reach an address of an earlier stage. It leads to the first screen.
+const readAddress = (path, config) =>
+  getStateFromPath(path, config) ?? {
+    routes: [{ name: config.initialRouteName }],
+  };
+
 const STAGES = Object.fromEntries(
   Object.entries(ROOT_STACKS).map(([stage, stack]) => [
     stage,
@@ -27,6 +35,7 @@ const STAGES = Object.fromEntries(
         prefixes: [APP_SCHEME],
         // Invites take their own way, which keeps a secret out of route params.
         filter: url => !parseInviteLink(url),
+        ...(isBrowser && { getStateFromPath: readAddress }),
         config: { initialRouteName: stack.config.initialRouteName },
       },
     },

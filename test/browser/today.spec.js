@@ -8,6 +8,7 @@ import {
   shown,
   test,
 } from './support/fixtures.js';
+import { signUpForEveryHabit } from './support/walk.js';
 
 const fill = async account => {
   await habits(account);
@@ -64,4 +65,20 @@ test('settings change the language, and signing out returns to the start', async
   await checkScreen(page, 'sign-out');
   await press(page.getByRole('dialog'), 'Logga ut');
   await expect(shown(page, 'Skapa konto')).toBeVisible();
+});
+
+test('Back after the setup stays on Today, under its own address', async ({
+  server,
+  newPage,
+}) => {
+  const page = await newPage();
+  await signUpForEveryHabit(page, server.url);
+  await expect(page).toHaveURL(/\/today$/);
+
+  await page.goBack();
+  await expect(page).toHaveURL(/\/today$/);
+  await openTab(page, 'More');
+  await expect(page).toHaveURL(/\/more$/);
+  await page.goBack();
+  await expect(shown(page, 'Your habits')).toBeVisible();
 });
