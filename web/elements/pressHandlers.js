@@ -21,6 +21,9 @@ const WHILE_HELD = {
   onPointerUp: release,
   onPointerLeave: release,
   onPointerCancel: release,
+  // The lifted finger would otherwise tap whatever the long press opened.
+  onTouchEnd: event =>
+    press.isSpent && event.cancelable && event.preventDefault(),
   onContextMenu: event => event.preventDefault(),
 };
 
