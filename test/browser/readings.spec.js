@@ -1,4 +1,5 @@
 import {
+  button,
   checkScreen,
   expect,
   needPacks,
@@ -54,6 +55,44 @@ test('each daily reading is read and logged with only the core library', async (
   await press(page, 'Close');
   await press(page, 'Mark as read');
   await expect(shown(page, 'All done')).toBeVisible();
+});
+
+test('midnight leaves an open reading alone, and moves those drawn ahead on', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    ...withHabits('verse', 'evening'),
+    time: '2027-01-01T23:50',
+  });
+  await expect(page.getByLabel('Choose a date')).toHaveCount(2);
+  await press(page, /^Evening devotional/);
+  await expect(shown(page, 'A psalm for the evening')).toBeVisible();
+
+  await page.clock.fastForward('11:00');
+  await expect(page.getByText('Saturday, January 2').first()).toBeAttached();
+  await expect(shown(page, 'Friday, January 1')).toBeVisible();
+
+  await press(page, 'Back');
+  await press(page, /^Daily verse/);
+  await button(page, 'Read in context').waitFor();
+  await expect(shown(page, 'Saturday, January 2')).toBeVisible();
+});
+
+test('the menu that a long touch opens stays when the finger lifts', async ({
+  openApp,
+}) => {
+  const page = await openApp({ ...withHabits('verse'), hasTouch: true });
+  await press(page, /^Daily verse/);
+  const { x, y } = await button(page, /God created the heavens/).boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await touch('touchStart', { x: x + 20, y: y + 20 });
+  await page.getByRole('dialog').waitFor();
+  await touch('touchEnd');
+  await press(page.getByRole('dialog'), 'Compare');
+  await expect(page).toHaveURL(/compare/);
 });
 
 test.describe('with Morning and Evening', () => {

@@ -6,11 +6,11 @@ import Pager from '../../components/common/Pager';
 import Screen from '../../components/common/Screen';
 import Segments from '../../components/common/Segments';
 import { useApp } from '../../context/AppContext';
-import { useToday } from '../../context/useCalendar.js';
 import { useFormat } from '../../context/useFormat.js';
 import { partAt, readingAfter } from '../../rules/readings/calendar.js';
 import DateButton from './components/DateButton';
 import DevotionalPage from './components/DevotionalPage';
+import { useReadingDate } from './components/useReadingDate.js';
 
 // Swiping reaches a month each way from the date that was opened or picked.
 const REACH = 62;
@@ -22,8 +22,7 @@ const Devotional = ({ route }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { clock } = useApp();
-  const today = useToday();
-  const [middle = today, setMiddle] = useState();
+  const [middle, setMiddle] = useReadingDate();
   const [page, setPage] = useState(() =>
     pageOf(route.params?.part ?? partAt(clock.now().getHours())),
   );

@@ -1,21 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Header from '../../../components/common/Header';
 import Pending from '../../../components/common/Pending';
 import Screen from '../../../components/common/Screen';
-import { useToday } from '../../../context/useCalendar.js';
 import { useFormat } from '../../../context/useFormat.js';
 import { useDailyReading } from '../../../context/useDailyReading.js';
 import DateButton from './DateButton';
 import EnglishNote from './EnglishNote';
 import FinishButton from './FinishButton';
+import { useReadingDate } from './useReadingDate.js';
 
 /** The frame of one of our own daily readings. `children(entry)` draws the day's entry. */
 const DailyArticle = ({ habit, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
-  const [date = today, setDate] = useState();
+  const [date, setDate] = useReadingDate();
   const { data: entry, error, refetch } = useDailyReading(habit, date);
 
   return (
