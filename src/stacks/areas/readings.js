@@ -1,4 +1,5 @@
 import { ROUTES } from '../../constants/routes.js';
+import { isBrowser } from '../../device/links';
 import { lazyScreen } from '../lazyScreen';
 
 export const root = {
@@ -7,8 +8,8 @@ export const root = {
       'devotional',
       () => import('../../screens/readings/Devotional'),
     ),
-    // The morning and the evening are each drawn ahead.
-    getId: ({ params }) => params?.part,
+    // A browser draws both parts ahead. On a phone, an id could reorder the native stack.
+    ...(isBrowser && { getId: ({ params }) => params?.part }),
   },
   [ROUTES.dailyVerse]: lazyScreen(
     'daily-verse',

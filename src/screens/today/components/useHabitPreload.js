@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { HABIT_SCREENS } from '../../../constants/habits.js';
 import { useApp } from '../../../context/AppContext';
 import { useSpareMoments } from '../../../context/useSpareMoments.js';
+import { isBrowser } from '../../../device/links';
 
 // Between the moments in which the tabs are drawn.
 const FIRST_AFTER_MS = 950;
@@ -18,7 +19,11 @@ const QUIET_HABITS = [
   'gratitude',
 ];
 
-/** Draws the screens of today's undone readings and journal ahead of time. */
+/**
+ * In a browser, draws the screens of today's undone readings and journal ahead of time.
+ * Opening one of several reorders them, which a phone's native stack takes for a removal:
+ * https://github.com/software-mansion/react-native-screens/issues/2578
+ */
 export const useHabitPreload = () => {
   const navigation = useNavigation();
   const { habits, vault } = useApp();
@@ -31,7 +36,7 @@ export const useHabitPreload = () => {
   const listJobs = useCallback(
     () =>
       pending
-        .filter(kind => QUIET_HABITS.includes(kind))
+        .filter(kind => isBrowser && QUIET_HABITS.includes(kind))
         .filter(kind => isUnlocked || kind !== 'gratitude')
         .map(kind => () => navigation.preload(...HABIT_SCREENS[kind])),
     [navigation, pending, isUnlocked],
