@@ -173,3 +173,17 @@ test('search works offline as you type, and Back returns to it', async ({
   await expect(card(/King James/)).toContainText('If thou believest');
   await expect(card(/World English/)).toContainText('has no such verse');
 });
+
+test("a long book's name fits the header of a small phone", async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp({ viewport: { width: 320, height: 568 } });
+  await page.goto(`${server.url}/passage/1TH.5.16`);
+  const name = button(page, /^Passage:/).getByText('1 Thessalonians');
+  await button(page, /^Translation:/).waitFor();
+
+  await expect
+    .poll(() => name.evaluate(text => text.scrollWidth - text.clientWidth))
+    .toBe(0);
+});

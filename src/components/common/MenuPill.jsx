@@ -6,15 +6,18 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Shows the present choice in a header, and opens the sheet that changes it. A long `label` is cut short; its `suffix` never is. */
-const MenuPill = ({ label, suffix, name, onPress }) => (
+/**
+ * Shows the present choice in a header, and opens the sheet that changes it. A long
+ * `label` is cut short; its `suffix` never is. `tight` gives the arrow's room to the words.
+ */
+const MenuPill = ({ label, suffix, name, tight, onPress }) => (
   <Touchable
     label={name}
     onPress={onPress}
     className="shrink justify-center rounded-full"
   >
     <View
-      className="min-h-10 flex-row items-center gap-1.5 rounded-full border border-rim bg-paper px-3"
+      className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border border-rim bg-paper ${tight ? 'px-2' : 'px-3'}`}
       style={useTheme().shadows.resting}
     >
       <Text
@@ -34,7 +37,7 @@ const MenuPill = ({ label, suffix, name, onPress }) => (
           {suffix}
         </Text>
       )}
-      <Icon icon={faChevronDown} size={12} tone="inkSoft" />
+      {!tight && <Icon icon={faChevronDown} size={12} tone="inkSoft" />}
     </View>
   </Touchable>
 );

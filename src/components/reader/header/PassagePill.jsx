@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../context/useFormat.js';
 import MenuPill from '../../common/MenuPill';
 import QuickClosing from '../../common/QuickClosing';
 import ChapterPicker from './ChapterPicker';
 
-/** Shows the open chapter, and picks another. */
-const PassagePill = ({ reading }) => {
+/** Shows the open chapter by its name, `passage`, and picks another. */
+const PassagePill = ({ passage, reading, tight }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const passage = useFormat().ref(reading.chapter);
   const [, book, number] = /^(.+?)(?: (\d+))?$/.exec(passage);
 
   return (
@@ -18,6 +16,7 @@ const PassagePill = ({ reading }) => {
         label={book}
         suffix={number}
         name={t('bible.pickPassage', { passage })}
+        tight={tight}
         onPress={() => setIsOpen(true)}
       />
       <QuickClosing>

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ROUTES } from '../../../constants/routes.js';
 import { HEADER_TEXT_SCALE } from '../../../constants/tokens.js';
+import { useFormat } from '../../../context/useFormat.js';
 import { useLayout } from '../../../context/useLayout.js';
 import IconButton from '../../common/IconButton';
 import { usePush } from '../../scripture/usePush.js';
@@ -17,12 +18,17 @@ import TranslationPill from './TranslationPill';
 
 const BUTTON_WIDTH = 48;
 const PILLS_WIDTH = 235;
+// What the two pills need beside their words, and the letters of a translation's name.
+const PILL_FRAMES = 108;
+const ABBREVIATION = 4;
+const LETTER_WIDTH = 8.5;
 
 const ReaderHeader = ({ leading, reading, panes }) => {
   const { t } = useTranslation();
   const push = usePush();
   const { fontScale } = useLayout();
   const [hasOptions, setHasOptions] = useState(false);
+  const passage = useFormat().ref(reading.chapter);
 
   const tools = [
     {
@@ -37,21 +43,22 @@ const ReaderHeader = ({ leading, reading, panes }) => {
       onPress: () => push(ROUTES.search),
     },
   ];
+  const scale = Math.min(fontScale, HEADER_TEXT_SCALE);
+  const room = panes.textFrame.width - BUTTON_WIDTH * (leading ? 2 : 1);
   // The tools that the header has no room for move into the options sheet.
-  const room =
-    panes.textFrame.width -
-    PILLS_WIDTH * Math.min(fontScale, HEADER_TEXT_SCALE);
-  const shown = Math.max(
-    Math.floor(room / BUTTON_WIDTH) - (leading ? 2 : 1),
-    0,
+  const shown = Math.min(
+    Math.max(Math.floor((room - PILLS_WIDTH * scale) / BUTTON_WIDTH), 0),
+    tools.length,
   );
+  const words = (passage.length + ABBREVIATION) * LETTER_WIDTH * scale;
+  const isTight = PILL_FRAMES + words > room - shown * BUTTON_WIDTH;
 
   return (
     <View className="min-h-14 flex-row items-center">
       {leading && <View className="-ml-1 mr-1">{leading}</View>}
       <View className="flex-1 flex-row gap-1.5 pr-0.5">
-        <PassagePill reading={reading} />
-        <TranslationPill />
+        <PassagePill passage={passage} reading={reading} tight={isTight} />
+        <TranslationPill tight={isTight} />
       </View>
       {tools
         .slice(0, shown)

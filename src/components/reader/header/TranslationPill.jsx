@@ -15,7 +15,7 @@ import MenuPill from '../../common/MenuPill';
 import { useReaderPrefs } from '../useReaderPrefs.js';
 
 /** Shows the translation that the user reads in, and switches it. */
-const TranslationPill = () => {
+const TranslationPill = ({ tight }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [, remember] = useReaderPrefs();
@@ -34,6 +34,7 @@ const TranslationPill = () => {
         <MenuPill
           label={pack.abbreviation}
           name={t('bible.pickTranslation', { translation: pack.abbreviation })}
+          tight={tight}
           onPress={() => setIsOpen(true)}
         />
         {isOpen && (
