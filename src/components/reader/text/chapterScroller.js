@@ -70,13 +70,16 @@ export const createScroller = firstOffset => {
     /** Gives how far the reader moved; 0 when the scroll only held the place. */
     onScroll: ({ contentOffset: { y }, contentSize, layoutMeasurement }) => {
       const distance = y - state.y;
+      const pinnedY = yOf(state.pinned);
       const held = Math.min(
-        yOf(state.pinned),
+        pinnedY,
         contentSize.height - layoutMeasurement.height,
       );
+      // Rows that arrive below the place leave it where it was.
       const isReflowing =
         !contentSize.height ||
-        Math.abs(contentSize.height - state.contentHeight) > SLACK;
+        (Math.abs(contentSize.height - state.contentHeight) > SLACK &&
+          Math.abs(pinnedY - state.y) > SLACK);
       state.y = y;
       if (isReflowing || (state.pinned > 0 && Math.abs(y - held) <= SLACK)) {
         return 0;
