@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { TABLET } from './support/chromium.js';
 import { chooseFile } from './support/files.js';
 import {
   button,
@@ -96,4 +97,28 @@ test('verses are added, imported, found, filed, edited, shared and deleted', asy
   await checkScreen(page, 'memory-settings');
   await press(page, 'Also use for 11 verses you have');
   await expect(shown(page, '11 verses changed')).toBeVisible();
+});
+
+test('a wide window shows the chosen verse beside the list', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    viewport: TABLET,
+    fill: async ({ memory }) => {
+      await memory.add('web', 'GEN.1.1');
+      await memory.add('web', 'JHN.11.35');
+    },
+  });
+  await openTab(page, 'Memorize');
+  await press(page, /^John 11:35/);
+  await expect(shown(page, 'Jesus wept')).toBeVisible();
+  await expect(button(page, /^Genesis 1:1/)).toBeVisible();
+  await checkScreen(page, 'memorize-wide');
+
+  await press(page, 'Menu for John 11:35');
+  await press(page, 'Delete');
+  await expect(shown(page, 'In the beginning')).toBeVisible();
+  await press(page, 'Menu for Genesis 1:1');
+  await press(page, 'Delete');
+  await expect(button(page, 'Add your first verse')).toBeVisible();
 });

@@ -1,19 +1,43 @@
 import { faPlus, faSliders } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
+import { useColumn } from '../../components/common/useColumn.js';
+import { useCanSplit } from '../../components/split/useCanSplit.js';
 import { ROUTES } from '../../constants/routes.js';
+import { LAYOUT } from '../../constants/tokens.js';
+import { useLayout } from '../../context/useLayout.js';
 import { useRecords } from '../../context/useRecords.js';
 import NoVerses from './components/NoVerses';
+import SideBySide from './components/SideBySide';
 import VerseList from './components/VerseList';
 
 const Memorize = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useLayout();
+  const { content } = useColumn();
+  const canSplit = useCanSplit();
   const verses = useRecords('memoryVerses');
   const isEmpty = verses?.length === 0;
+  const openVerse = useCallback(
+    id => navigation.navigate(ROUTES.memoryVerse, { id }),
+    [navigation],
+  );
+
+  const list = canSplit ? (
+    <SideBySide verses={verses} />
+  ) : (
+    <VerseList
+      verses={verses}
+      columns={width / fontScale >= LAYOUT.tabletFrom ? 2 : 1}
+      padding={content}
+      onOpen={openVerse}
+    />
+  );
 
   return (
     <Screen
@@ -34,7 +58,7 @@ const Memorize = () => {
         </Header>
       }
     >
-      {isEmpty ? <NoVerses /> : verses && <VerseList verses={verses} />}
+      {isEmpty ? <NoVerses /> : verses && list}
     </Screen>
   );
 };

@@ -7,8 +7,8 @@ import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import { useColumn } from '../../components/common/useColumn.js';
+import { useCanSplit } from '../../components/split/useCanSplit.js';
 import { ROUTES } from '../../constants/routes.js';
-import { useLayout } from '../../context/useLayout.js';
 import PrayList from './components/PrayList';
 import SideBySide from './components/SideBySide';
 import { VIEWS } from './components/ViewSwitch';
@@ -17,13 +17,13 @@ import { useCards } from './components/usePrayer.js';
 const Pray = ({ route }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const canSplit = useCanSplit();
   const { content } = useColumn('list');
   const cards = useCards();
   const view = VIEWS.find(name => name === route.params?.view) ?? 'cards';
   const [filter, onFilter] = useState({ shelf: 'all', query: '' });
   const shown = { cards, view, filter, onFilter };
-  const isSplit = isWide && cards?.length !== 0;
+  const isSplit = canSplit && cards?.length !== 0;
 
   const lists = isSplit ? (
     <SideBySide {...shown} />

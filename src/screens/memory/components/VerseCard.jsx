@@ -4,7 +4,6 @@ import {
   faEllipsisVertical,
   faSeedling,
 } from '@fortawesome/free-solid-svg-icons';
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,15 +13,13 @@ import ListCard from '../../../components/common/ListCard';
 import Ring from '../../../components/common/Ring';
 import { useDueLabel } from '../../../components/memory/useDueLabel.js';
 import { useVerseSource } from '../../../components/memory/useVerseSource.js';
-import { ROUTES } from '../../../constants/routes.js';
 import { useFormat } from '../../../context/useFormat.js';
 import { MASTERED_INTERVAL, stageOf } from '../../../rules/memory/scheduler.js';
 
 const ICONS = { new: faSeedling, growing: faBrain, mastered: faCheck };
 
-const VerseCard = ({ verse, isHalf, onMenu }) => {
+const VerseCard = ({ verse, isChosen, onOpen, onMenu }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const passage = useFormat().ref(verse.ref);
   const stage = stageOf(verse);
   const details = [
@@ -32,7 +29,7 @@ const VerseCard = ({ verse, isHalf, onMenu }) => {
   ];
 
   return (
-    <View className={`grow p-1 ${isHalf ? 'web:w-1/2 web:grow-0' : ''}`}>
+    <View className="grow p-1">
       <ListCard
         leading={
           <Ring key={verse.id} progress={verse.interval / MASTERED_INTERVAL}>
@@ -40,6 +37,8 @@ const VerseCard = ({ verse, isHalf, onMenu }) => {
           </Ring>
         }
         title={passage}
+        chosen={isChosen}
+        aria-current={isChosen}
         detail={details.filter(Boolean).join(' · ')}
         action={
           <IconButton
@@ -49,9 +48,7 @@ const VerseCard = ({ verse, isHalf, onMenu }) => {
             onPress={() => onMenu(verse.id)}
           />
         }
-        onPress={() =>
-          navigation.navigate(ROUTES.memoryVerse, { id: verse.id })
-        }
+        onPress={() => onOpen(verse.id)}
       />
     </View>
   );

@@ -6,10 +6,8 @@ import LongList from '../../../components/common/LongList';
 import SearchField from '../../../components/common/SearchField';
 import SectionTitle from '../../../components/common/SectionTitle';
 import Text from '../../../components/common/Text';
-import { useColumn } from '../../../components/common/useColumn.js';
 import { useToday } from '../../../context/useCalendar.js';
 import { useFormat } from '../../../context/useFormat.js';
-import { useLayout } from '../../../context/useLayout.js';
 import { soonestFirst } from '../../../rules/memory/scheduler.js';
 import {
   createVerseSearch,
@@ -30,12 +28,10 @@ const PAGE_SIZE = 100;
 // Each card has this margin, which the list's own padding makes up for.
 const CARD_MARGIN = 4;
 
-const VerseList = ({ verses }) => {
+const VerseList = ({ verses, columns, padding, chosenId, onOpen }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const columns = useLayout().isTablet ? 2 : 1;
-  const { content } = useColumn();
   const [query, setQuery] = useState('');
   const [chosenShelf, setShelf] = useState(ALL);
   const [limit, setLimit] = useState(FIRST_ROWS * columns);
@@ -68,18 +64,25 @@ const VerseList = ({ verses }) => {
       <LongList
         key={columns}
         data={shown}
+        extraData={chosenId}
         numColumns={columns}
         keyExtractor={verse => verse.id}
         renderItem={({ item }) => (
-          <VerseCard verse={item} isHalf={columns === 2} onMenu={setMenuId} />
+          <VerseCard
+            verse={item}
+
+            isChosen={item.id === chosenId}
+            onOpen={onOpen}
+            onMenu={setMenuId}
+          />
         )}
         onEndReached={showMore}
         onEndReachedThreshold={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
-          ...content,
-          paddingLeft: content.paddingLeft - CARD_MARGIN,
-          paddingRight: content.paddingRight - CARD_MARGIN,
+          ...padding,
+          paddingLeft: padding.paddingLeft - CARD_MARGIN,
+          paddingRight: padding.paddingRight - CARD_MARGIN,
         }}
         ListHeaderComponent={
           <View className="gap-3 px-1">

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+import Text from '../../../components/common/Text';
+import ListAndDetail from '../../../components/split/ListAndDetail';
+import { useFormat } from '../../../context/useFormat.js';
+import { soonestFirst } from '../../../rules/memory/scheduler.js';
+import VerseDetail from './VerseDetail';
+import VerseList from './VerseList';
+
+/** On a wide window the list has the chosen verse beside it, or else the one due first. */
+const SideBySide = ({ verses }) => {
+  const format = useFormat();
+  const [chosenId, setChosenId] = useState(null);
+  const verse = useMemo(
+    () =>
+      verses.find(({ id }) => id === chosenId) ?? soonestFirst(verses, 1)[0],
+    [verses, chosenId],
+  );
+
+  return (
+    <ListAndDetail
+      chosenId={verse.id}
+      renderList={padding => (
+        <VerseList
+          verses={verses}
+          columns={1}
+          padding={padding}
+          chosenId={verse.id}
+          onOpen={setChosenId}
+        />
+      )}
+    >
+      <Text variant="heading" level={2} className="px-1">
+        {format.ref(verse.ref)}
+      </Text>
+      <VerseDetail verse={verse} />
+    </ListAndDetail>
+  );
+};
+
+export default SideBySide;
