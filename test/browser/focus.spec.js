@@ -12,7 +12,7 @@ import {
 
 const openFocus = async page => {
   await openTab(page, 'More');
-  await press(page, /^Focus blocking/);
+  await press(page, /^Focus Blocking/);
 };
 
 const goEarnABreak = async page => {

@@ -18,7 +18,7 @@ test('the journal is browsed, searched, written in and mended', async ({
   const page = await openApp({ time: '2027-01-07T09:00', fill: journal });
   const body = field(page, 'I am thankful for');
   await openTab(page, 'More');
-  await press(page, /^Gratitude journal/);
+  await press(page, /^Gratitude Journal/);
   await expect(shown(page, '4 entries')).toBeVisible();
   await expect(button(page, /Jan 7, 2026.*Ruth asked me/i)).toBeVisible();
   await expect(button(page, 'Friday, January 8')).toBeDisabled();

@@ -1,5 +1,5 @@
 export default {
-  title: 'Focus blocking',
+  title: 'Focus Blocking',
   browserTitle: 'Blocking is done by the phone app',
   browserText:
     'A browser cannot lock other apps or websites. Open Streamside on your iPhone or Android phone to keep distractions locked until your habits are done.',

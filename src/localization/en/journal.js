@@ -1,5 +1,5 @@
 export default {
-  title: 'Gratitude journal',
+  title: 'Gratitude Journal',
   todaysPrompt: 'Today’s prompt',
   write: 'Write today’s entry',
   writeMore: 'Write another',

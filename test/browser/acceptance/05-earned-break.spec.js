@@ -32,7 +32,7 @@ test('5. praying one card unlocks apps for the break, and then they relock', asy
   const chosen = ['Chatter', 'Clips', 'example.com'];
 
   await openTab(page, 'More');
-  await press(page, /^Focus blocking/);
+  await press(page, /^Focus Blocking/);
   await press(page, /^Apps and categories/);
   await page.getByRole('checkbox', { name: /^Social/ }).click();
   await page.getByRole('checkbox', { name: 'Clips', exact: true }).click();
