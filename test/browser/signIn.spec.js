@@ -3,6 +3,7 @@ import {
   checkScreen,
   expect,
   field,
+  openTab,
   press,
   signIn,
   test,
@@ -34,4 +35,31 @@ test('each refusal is explained and keeps what was typed', async ({
   await server.stop();
   await press(page, 'Sign in');
   await expectRefusal('The server cannot be reached', TEST_LOGIN.email);
+});
+
+test('a first sync that fails goes on by itself, and signing out warns of a draft', async ({
+  server,
+  newPage,
+}) => {
+  await server.addAccount(TEST_LOGIN, ({ habits }) =>
+    habits.choose([{ kind: 'memory' }]),
+  );
+  const page = await newPage();
+  await page.route(/\/sync/, route => route.abort());
+  await signIn(page, server.url);
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
+  await checkScreen(page, 'first-sync-failed');
+  await page.unroute(/\/sync/);
+  await page.getByRole('navigation').waitFor({ timeout: 60000 });
+
+  await openTab(page, 'Memorize');
+  await press(page, 'Import a list');
+  await field(page, 'References').fill('John 11:35');
+  await press(page, 'Close');
+  await openTab(page, 'More');
+  await press(page, 'Settings');
+  await press(page, 'Sign out');
+  await expect(page.getByRole('alert')).toHaveText(
+    '1 draft that you have not saved would be lost.',
+  );
 });

@@ -1,6 +1,7 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useApp } from '../../context/AppContext';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
@@ -13,12 +14,16 @@ const SetUpVault = () => {
 
   return (
     <>
-      <ErrorBanner error={setUp.error} />
       <EmptyState
         icon={faLock}
         title={t('vault.setUpTitle')}
         text={t('vault.setUpText')}
       >
+        {setUp.error && (
+          <View className="self-stretch">
+            <ErrorBanner error={setUp.error} />
+          </View>
+        )}
         <Button
           label={t('vault.setUp')}
           busy={setUp.isPending}

@@ -4,6 +4,7 @@ export default {
   openInApp: 'Open in app',
   openInBrowser: 'Open in browser',
   createAccount: 'Create an account to join',
+  failed: 'This invitation cannot be opened',
   missingTitle: 'This link is incomplete',
   missingText: 'Open the whole link again, or ask the sender for a new one.',
   otherServer:

@@ -167,7 +167,6 @@ export default {
     comingUp: 'Coming up',
     fromToday: 'Begin where the others are',
     submit: 'Join this plan',
-    failed: 'This invitation cannot be opened',
   },
   errors: {
     tooLong: 'A plan can have 5,000 lines and 25,000 readings. Split this one.',

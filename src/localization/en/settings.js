@@ -12,6 +12,8 @@ export default {
   signOutTitle: 'Sign out?',
   signOutText:
     'Your data is cleared from this device. What has synced stays in your account.',
+  unsaved_one: '{{count}} draft that you have not saved would be lost.',
+  unsaved_other: '{{count}} drafts that you have not saved would be lost.',
   unsent_one: '{{count}} change has not reached the server and would be lost.',
   unsent_other:
     '{{count}} changes have not reached the server and would be lost.',

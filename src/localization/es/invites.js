@@ -4,6 +4,7 @@ export default {
   openInApp: 'Abrir en la app',
   openInBrowser: 'Abrir en el navegador',
   createAccount: 'Crear una cuenta para unirme',
+  failed: 'No se puede abrir esta invitación',
   missingTitle: 'Este enlace está incompleto',
   missingText: 'Vuelve a abrir el enlace entero o pide uno nuevo.',
   otherServer:

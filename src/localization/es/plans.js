@@ -167,7 +167,6 @@ export default {
     comingUp: 'Próximas lecturas',
     fromToday: 'Empezar por donde van los demás',
     submit: 'Unirme a este plan',
-    failed: 'No se puede abrir esta invitación',
   },
   errors: {
     tooLong: 'Un plan admite 5000 líneas y 25 000 lecturas. Divide este.',

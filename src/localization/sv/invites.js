@@ -4,6 +4,7 @@ export default {
   openInApp: 'Öppna i appen',
   openInBrowser: 'Öppna i webbläsaren',
   createAccount: 'Skapa konto för att gå med',
+  failed: 'Inbjudan kan inte öppnas',
   missingTitle: 'Länken är ofullständig',
   missingText: 'Öppna hela länken igen eller be avsändaren om en ny.',
   otherServer:

@@ -167,7 +167,6 @@ export default {
     comingUp: 'Kommande läsningar',
     fromToday: 'Börja där de andra är',
     submit: 'Gå med i planen',
-    failed: 'Inbjudan kan inte öppnas',
   },
   errors: {
     tooLong:

@@ -66,7 +66,7 @@ const JoinPlan = () => {
       <ErrorBanner error={joining.error} />
       {error && (
         <ErrorState
-          title={t('plans.join.failed')}
+          title={t('invites.failed')}
           error={error}
           onRetry={!error.isFinal && refetch}
         />

@@ -70,7 +70,9 @@ const Devices = () => {
       column="list"
       header={<Header title={t('account.devices.title')} />}
     >
-      <Text tone="inkSoft">{t('account.devices.text')}</Text>
+      {!devices.isError && (
+        <Text tone="inkSoft">{t('account.devices.text')}</Text>
+      )}
       {devices.isPending && <Skeleton rows={2} />}
       {devices.error ? (
         <ErrorState error={devices.error} onRetry={devices.refetch} />

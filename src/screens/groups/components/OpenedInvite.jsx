@@ -74,6 +74,7 @@ const OpenedInvite = ({ invite }) => {
       {!about &&
         (error ? (
           <ErrorState
+            title={t('invites.failed')}
             error={error}
             onRetry={error.code === 'unreachable' && refetch}
           />

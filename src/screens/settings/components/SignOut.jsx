@@ -15,7 +15,7 @@ const SignOut = () => {
   const { t } = useTranslation();
   const toast = useToast();
   const { session, sync, drafts } = useApp();
-  const queued = useStore(sync, state => state.waiting + state.refused);
+  const unsent = useStore(sync, state => state.waiting + state.refused);
   const [isAsking, setIsAsking] = useState(false);
   // A draft is only on this device, so it would be lost as well.
   const { data: unsaved = 0 } = useQuery({
@@ -23,7 +23,10 @@ const SignOut = () => {
     queryFn: drafts.count,
     enabled: isAsking,
   });
-  const unsent = queued + unsaved;
+  const losses = [
+    unsent > 0 && t('settings.unsent', { count: unsent }),
+    unsaved > 0 && t('settings.unsaved', { count: unsaved }),
+  ].filter(Boolean);
   const signOut = useMutation({
     mutationFn: session.signOut,
     onError: toast.error,
@@ -54,12 +57,7 @@ const SignOut = () => {
           onConfirm={signOut.mutate}
           onClose={() => setIsAsking(false)}
         >
-          {unsent > 0 && (
-            <Banner
-              tone="alarm"
-              text={t('settings.unsent', { count: unsent })}
-            />
-          )}
+          {losses.length > 0 && <Banner tone="alarm" text={losses.join(' ')} />}
           <RecoveryCode note={t('vault.beforeSignOut')} />
         </Dialog>
       )}
