@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Text from '../../../components/common/Text';
 import { useColumn } from '../../../components/common/useColumn.js';
 import Answer from './Answer';
@@ -9,6 +10,7 @@ import Waiting from './Waiting';
 const Conversation = ({ thread }) => {
   const { sides } = useColumn('list');
   const scroller = useRef();
+  const animated = !useReducedMotion();
   const shownHeight = useRef();
   const { question: waiting, passageRef } = thread;
   const turns = waiting
@@ -19,7 +21,7 @@ const Conversation = ({ thread }) => {
   const showNewest = ({ nativeEvent: { layout } }) => {
     if (layout.height > 0 && layout.height !== shownHeight.current) {
       shownHeight.current = layout.height;
-      scroller.current?.scrollTo({ y: layout.y - 8 });
+      scroller.current?.scrollTo({ y: layout.y - 8, animated });
     }
   };
 
