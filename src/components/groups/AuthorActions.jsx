@@ -14,6 +14,7 @@ const AuthorActions = ({ request }) => {
   return (
     <>
       <Button
+        className="max-w-full"
         compact
         kind="secondary"
         icon={faPen}
@@ -21,6 +22,7 @@ const AuthorActions = ({ request }) => {
         onPress={() => setIsWriting(true)}
       />
       <ConfirmButton
+        className="max-w-full"
         compact
         label={t('groups.withdraw')}
         title={t('groups.withdrawTitle')}

@@ -34,6 +34,7 @@ const MemberActions = ({ request, isOnCard }) => {
   return (
     <>
       <Button
+        className="max-w-full"
         compact
         kind={hasPrayed ? 'secondary' : 'main'}
         icon={hasPrayed ? faCheck : faHandsPraying}
@@ -43,6 +44,7 @@ const MemberActions = ({ request, isOnCard }) => {
       />
       {!isOnCard && (
         <Button
+          className="max-w-full"
           compact
           kind="quiet"
           label={t(card ? 'groups.openCard' : 'groups.saveCard')}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../../context/AppContext';
+import { useLayout } from '../../context/useLayout.js';
 import { describeError } from '../../rules/Refusal.js';
 import Bar from '../common/Bar';
 import IconDisc from '../common/IconDisc';
@@ -31,6 +32,7 @@ const ON_DEVICE = ['installed', 'bundled', 'outdated'];
 /** A pack with its size, its state and what can be done with it. */
 const PackRow = ({ pack, onRemove }) => {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   const sizeLabel = useSizeLabel();
   const { progress, error } =
     useStore(useApp().library, state => state.transfers[pack.id]) ?? {};
@@ -53,11 +55,13 @@ const PackRow = ({ pack, onRemove }) => {
   return (
     <View className="gap-2 py-2.5">
       <View className="min-h-12 flex-row items-center gap-3">
-        <IconDisc
-          size={36}
-          icon={isHere ? faCheck : (ICONS[pack.kind] ?? faBookOpen)}
-          tone={isHere ? 'leaf' : 'inkFaint'}
-        />
+        {!isCramped && (
+          <IconDisc
+            size={36}
+            icon={isHere ? faCheck : (ICONS[pack.kind] ?? faBookOpen)}
+            tone={isHere ? 'leaf' : 'inkFaint'}
+          />
+        )}
         <View className="flex-1">
           <Text variant="item">{pack.title}</Text>
           <Text variant="small" tone="inkSoft">

@@ -6,7 +6,7 @@ export default {
   },
   plan: 'Planera en fasta',
   private:
-    'Dina fastor är totalsträckskrypterade. De poängsätts aldrig och räknas inte in i någon svit.',
+    'Dina fastor är totalsträcks\u00adkrypterade. De poängsätts aldrig och räknas inte in i någon svit.',
   kinds: {
     meal: 'En måltid',
     daylight: 'Från gryning till skymning',

@@ -45,7 +45,7 @@ export default {
   joinTitle: 'Du är inbjuden att be tillsammans',
   invitedBy: '{{name}} bjuder in dig att dela böneämnen.',
   joinText:
-    'Böneämnena är totalsträckskrypterade. Alla som har länken kan gå med och läsa tidigare böneämnen.',
+    'Böneämnena är totalsträcks\u00adkrypterade. Alla som har länken kan gå med och läsa tidigare böneämnen.',
   join: 'Gå med',
   shareTitle: 'Dela ett böneämne',
   shareWith: 'Dela med',

@@ -35,8 +35,8 @@ export default {
   verses_one: '{{count}} vers',
   verses_other: '{{count}} verser',
   devotionals: {
-    morning: 'Morgonandakt',
-    evening: 'Kvällsandakt',
+    morning: 'Morgon\u00adandakt',
+    evening: 'Kvälls\u00adandakt',
   },
   spurgeon: 'C. H. Spurgeon',
   fullText: 'Hela texten',
@@ -91,7 +91,7 @@ export default {
     deleteTitle: 'Radera inspelningen?',
     deleteText: 'Den tas bort från alla dina enheter.',
     leaveText: 'Den är inte sparad än och raderas om du går härifrån.',
-    sealed: 'Din inspelning är totalsträckskrypterad',
+    sealed: 'Din inspelning är totalsträcks\u00adkrypterad',
     limit: 'Inspelningen stoppades vid gränsen på {{minutes}} minuter.',
     denied:
       'Det går inte att spela in eftersom mikrofonen inte är tillåten. Tillåt den för Streamside i enhetens eller webbläsarens inställningar.',
@@ -101,8 +101,8 @@ export default {
     about: 'Uppläst av {{narrator}}. En nedladdad bok spelas utan anslutning.',
     status_one: '{{here}} av {{count}} kapitel · {{megabytes}} MB',
     status_other: '{{here}} av {{count}} kapitel · {{megabytes}} MB',
-    get: 'Ladda ner {{book}}',
-    stop: 'Sluta ladda ner {{book}}',
+    get: 'Ladda ned {{book}}',
+    stop: 'Sluta ladda ned {{book}}',
     remove: 'Ta bort ljudet för {{book}}',
     removed: 'Ljudet för {{book}} togs bort',
     offline: 'Servern går inte att nå. Det som är nedladdat går att spela.',
@@ -132,7 +132,7 @@ export default {
       'Texten saknar inläsning och enheten har ingen röst för språket. Du kan installera en i enhetens inställningar.',
     nothingToPlay: 'Här finns inget som enheten kan spela.',
     download:
-      'Nedladdningen avbröts. Kontrollera anslutning och ledigt utrymme och ladda ner igen för att fortsätta.',
+      'Nedladdningen avbröts. Kontrollera anslutning och ledigt utrymme och ladda ned igen för att fortsätta.',
     noMicrophone:
       'Mikrofonen gick inte att öppna. Kontrollera att ingen annan app använder den.',
     badRecording:

@@ -57,7 +57,7 @@ export default {
     empty: 'Lägg till en minnesvers och se den slå rot.',
   },
   accuracy: {
-    title: 'Träffsäkerhet',
+    title: 'Träff\u00adsäkerhet',
     summary_one: '{{accuracy}}\u00a0% på {{count}} repetition',
     summary_other: '{{accuracy}}\u00a0% på {{count}} repetitioner',
     empty: 'Repetera en vers så syns din träffsäkerhet här.',

@@ -1,5 +1,5 @@
 export default {
-  recoveryCode: 'Återställningskod',
+  recoveryCode: 'Återställnings\u00adkod',
   encrypted: 'Totalsträckskrypterat',
   setUpTitle: 'Håll de här orden privata',
   setUpText:
@@ -7,18 +7,18 @@ export default {
   setUp: 'Skapa min nyckel',
   browserNotice:
     'I en webbläsare skyddar krypteringen om databasen läcker, men inte mot en server som ändrar den här sidan. Mobilappen skyddar mot båda.',
-  codeTitle: 'Spara din återställningskod',
+  codeTitle: 'Spara din återställnings\u00adkod',
   codeText:
-    'Skriv ner den eller spara den i en lösenordshanterare. Du behöver den på varje ny enhet.',
+    'Skriv ner den eller spara den i en lösenords\u00adhanterare. Du behöver den på varje ny enhet.',
   warning:
     'Om du förlorar koden och dina enheter kan ingen återskapa dina böner eller din dagbok. Ett nytt lösenord ger dem inte tillbaka.',
   copyCode: 'Kopiera koden',
   noted: 'Jag har sparat den',
   beforeSignOut:
-    'Spara återställningskoden. Du behöver den för att öppna dina böner och din dagbok igen.',
+    'Spara återställnings\u00adkoden. Du behöver den för att öppna dina böner och din dagbok igen.',
   unlockTitle: 'Lås upp på den här enheten',
   unlockText:
-    'Skriv eller klistra in din återställningskod. En enhet som redan är upplåst visar den i Inställningar.',
+    'Skriv eller klistra in din återställnings\u00adkod. En enhet som redan är upplåst visar den i Inställningar.',
   unlock: 'Lås upp',
   lost: 'Jag har tappat bort koden',
   startOverTitle: 'Börja om med en ny nyckel?',
@@ -34,9 +34,9 @@ export default {
     '{{count}} poster på servern går inte att öppna. De har ändrats eller kräver en tidigare kod. Inget på den här enheten har ersatts.',
   errors: {
     codeLength:
-      'En återställningskod har 52 bokstäver och siffror. Den här har {{typed}}.',
+      'En återställnings\u00adkod har 52 bokstäver och siffror. Den här har {{typed}}.',
     wrongCode:
-      'Det är inte kontots återställningskod. Kontrollera varje grupp om fyra.',
+      'Det är inte kontots återställnings\u00adkod. Kontrollera varje grupp om fyra.',
     earlierCode:
       'Koden är från innan du började om. Ange också din senaste kod.',
     locked:

@@ -14,6 +14,7 @@ import Pager from '../../components/common/Pager';
 import Text from '../../components/common/Text';
 import { useColumn } from '../../components/common/useColumn.js';
 import { ROUTES } from '../../constants/routes.js';
+import { SKY } from '../../constants/tokens.js';
 import { useApp } from '../../context/AppContext';
 import { useLayout } from '../../context/useLayout.js';
 import LanguagePill from './components/LanguagePill';
@@ -27,6 +28,7 @@ const PAGES = Object.entries({
 
 // In a lower window the picture would push the words onto the bright horizon.
 const PICTURE_FROM_HEIGHT = 700;
+const HEADER_HEIGHT = 56;
 
 const Welcome = () => {
   const { t } = useTranslation();
@@ -35,6 +37,8 @@ const Welcome = () => {
   const { clearance, height, isShort, isCramped } = useLayout();
   const { sides, content } = useColumn('form');
   const [page, setPage] = useState(0);
+  // Large text scrolls before it reaches the bright horizon.
+  const darkSky = height * SKY.stops[2] - clearance.top - HEADER_HEIGHT;
 
   useEffect(() => {
     if (session.getState().endedFor) {
@@ -43,14 +47,14 @@ const Welcome = () => {
   }, [navigation, session]);
 
   const drawPage = (name, icon) => (
-    <ScrollView>
+    <ScrollView tabIndex={0} style={isCramped && { maxHeight: darkSky }}>
       <View className={`gap-3 ${isShort ? 'pt-2' : 'pt-8'}`} style={sides}>
         {height >= PICTURE_FROM_HEIGHT && !isCramped && (
           <View className="mb-2 h-16 w-16 items-center justify-center rounded-2xl bg-groveTrack">
             <Icon icon={icon} size={28} tone="white" />
           </View>
         )}
-        <Text variant="display" tone="white" level={2}>
+        <Text variant={isShort ? 'title' : 'display'} tone="white" level={2}>
           {t(`auth.welcome.${name}.title`)}
         </Text>
         <Text tone="white">{t(`auth.welcome.${name}.text`)}</Text>

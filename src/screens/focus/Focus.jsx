@@ -20,6 +20,7 @@ const Focus = () => {
     <Screen column="form" header={header}>
       {permission ? (
         <EmptyState
+          tabIndex={0}
           icon={faMobileScreen}
           title={t('focus.browserTitle')}
           text={t('focus.browserText')}

@@ -10,13 +10,13 @@ import { useLayout } from '../../../context/useLayout.js';
 const AuthFrame = ({ title, text, error, children }) => {
   // In a browser, a hidden screen's copy of the logo would blank this one's gradient.
   const isFocused = useIsFocused();
-  const { isShort } = useLayout();
+  const { isShort, isCramped } = useLayout();
 
   return (
     <Screen column="form" header={<Header />}>
       <View className="grow justify-center gap-4 pb-2">
         <View className="mb-2 items-center gap-2">
-          {!isShort && (
+          {!isShort && !isCramped && (
             <View
               aria-hidden
               className="mb-2 h-[90px] w-[90px] overflow-hidden rounded-3xl"

@@ -6,11 +6,15 @@ import ChoiceSheet from '../../../components/common/ChoiceSheet';
 import { LANGUAGES, LANGUAGE_OPTIONS } from '../../../constants/languages.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
+import { useLayout } from '../../../context/useLayout.js';
 
 const LanguagePill = () => {
   const { t, i18n } = useTranslation();
   const { preferences } = useApp();
   const toast = useToast();
+  const { isCramped } = useLayout();
+  const name = LANGUAGES[i18n.language];
+  const code = i18n.language.toUpperCase();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -18,7 +22,8 @@ const LanguagePill = () => {
       <Chip
         tone="white"
         icon={faGlobe}
-        label={LANGUAGES[i18n.language]}
+        label={isCramped ? code : name}
+        name={isCramped ? `${name} ${code}` : undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

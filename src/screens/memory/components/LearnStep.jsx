@@ -59,9 +59,12 @@ const LearnStep = ({ verse, steps, index, onGoTo }) => {
         />
       )}
       {kind !== 'reference' && missed && (
-        <RecallCard heading={heading}>
-          <MarkedVerse words={words} missed={missed} />
-        </RecallCard>
+        // A keyboard must be able to scroll a verse that has no controls.
+        <View tabIndex={0} className="rounded-3xl">
+          <RecallCard heading={heading}>
+            <MarkedVerse words={words} missed={missed} />
+          </RecallCard>
+        </View>
       )}
       {kind === 'read' && <Instruction title={t('memory.learn.readAloud')} />}
       {isTyped && !missed && (

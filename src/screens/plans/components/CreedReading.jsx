@@ -5,9 +5,11 @@ import AnswersButton from '../../../components/creeds/AnswersButton';
 import CreedUnits from '../../../components/creeds/CreedUnits';
 import CreedsPending from '../../../components/creeds/CreedsPending';
 import { useCreed } from '../../../components/creeds/useCreeds.js';
+import { useLayout } from '../../../context/useLayout.js';
 import { parseUnitRef } from '../../../rules/creeds/unitRefs.js';
 
 const CreedReading = ({ plan, day, finish }) => {
+  const { isShort } = useLayout();
   const query = useCreed(parseUnitRef(day.refs[0]).creedId);
   const [hidesAnswers, setHidesAnswers] = useState(false);
   const creed = query.data;
@@ -23,12 +25,13 @@ const CreedReading = ({ plan, day, finish }) => {
           )}
         </Header>
       }
-      footer={creed && finish}
+      footer={creed && !isShort && finish}
     >
       {creed ? (
         <CreedUnits
           units={creed.units.filter(unit => day.refs.includes(unit.ref))}
           hidesAnswers={hidesAnswers}
+          ListFooterComponent={isShort ? finish : null}
         />
       ) : (
         <CreedsPending query={query} />

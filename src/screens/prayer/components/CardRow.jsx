@@ -6,6 +6,7 @@ import Text from '../../../components/common/Text';
 import Touchable from '../../../components/common/Touchable';
 import CardMark from '../../../components/prayer/CardMark';
 import { useFormat } from '../../../context/useFormat.js';
+import { useLayout } from '../../../context/useLayout.js';
 
 // More than fits on a line; a note can be very long.
 const PREVIEW_CHARACTERS = 160;
@@ -13,6 +14,7 @@ const PREVIEW_CHARACTERS = 160;
 const CardRow = ({ card, isChosen, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCramped } = useLayout();
   const [passage] = card.verseRefs;
   const tag =
     card.status === 'active'
@@ -22,10 +24,11 @@ const CardRow = ({ card, isChosen, onPress }) => {
   return (
     <Card flush chosen={isChosen} className="mb-2">
       <Touchable
+        aria-current={isChosen}
         onPress={onPress}
         className="flex-row items-center gap-3 rounded-2xl p-3"
       >
-        <CardMark card={card} />
+        {!isCramped && <CardMark card={card} />}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="item" className="shrink">

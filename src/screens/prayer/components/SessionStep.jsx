@@ -14,10 +14,12 @@ import Screen from '../../../components/common/Screen';
 import StepHeader from '../../../components/common/StepHeader';
 import Text from '../../../components/common/Text';
 import PrayerStep from '../../../components/prayer/PrayerStep';
+import { useLayout } from '../../../context/useLayout.js';
 import AnswerSheet from './AnswerSheet';
 
 const SessionStep = ({ card, step, steps, onNext, onBack }) => {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   const [isAnswering, setIsAnswering] = useState(false);
   const next = useMutation({ mutationFn: onNext });
   const amen = () => next.mutate({ isPrayed: true });
@@ -45,6 +47,7 @@ const SessionStep = ({ card, step, steps, onNext, onBack }) => {
             />
             <Button
               kind="quiet"
+              compact={isCramped}
               label={t('prayer.markAnswered')}
               onPress={() => setIsAnswering(true)}
               className="flex-1"

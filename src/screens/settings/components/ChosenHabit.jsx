@@ -5,6 +5,7 @@ import IconButton from '../../../components/common/IconButton';
 import SwitchRow from '../../../components/common/SwitchRow';
 import ReminderChip from '../../../components/habits/ReminderChip';
 import { HABIT_ICONS } from '../../../constants/habitIcons.js';
+import { useLayout } from '../../../context/useLayout.js';
 
 const ChosenHabit = ({
   habit: { kind, reminderTime },
@@ -14,6 +15,7 @@ const ChosenHabit = ({
   onRemind,
 }) => {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   const habit = t(`habits.names.${kind}`);
 
   return (
@@ -24,7 +26,9 @@ const ChosenHabit = ({
         isOn
         onChange={onTurnOff}
       />
-      <View className="-mr-1 flex-row items-center pl-[30px]">
+      <View
+        className={`-mr-1 flex-row items-center ${isCramped ? '' : 'pl-[30px]'}`}
+      >
         <View className="flex-1 items-start">
           <ReminderChip kind={kind} time={reminderTime} onChange={onRemind} />
         </View>
