@@ -53,9 +53,16 @@ test("text follows the browser's font size, and tiles make room", async ({
 test('Tab leads into a screen that has just opened', async ({ openApp }) => {
   const page = await openApp();
   await openTab(page, 'More');
-  await button(page, /journal/i).press('Enter');
-  await button(page, 'Back').waitFor();
+  const opener = await button(page, /journal/i).elementHandle();
+  await opener.press('Enter');
 
+  // A test browser has no address bar to stop at, so the order is checked too.
+  const comesAfter = await button(page, 'Back').evaluate(
+    (back, other) =>
+      other.compareDocumentPosition(back) === back.DOCUMENT_POSITION_FOLLOWING,
+    opener,
+  );
+  expect(comesAfter).toBe(true);
   await page.keyboard.press('Tab');
   await expect(button(page, 'Back')).toBeFocused();
 });

@@ -7,8 +7,6 @@ import {
   test,
 } from './support/fixtures.js';
 
-const FOUND = /^Psalm 136:/;
-
 // Every verse of Psalm 136 has these words.
 const search = async page => {
   await openTab(page, 'Bible');
@@ -49,7 +47,7 @@ test('a screen reader meets the rows of a scrolled list from top to bottom', asy
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 300);
-    await expect(button(page, FOUND).first()).toBeVisible({ timeout: 100 });
+    await expect(button(page, /^Psalm 136:26/)).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [50] });
 
   await expect(async () => {

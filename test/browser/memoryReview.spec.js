@@ -112,3 +112,22 @@ test('a passage is learned part by part, and then reviewed', async ({
   await letters.fill(parts.join(''));
   await expect(result(page)).toContainText('Due tomorrow');
 });
+
+test('a long passage is typed in full though its field is cleared on the way', async ({
+  openApp,
+}) => {
+  let verse;
+  const page = await openApp({
+    fill: async account => {
+      verse = await account.memory.add('kjv', 'PSA.23.4');
+    },
+  });
+  await press(page, /^Scripture memory/);
+  await mode(page, 'Every letter').click();
+  const keys = field(page, 'Type each word in full');
+
+  await keys.pressSequentially(verse.text.slice(0, 120));
+  expect((await keys.inputValue()).length).toBeLessThan(20);
+  await page.keyboard.type(verse.text.slice(120));
+  await expect(result(page)).toContainText('100%');
+});

@@ -74,6 +74,9 @@ test('Back after the setup stays on Today, under its own address', async ({
   const page = await newPage();
   await signUpForEveryHabit(page, server.url);
   await expect(page).toHaveURL(/\/today$/);
+  // Drawing a screen ahead also rewrites the address, so that must be over.
+  await expect(page.getByLabel('Choose a date')).toHaveCount(5);
+  await expect(page.getByText('Reading plans')).toBeAttached();
 
   await page.goBack();
   await expect(page).toHaveURL(/\/today$/);
