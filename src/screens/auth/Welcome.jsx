@@ -54,7 +54,11 @@ const Welcome = () => {
             <Icon icon={icon} size={28} tone="white" />
           </View>
         )}
-        <Text variant={isShort ? 'title' : 'display'} tone="white" level={2}>
+        <Text
+          variant={isShort || isCramped ? 'title' : 'display'}
+          tone="white"
+          level={2}
+        >
           {t(`auth.welcome.${name}.title`)}
         </Text>
         <Text tone="white">{t(`auth.welcome.${name}.text`)}</Text>

@@ -1,10 +1,15 @@
-import { faDisplay, faMobileScreen } from '@fortawesome/free-solid-svg-icons';
+import {
+  faDisplay,
+  faMobileScreen,
+  faRightFromBracket,
+} from '@fortawesome/free-solid-svg-icons';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/common/Button';
 import ErrorState from '../../components/common/ErrorState';
 import Header from '../../components/common/Header';
+import IconButton from '../../components/common/IconButton';
 import IconDisc from '../../components/common/IconDisc';
 import ListCard from '../../components/common/ListCard';
 import Screen from '../../components/common/Screen';
@@ -13,6 +18,7 @@ import Text from '../../components/common/Text';
 import { useApp } from '../../context/AppContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormat } from '../../context/useFormat.js';
+import { useLayout } from '../../context/useLayout.js';
 
 const iconFor = name =>
   /Windows|Mac|Linux|ChromeOS/.test(name) ? faDisplay : faMobileScreen;
@@ -21,6 +27,7 @@ const Devices = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
+  const { isCramped } = useLayout();
   const { profile } = useApp();
   const devices = useQuery({
     queryKey: ['devices'],
@@ -34,6 +41,26 @@ const Devices = () => {
       toast.success(t('account.devices.signedOut'));
     },
   });
+
+  const renderSignOut = (id, name) =>
+    isCramped ? (
+      <IconButton
+        kind="well"
+        icon={faRightFromBracket}
+        label={t('account.devices.signOut', { name })}
+        disabled={signOut.isPending}
+        onPress={() => signOut.mutate(id)}
+      />
+    ) : (
+      <Button
+        compact
+        kind="quietAlarm"
+        label={t('settings.signOut')}
+        name={t('account.devices.signOut', { name })}
+        busy={signOut.isPending && signOut.variables === id}
+        onPress={() => signOut.mutate(id)}
+      />
+    );
 
   const renderDevice = ({ id, deviceName, seenAt, isCurrent }) => {
     const name = deviceName || t('account.devices.unnamed');
@@ -49,18 +76,7 @@ const Devices = () => {
                 date: format.moment(seenAt, 'withYear'),
               })
         }
-        action={
-          !isCurrent && (
-            <Button
-              compact
-              kind="quietAlarm"
-              label={t('settings.signOut')}
-              name={t('account.devices.signOut', { name })}
-              busy={signOut.isPending && signOut.variables === id}
-              onPress={() => signOut.mutate(id)}
-            />
-          )
-        }
+        action={!isCurrent && renderSignOut(id, name)}
       />
     );
   };

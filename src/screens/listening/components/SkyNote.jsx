@@ -9,7 +9,13 @@ const SkyNote = ({ icon, leading, text }) => (
     className="max-w-full flex-row items-center gap-3 rounded-3xl bg-groveDeep px-4 py-3"
   >
     {leading ?? <Icon icon={icon} size={16} tone="white" />}
-    <Text variant={leading ? 'item' : 'small'} tone="white" className="shrink">
+    <Text
+      // A larger note would take the room of the words.
+      maxFontSizeMultiplier={1.3}
+      variant={leading ? 'item' : 'small'}
+      tone="white"
+      className="shrink"
+    >
       {text}
     </Text>
   </View>

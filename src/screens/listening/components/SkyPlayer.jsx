@@ -11,7 +11,7 @@ import { useColumn } from '../../../components/common/useColumn.js';
 import PlayButton from '../../../components/listening/PlayButton';
 import SkipButton from '../../../components/listening/SkipButton';
 import SpeedButton from '../../../components/listening/SpeedButton';
-import { SKY } from '../../../constants/tokens.js';
+import { HEADER_TEXT_SCALE, SKY } from '../../../constants/tokens.js';
 import { useApp } from '../../../context/AppContext';
 import { useLayout } from '../../../context/useLayout.js';
 import { skyAt } from '../../../rules/sunTimes.js';
@@ -50,10 +50,21 @@ const SkyPlayer = ({ title, subtitle, isOn, action, horizon, children }) => {
         <View className="-mx-3 min-h-14 flex-row items-center pr-12">
           <BackButton closes kind="glass" icon={faChevronDown} />
           <View className="flex-1 items-center">
-            <Text variant="item" tone="white" level={1} numberOfLines={1}>
+            <Text
+              variant="item"
+              tone="white"
+              level={1}
+              numberOfLines={1}
+              maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+            >
               {title}
             </Text>
-            <Text variant="caption" tone="white" numberOfLines={1}>
+            <Text
+              variant="caption"
+              tone="white"
+              numberOfLines={1}
+              maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+            >
               {subtitle}
             </Text>
           </View>

@@ -24,6 +24,18 @@ const SessionStep = ({ card, step, steps, onNext, onBack }) => {
   const next = useMutation({ mutationFn: onNext });
   const amen = () => next.mutate({ isPrayed: true });
 
+  // Under large text the footer is one row, to leave room for the card.
+  const amenButton = (
+    <Button label={t('prayer.amen')} busy={next.isPending} onPress={amen} />
+  );
+  const answerButton = (
+    <Button
+      kind="quiet"
+      label={t('prayer.markAnswered')}
+      onPress={() => setIsAnswering(true)}
+    />
+  );
+
   return (
     <Screen
       column="list"
@@ -32,11 +44,7 @@ const SessionStep = ({ card, step, steps, onNext, onBack }) => {
       }
       footer={
         <>
-          <Button
-            label={t('prayer.amen')}
-            busy={next.isPending}
-            onPress={amen}
-          />
+          {!isCramped && amenButton}
           <View className="flex-row items-center">
             <IconButton
               kind="bare"
@@ -45,13 +53,9 @@ const SessionStep = ({ card, step, steps, onNext, onBack }) => {
               disabled={step === 1}
               onPress={onBack}
             />
-            <Button
-              kind="quiet"
-              compact={isCramped}
-              label={t('prayer.markAnswered')}
-              onPress={() => setIsAnswering(true)}
-              className="flex-1"
-            />
+            <View className="flex-1">
+              {isCramped ? amenButton : answerButton}
+            </View>
             <IconButton
               kind="bare"
               icon={faChevronRight}
@@ -67,6 +71,7 @@ const SessionStep = ({ card, step, steps, onNext, onBack }) => {
       <Text variant="small" tone="inkSoft" className="text-center">
         {t('prayer.guidedHint')}
       </Text>
+      {isCramped && answerButton}
       {isAnswering && (
         <AnswerSheet
           card={card}
