@@ -13,6 +13,7 @@
 }
 :where(.text) {
   display: inline;
+  min-width: 0;
   position: relative;
   overflow-wrap: break-word;
 }

@@ -1,3 +1,4 @@
+import { useLayout } from '../../context/useLayout.js';
 import Card from './Card';
 import IconDisc from './IconDisc';
 import Text from './Text';
@@ -5,7 +6,7 @@ import Text from './Text';
 /** What stands in for content. Its children are the buttons that lead on. */
 const EmptyState = ({ icon, tone, title, text, children, ...props }) => (
   <Card large className="items-center gap-3 py-8" {...props}>
-    <IconDisc icon={icon} size={96} tone={tone} />
+    <IconDisc icon={icon} size={useLayout().isShort ? 48 : 96} tone={tone} />
     <Text variant="section" level={2} className="mt-1 text-center">
       {title}
     </Text>

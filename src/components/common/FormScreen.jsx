@@ -6,6 +6,7 @@ import SubmitButton from './SubmitButton';
 const FormScreen = ({ form, action, busy, disabled, children, ...props }) => (
   <Screen
     column="form"
+    error={form.status}
     footer={
       <SubmitButton
         form={form}

@@ -57,6 +57,7 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
           >
             <Eased
               property="transform"
+              className="web:motion-reduce:![transform:none]"
               ms={MOTION_MS.enter}
               style={[
                 isShort ? SHORT_PANEL : PANEL,

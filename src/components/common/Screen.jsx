@@ -10,7 +10,7 @@ import { useColumn } from './useColumn.js';
  * `column` (page, list, reading or form) and a `footer` that stays above the
  * keyboard. With `scrolls` off, the child fills the space and uses `useColumn`.
  * A phone on its side scrolls the footer too, unless `pinsFooter`. Each new
- * `step` starts at the top.
+ * `step` starts at the top, and an `error` that is shown there scrolls to it.
  */
 const Screen = ({
   header,
@@ -19,6 +19,7 @@ const Screen = ({
   scrolls = true,
   pinsFooter,
   step,
+  error,
   children,
 }) => {
   const { colors } = useTheme();
@@ -33,10 +34,10 @@ const Screen = ({
   );
 
   useEffect(() => {
-    if (step > 1) {
+    if (step > 1 || error) {
       scroller.current?.scrollTo({ y: 0, animated: false });
     }
-  }, [step]);
+  }, [step, error]);
 
   return (
     <View role="main" className="flex-1 bg-page">

@@ -16,7 +16,7 @@ const Touchable = ({
     aria-label={label}
     disabled={disabled}
     onPress={onPress && (() => onPress())}
-    className={`min-h-12 ${narrow ? '' : 'min-w-12'} native:[transform:scale(1)] active:opacity-80 active:[transform:scale(0.97)] web:motion-safe:transition-transform web:motion-safe:duration-100 ${disabled ? 'opacity-50' : ''} ${className}`}
+    className={`min-h-12 ${narrow ? '' : 'min-w-12'} native:[transform:scale(1)] active:opacity-80 active:[transform:scale(0.97)] web:motion-reduce:![transform:none] web:motion-safe:transition-transform web:motion-safe:duration-100 ${disabled ? 'opacity-50' : ''} ${className}`}
     {...props}
   />
 );

@@ -32,7 +32,7 @@ const ReadingPane = ({
   leading,
   footer,
 }) => {
-  const { clearance, isWide } = useLayout();
+  const { clearance, isWide, isShort } = useLayout();
   const [headerHeight, measureHeader] = useHeight(56);
   const [barHeight, measureBar] = useHeight(0);
   const [dockHeight, measureDock] = useHeight(0);
@@ -47,7 +47,9 @@ const ReadingPane = ({
     MARGIN,
     (panes.textFrame.width - LAYOUT.readingWidth) / 2,
   );
-  const floor = footer ? 0 : clearance.bottom;
+  // A phone on its side has the footer after the text, which needs the room.
+  const pinsFooter = footer && !(isShort && reading.text?.verses.length > 0);
+  const floor = pinsFooter ? 0 : clearance.bottom;
   const frame = {
     paddingHorizontal: margin,
     paddingTop: headerHeight + 8,
@@ -83,6 +85,7 @@ const ReadingPane = ({
                 spoken={spoken}
                 frame={frame}
                 width={panes.textFrame.width - 2 * margin}
+                footer={!pinsFooter && footer}
                 onTuck={tucks => setTuckedVisit(tucks ? reading.visit : null)}
               />
             </PageTurn>
@@ -110,7 +113,7 @@ const ReadingPane = ({
           )}
         </Trailing>
       </View>
-      {footer && (
+      {pinsFooter && (
         <View
           className="gap-1 pt-2"
           style={{

@@ -60,7 +60,7 @@ const ChapterEnd = ({
           {t('bible.readToday', { passage: format.ref(chapter) })}
         </Text>
       </Touchable>
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap justify-between gap-2">
         {step(previous, faArrowLeft, 'bible.previousChapter')}
         {step(next, faArrowRight, 'bible.nextChapter')}
       </View>

@@ -35,6 +35,7 @@ const ChapterText = ({
   spoken,
   frame,
   width,
+  footer,
   onTuck,
 }) => {
   const { t } = useTranslation();
@@ -127,7 +128,12 @@ const ChapterText = ({
           {format.ref(reading.chapter)}
         </Text>
         {lines}
-        {end === rows.length && <ChapterEnd reading={reading} />}
+        {end === rows.length && (
+          <>
+            <ChapterEnd reading={reading} />
+            {footer && <View className="gap-1 pt-4">{footer}</View>}
+          </>
+        )}
       </View>
     </ScrollView>
   );

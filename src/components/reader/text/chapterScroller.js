@@ -8,7 +8,7 @@ const SLACK = 2;
  * Scrolls a chapter by its text rather than by pixels. It pins the character at
  * the top, so the place holds when rows arrive, fonts load or the text reflows.
  */
-export const createScroller = firstOffset => {
+export const createScroller = (firstOffset, animated) => {
   const elements = new Map();
   const state = {
     rows: [],
@@ -105,7 +105,7 @@ export const createScroller = firstOffset => {
       const bottom = yOf(end - 1) + READING_LINE / 2;
       if (top + READING_LINE < state.y || bottom > state.y + room) {
         const y = ahead || top < state.y ? top : Math.min(top, bottom - room);
-        state.view.scrollTo({ y: Math.max(y, 0) });
+        state.view.scrollTo({ y: Math.max(y, 0), animated });
       }
     },
   };

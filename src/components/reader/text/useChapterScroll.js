@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useLayout } from '../../../context/useLayout.js';
 import {
   openingOffset,
@@ -30,6 +31,7 @@ export const useChapterScroll = ({
 }) => {
   const { rows, verses } = reading.text;
   const { height, fontScale } = useLayout();
+  const animated = !useReducedMotion();
   const [{ scroller, firstRows }] = useState(() => {
     const { fontSize, lineHeight } = look.type.style;
     const lineLength = width / (fontSize * fontScale * LETTER_WIDTH);
@@ -39,7 +41,7 @@ export const useChapterScroll = ({
     const offset =
       verse && verse !== verses[0] ? openingOffset(rows, verse, lineLength) : 0;
     return {
-      scroller: createScroller(offset),
+      scroller: createScroller(offset, animated),
       firstRows: screenful(rows, offset, {
         lineLength,
         lines: (height - frame.paddingTop) / (lineHeight * fontScale),

@@ -13,7 +13,7 @@ const AuthFrame = ({ title, text, error, children }) => {
   const { isShort, isCramped } = useLayout();
 
   return (
-    <Screen column="form" header={<Header />}>
+    <Screen column="form" error={error} header={<Header />}>
       <View className="grow justify-center gap-4 pb-2">
         <View className="mb-2 items-center gap-2">
           {!isShort && !isCramped && (

@@ -67,6 +67,7 @@ const SearchResults = ({ found, error, refetch, fetchNextPage, typedRefs }) => {
             .map((_, index) => drawVerse(found, index, index))}
           {needsAdvice && (
             <EmptyState
+              tabIndex={0}
               icon={faMagnifyingGlass}
               title={t(found ? 'bible.search.nothing' : 'bible.search.title')}
               text={t(found ? 'bible.search.tryOther' : 'bible.search.tips')}
