@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import WeekStrip from '../../components/WeekStrip';
 import SyncStatus from '../../components/account/SyncStatus';
+import Later from '../../components/common/Later';
 import Screen from '../../components/common/Screen';
 import LockBanner from '../../components/focus/LockBanner';
 import { useApp } from '../../context/AppContext';
@@ -10,12 +11,15 @@ import { useLayout } from '../../context/useLayout.js';
 import DaySummary from './components/DaySummary';
 import Greeting from './components/Greeting';
 import HabitList from './components/HabitList';
+import ReadAhead from './components/ReadAhead';
 import { useHabitPreload } from './components/useHabitPreload.js';
+
+const READ_AHEAD_AFTER_MS = 700;
 
 const Today = () => {
   const { habits } = useApp();
   const { isWide } = useLayout();
-  const { today, recentDays } = useStore(habits);
+  const { today, recentDays, chosen } = useStore(habits);
   const [pastDate, setPastDate] = useState(null);
   const dayOn = date => recentDays.find(each => each.date === date);
   const day = dayOn(pastDate) ?? dayOn(today);
@@ -42,6 +46,11 @@ const Today = () => {
           <HabitList day={day} isToday={day.date === today} />
         </View>
       </View>
+      <Later ms={READ_AHEAD_AFTER_MS}>
+        {chosen.map(({ kind }) => (
+          <ReadAhead key={kind} kind={kind} />
+        ))}
+      </Later>
     </Screen>
   );
 };
