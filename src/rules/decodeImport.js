@@ -10,10 +10,10 @@ export const decodeImport = bytes => {
   refuseLargeFile(bytes.length, LIMITS.importBytes);
   const text = legacyHookDecode(bytes);
   if (text.includes('\0') || DOCUMENT.test(text)) {
-    throw new Refusal('prayerImport.errors.notText');
+    throw new Refusal('errors.notText');
   }
   if (text.includes('\ufffd')) {
-    throw new Refusal('prayerImport.errors.encoding');
+    throw new Refusal('errors.encoding');
   }
   return text;
 };

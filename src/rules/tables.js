@@ -32,7 +32,7 @@ export const sampleRows = (text, delimiter) =>
 export const rowsOf = (text, delimiter) => {
   const { data, errors } = parse(`${text}\n`, delimiter);
   if (errors.length > 0) {
-    throw new Refusal('prayerImport.errors.brokenQuotes', {
+    throw new Refusal('errors.brokenQuotes', {
       row: errors[0].row + 1,
     });
   }

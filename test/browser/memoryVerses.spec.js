@@ -7,6 +7,7 @@ import {
   choose,
   expect,
   field,
+  needPacks,
   openTab,
   press,
   shown,
@@ -121,4 +122,28 @@ test('a wide window shows the chosen verse beside the list', async ({
   await press(page, 'Menu for Genesis 1:1');
   await press(page, 'Delete');
   await expect(button(page, 'Add your first verse')).toBeVisible();
+});
+
+test.describe('with the Swedish Bible', () => {
+  needPacks('swe1917');
+
+  test('a verse is typed and shown under that Bible’s own number', async ({
+    openApp,
+  }) => {
+    const page = await openApp({ locale: 'sv-SE' });
+    await openTab(page, /^Bibel/);
+    await expect(shown(page, /I begynnelsen/)).toBeVisible({ timeout: 20000 });
+    await openTab(page, 'Memorera');
+    await press(page, 'Lägg till din första vers');
+    await field(page, 'Bibelställe').fill('Ps 51:20');
+    await expect(shown(page, /Sion/)).toBeVisible();
+    await field(page, 'Bibelställe').fill('Ps 51:12');
+    await expect(shown(page, /Skapa i mig/)).toBeVisible();
+    await press(page, 'Lägg till Psalm 51:12');
+    await expect(shown(page, /^Psalm 51:12$/)).toBeVisible();
+    await page.getByRole('textbox').fill('51:10');
+    await expect(shown(page, /^Psalm 51:12$/)).toBeHidden();
+    await page.getByRole('textbox').fill('51:12');
+    await expect(shown(page, /^Psalm 51:12$/)).toBeVisible();
+  });
 });

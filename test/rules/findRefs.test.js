@@ -41,3 +41,13 @@ test.each(['en', 'es', 'sv'])('every book is found by its %s name', code => {
     refs,
   );
 });
+
+test('a reference that only one translation has is read with its verse counts', () => {
+  const typed = 'Ps 51:21; Ps 51:22; Joel 4; Ps 51:18-end';
+  expect(findRefs(typed)).toEqual(['PSA.51.18-PSA.51.19']);
+  expect(findRefs(typed, 'en', { 'PSA.51': 21, 'JOL.4': 21 })).toEqual([
+    'PSA.51.21',
+    'JOL.4',
+    'PSA.51.18-PSA.51.21',
+  ]);
+});

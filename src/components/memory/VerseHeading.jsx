@@ -2,9 +2,9 @@ import { faBullseye } from '@fortawesome/free-solid-svg-icons';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormat } from '../../context/useFormat.js';
 import Chip from '../common/Chip';
 import Text from '../common/Text';
+import { useVersePassage } from './useVersePassage.js';
 import { useVerseSource } from './useVerseSource.js';
 
 const VerseHeading = ({ verse, goal }) => {
@@ -14,7 +14,7 @@ const VerseHeading = ({ verse, goal }) => {
     <View className="flex-row flex-wrap items-start justify-between gap-2">
       <View className="shrink">
         <Text variant="heading" level={2}>
-          {useFormat().ref(verse.ref)}
+          {useVersePassage(verse)}
         </Text>
         <Text variant="caption" tone="inkSoft">
           {useVerseSource(verse).title}

@@ -17,4 +17,10 @@ export default {
   noSuchPassage: 'The Bible has no such passage.',
   fileTooLarge: 'This is larger than the limit of {{megabytes}} MB.',
   fileUnreadable: 'The file could not be opened.',
+  notText:
+    'This is not a plain text file. Save it as text or CSV, or copy its words and paste them here.',
+  encoding:
+    'Some letters cannot be read in this file’s encoding. Save it as UTF-8, or paste its words here.',
+  brokenQuotes:
+    'A quotation mark in row {{row}} is unclosed or out of place. Mend it and try again.',
 };

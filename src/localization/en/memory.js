@@ -239,7 +239,5 @@ export default {
     tooLong:
       'This is too long for one passage. Add it a few chapters at a time.',
     tooMany: 'An import can hold 5,000 verses. Split this one.',
-    brokenQuotes:
-      'A quotation mark in this file is out of place, so its rows run together. Export it again.',
   },
 };

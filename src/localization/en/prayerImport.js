@@ -33,14 +33,8 @@ export default {
   errors: {
     nothing:
       'No prayers were found. Put each person or topic on a line of its own.',
-    notText:
-      'This is not a plain text file. Save it as text or CSV, or copy its words and paste them here.',
-    encoding:
-      'Some letters cannot be read in this file’s encoding. Save it as UTF-8, or paste its words here.',
     brokenExport: 'This export is damaged or cut short. Export it again.',
     unknownExport: 'This JSON file is not a PrayerMate or Google Keep export.',
-    brokenQuotes:
-      'A quotation mark in row {{row}} is unclosed or out of place. Mend it and try again.',
     noHeader:
       'It is not clear which column is which. Add a first row that names them: Title, Notes, List.',
     tooMany: 'An import can hold 5,000 items. Split this list.',

@@ -18,4 +18,10 @@ export default {
   noSuchPassage: 'Ese pasaje no existe en la Biblia.',
   fileTooLarge: 'Supera el límite de {{megabytes}} MB.',
   fileUnreadable: 'No se pudo abrir el archivo.',
+  notText:
+    'No es un archivo de texto sin formato. Guárdalo como texto o CSV, o copia su contenido y pégalo aquí.',
+  encoding:
+    'Algunas letras no se pueden leer con la codificación de este archivo. Guárdalo como UTF-8 o pega aquí su contenido.',
+  brokenQuotes:
+    'Hay unas comillas sin cerrar o fuera de lugar en la fila {{row}}. Corrígelas e inténtalo de nuevo.',
 };

@@ -239,7 +239,5 @@ export default {
     alreadyAdded: 'Ya lo estás memorizando.',
     tooLong: 'Es demasiado largo para un pasaje. Añádelo por capítulos.',
     tooMany: 'Una importación admite 5000 versículos. Divide esta.',
-    brokenQuotes:
-      'Hay unas comillas fuera de lugar en este archivo y sus filas se mezclan. Expórtalo de nuevo.',
   },
 };

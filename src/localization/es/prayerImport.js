@@ -35,16 +35,10 @@ export default {
   errors: {
     nothing:
       'No se encontraron oraciones. Pon cada persona o tema en su propia línea.',
-    notText:
-      'No es un archivo de texto sin formato. Guárdalo como texto o CSV, o copia su contenido y pégalo aquí.',
-    encoding:
-      'Algunas letras no se pueden leer con la codificación de este archivo. Guárdalo como UTF-8 o pega aquí su contenido.',
     brokenExport:
       'Esta exportación está dañada o incompleta. Vuelve a exportarla.',
     unknownExport:
       'Este archivo JSON no es una exportación de PrayerMate ni de Google Keep.',
-    brokenQuotes:
-      'Hay unas comillas sin cerrar o fuera de lugar en la fila {{row}}. Corrígelas e inténtalo de nuevo.',
     noHeader:
       'No está claro qué es cada columna. Añade una primera fila con sus nombres: Título, Notas, Lista.',
     tooMany: 'Una importación admite 5000 elementos. Divide esta lista.',

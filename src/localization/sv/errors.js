@@ -17,4 +17,10 @@ export default {
   noSuchPassage: 'Det bibelstället finns inte.',
   fileTooLarge: 'Det här är större än gränsen på {{megabytes}} MB.',
   fileUnreadable: 'Filen gick inte att öppna.',
+  notText:
+    'Det här är inte en ren textfil. Spara den som text eller CSV, eller kopiera orden och klistra in dem här.',
+  encoding:
+    'Vissa bokstäver går inte att läsa i filens teckenkodning. Spara den som UTF-8 eller klistra in orden här.',
+  brokenQuotes:
+    'Ett citattecken på rad {{row}} är oavslutat eller felplacerat. Rätta det och försök igen.',
 };

@@ -238,7 +238,5 @@ export default {
     tooLong:
       'Det är för långt för ett avsnitt. Lägg till några kapitel i taget.',
     tooMany: 'En import rymmer 5 000 verser. Dela upp den här.',
-    brokenQuotes:
-      'Ett citattecken i filen står fel, så raderna flyter ihop. Exportera den igen.',
   },
 };

@@ -34,15 +34,9 @@ export default {
   errors: {
     nothing:
       'Inga böneämnen hittades. Skriv varje person eller ämne på en egen rad.',
-    notText:
-      'Det här är inte en ren textfil. Spara den som text eller CSV, eller kopiera orden och klistra in dem här.',
-    encoding:
-      'Vissa bokstäver går inte att läsa i filens teckenkodning. Spara den som UTF-8 eller klistra in orden här.',
     brokenExport: 'Exporten är skadad eller ofullständig. Exportera den igen.',
     unknownExport:
       'JSON-filen är inte en export från PrayerMate eller Google Keep.',
-    brokenQuotes:
-      'Ett citattecken på rad {{row}} är oavslutat eller felplacerat. Rätta det och försök igen.',
     noHeader:
       'Det framgår inte vilken kolumn som är vilken. Lägg till en första rad med namnen: Titel, Anteckningar, Lista.',
     tooMany: 'En import rymmer 5 000 böneämnen. Dela upp listan.',

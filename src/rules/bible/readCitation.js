@@ -1,7 +1,7 @@
 import { VERSE_COUNTS } from '../../constants/canon.js';
 import { LETTER, WORD_END, matchAt, sticky } from '../matchAt.js';
 import { bookNamed } from './bookNames.js';
-import { CHAPTERS, countVerses, formatRef, refExists } from './references.js';
+import { CHAPTERS, countVerses, existsIn, formatRef } from './references.js';
 
 // A citation is one book name with the numbers after it: "Gen 12:1-9; 15".
 
@@ -96,9 +96,13 @@ const toPoint = (book, { first, second }, before) => {
 
 const lastChapterOf = book => ({ book, chapter: VERSE_COUNTS[book].length });
 
-const endOf = point =>
+// A style may have the `verseCounts` of a translation that numbers in its own way.
+const lastVerseOf = (point, { verseCounts }) =>
+  verseCounts?.[`${point.book}.${point.chapter}`] ?? countVerses(point);
+
+const endOf = (point, style) =>
   point.verse
-    ? { ...point, verse: countVerses(point) }
+    ? { ...point, verse: lastVerseOf(point, style) }
     : lastChapterOf(point.book);
 
 const readFirstPoint = (text, { book, end }, style) => {
@@ -123,7 +127,7 @@ const readRangeEnd = (text, { point: start, end: position }, style) => {
     ? matchAt(END, text, dash.end)
     : start.verse && matchAt(ONWARD, text, position);
   if (open || !dash) {
-    return open ? { point: endOf(start), end: open.end } : null;
+    return open ? { point: endOf(start, style), end: open.end } : null;
   }
   const name = readName(text, dash.end, style);
   if (name) {
@@ -144,7 +148,7 @@ const readRangeEnd = (text, { point: start, end: position }, style) => {
 };
 
 // Null for a passage that the Bible lacks: it is never trimmed to fit.
-const toRef = (start, end) => {
+const toRef = (start, end, style) => {
   if (start.verse === 0 || end.verse === 0) {
     return null;
   }
@@ -152,17 +156,23 @@ const toRef = (start, end) => {
     start.verse || end.verse
       ? formatRef(
           { ...start, verse: start.verse ?? 1 },
-          { ...end, verse: end.verse ?? countVerses(end) },
+          { ...end, verse: end.verse ?? lastVerseOf(end, style) },
         )
       : formatRef(start, end);
-  return refExists(ref) ? ref : null;
+  const count = point =>
+    Math.max(lastVerseOf(point, style), countVerses(point));
+  return existsIn(count, ref) ? ref : null;
 };
 
 const readWholeBooks = (text, name, style) => {
   const dash = matchAt(RANGE, text, name.end);
   const other = dash && readName(text, dash.end, style);
   const last = other && !readFirstPoint(text, other, style) ? other : name;
-  const ref = toRef({ book: name.book, chapter: 1 }, lastChapterOf(last.book));
+  const ref = toRef(
+    { book: name.book, chapter: 1 },
+    lastChapterOf(last.book),
+    style,
+  );
   return { book: name.book, refs: [ref], end: last.end, isBare: true };
 };
 
@@ -193,7 +203,7 @@ export const readCitation = (text, position, style) => {
   let to;
   while (from) {
     to = readRangeEnd(text, from, style) ?? from;
-    refs.push(toRef(from.point, to.point));
+    refs.push(toRef(from.point, to.point, style));
     from = readNextPoint(text, to, style);
   }
   return { book: name.book, refs, end: to.end, isBare: false };

@@ -44,16 +44,19 @@ export const compareRefs = (a, b) =>
 export const countVerses = ({ book, chapter }) =>
   VERSE_COUNTS[book][chapter - 1] ?? 0;
 
-/** Whether the reference names real text in English numbering. */
-export const refExists = ref => {
+/** Whether the reference names real text where `count(point)` gives a chapter's verses. */
+export const existsIn = (count, ref) => {
   const { start, end } = parseRef(ref) ?? {};
   return Boolean(
     start &&
     !start.verse === !end.verse &&
     comparePoints(start, end) <= 0 &&
-    [start, end].every(point => (point.verse ?? 1) <= countVerses(point)),
+    [start, end].every(point => (point.verse ?? 1) <= count(point)),
   );
 };
+
+/** Whether the reference names real text in English numbering. */
+export const refExists = ref => existsIn(countVerses, ref);
 
 const chapterAt = ({ book, chapter }) => `${book}.${chapter}`;
 

@@ -29,8 +29,6 @@ const refuseMany = count => {
   }
 };
 
-export { findTypedRefs as readTypedRefs } from '../search/typedRefs.js';
-
 // As in a plan, "Week 2 John 1:1" and "1. John 3:16" are from the Gospel. Among a
 // verse's own words, "is" and "mark" are no books. What does not exist is null.
 const findCited = (text, options) => {

@@ -34,8 +34,8 @@ export const createVerseSearch = (verses, nameOf) => {
     if (terms.length === 0) {
       return verses;
     }
-    texts ??= verses.map(({ ref, text, collections }) =>
-      toSearchable([nameOf(ref), text, ...collections].join(' ')),
+    texts ??= verses.map(verse =>
+      toSearchable([nameOf(verse), verse.text, ...verse.collections].join(' ')),
     );
     return verses.filter((_, index) =>
       terms.every(term => texts[index].includes(term)),

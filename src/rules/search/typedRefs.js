@@ -13,9 +13,9 @@ export const findInAnyLanguage = (preferred, find, isGood) => {
 };
 
 /** The references in a text, read in the `preferred` language or else in another of the app's. */
-export const findTypedRefs = (text, preferred) =>
+export const findTypedRefs = (text, preferred, verseCounts) =>
   findInAnyLanguage(
     preferred,
-    language => [...new Set(findRefs(text, language))],
+    language => [...new Set(findRefs(text, language, verseCounts))],
     refs => refs.length > 0,
   );

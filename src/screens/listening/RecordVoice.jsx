@@ -8,15 +8,15 @@ import Header from '../../components/common/Header';
 import Icon from '../../components/common/Icon';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
-import { useFormat } from '../../context/useFormat.js';
+import { useVersePassage } from '../../components/memory/useVersePassage.js';
 import { useRecord } from '../../context/useRecords.js';
 import { Refusal } from '../../rules/Refusal.js';
 import RecordingControls from './components/RecordingControls';
 
 const RecordVoice = ({ route }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const verse = useRecord('memoryVerses', route.params.id);
+  const passage = useVersePassage(verse);
   const title = t('listening.record.title');
 
   return (
@@ -34,7 +34,7 @@ const RecordVoice = ({ route }) => {
           <>
             <Card large className="gap-2" tabIndex={0}>
               <Text variant="section" level={2}>
-                {format.ref(verse.ref)}
+                {passage}
               </Text>
               <Text variant="recall">{verse.text}</Text>
             </Card>

@@ -8,11 +8,12 @@ import Row from '../../components/common/Row';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import SwitchRow from '../../components/common/SwitchRow';
+import { useNumbering } from '../../components/reader/useNumbering.js';
 import { LIMITS } from '../../constants/limits.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useReadingTranslation } from '../../context/useLibrary.js';
 import { parseRef } from '../../rules/bible/references.js';
-import { readTypedRefs } from '../../rules/memory/importVerses.js';
+import { findTypedRefs } from '../../rules/search/typedRefs.js';
 import AddButton from './components/AddButton';
 import FoundVerses from './components/FoundVerses';
 import StarterSets from './components/StarterSets';
@@ -30,15 +31,18 @@ const AddVerse = () => {
   const [apart, setApart] = useState(false);
   const translation = chosen ?? usual;
   const text = useDeferredValue(typed.trim());
+  const numbering = useNumbering(translation).data;
   const items = useMemo(
     () =>
       // A book's name alone is on its way to being a reference.
       /\D\d/.test(text)
-        ? readTypedRefs(text, i18n.language).map(ref => ({ ref }))
+        ? findTypedRefs(text, i18n.language, numbering?.verseCounts).map(
+            ref => ({ ref }),
+          )
         : undefined,
-    [text, i18n.language],
+    [text, i18n.language, numbering],
   );
-  const found = useLookUp(items, { translation, apart });
+  const found = useLookUp(items, { translation, apart, isTyped: true });
 
   return (
     <Screen

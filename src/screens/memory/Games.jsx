@@ -5,8 +5,8 @@ import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import Tile from '../../components/common/Tile';
+import { useVersePassage } from '../../components/memory/useVersePassage.js';
 import { ROUTES } from '../../constants/routes.js';
-import { useFormat } from '../../context/useFormat.js';
 import { useRecord } from '../../context/useRecords.js';
 import { GAMES } from './games/index.js';
 
@@ -14,18 +14,13 @@ import { GAMES } from './games/index.js';
 const Games = ({ route }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
   const verse = useRecord('memoryVerses', route.params?.id);
+  const passage = useVersePassage(verse);
 
   return (
     <Screen
       column="list"
-      header={
-        <Header
-          title={t('memory.games.title')}
-          overline={verse && format.ref(verse.ref)}
-        />
-      }
+      header={<Header title={t('memory.games.title')} overline={passage} />}
     >
       <Text tone="inkSoft">{t('memory.games.text')}</Text>
       <Grid columns={2} gap={12}>

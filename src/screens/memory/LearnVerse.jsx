@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
+import { useVersePassage } from '../../components/memory/useVersePassage.js';
 import { ROUTES } from '../../constants/routes.js';
-import { useFormat } from '../../context/useFormat.js';
 import { planLearning } from '../../rules/memory/learning.js';
 import { splitWords } from '../../rules/memory/words.js';
 import Finish from './components/Finish';
@@ -14,7 +14,7 @@ import WithVerse from './components/WithVerse';
 const Lesson = ({ verse }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const passage = useFormat().ref(verse.ref);
+  const passage = useVersePassage(verse);
   const [steps] = useState(() =>
     planLearning(splitWords(verse.text), Math.random),
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import { useFormat } from '../../context/useFormat.js';
+import { useVersePassage } from '../../components/memory/useVersePassage.js';
 import MemoryVerseMenu from './components/MemoryVerseMenu';
 import VerseDetail from './components/VerseDetail';
 import WithVerse from './components/WithVerse';
@@ -13,7 +13,7 @@ import WithVerse from './components/WithVerse';
 const Detail = ({ verse }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const passage = useFormat().ref(verse.ref);
+  const passage = useVersePassage(verse);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (

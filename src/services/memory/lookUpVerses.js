@@ -1,5 +1,5 @@
 import { LIMITS } from '../../constants/limits.js';
-import { chaptersIn, versesIn } from '../../rules/bible/references.js';
+import { chapterOf, versesIn } from '../../rules/bible/references.js';
 import { listTranslations } from '../../rules/bible/translations.js';
 
 // No run of this many verses fits in one text, so it is refused unread.
@@ -33,7 +33,9 @@ export const lookUpVerses = async (
       return ref;
     }
     const { verseCounts, toEnglish } = await library.readNumbering(translation);
-    return chaptersIn(ref).at(-1) in verseCounts ? toEnglish(ref) : ref;
+    return chapterOf(ref.split('-').at(-1)) in verseCounts
+      ? toEnglish(ref)
+      : ref;
   };
 
   const read = async ({ source, ...item }) => {

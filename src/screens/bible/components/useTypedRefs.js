@@ -34,7 +34,7 @@ export const useTypedRefs = text => {
     }
     const start = foldWord(text.trim(), language);
     const refs = /\D\d/.test(start)
-      ? findTypedRefs(text, language)
+      ? findTypedRefs(text, language, numbering?.verseCounts)
       : BOOKS.filter((_, at) => names[at].startsWith(start)).map(
           book => `${book}.1`,
         );

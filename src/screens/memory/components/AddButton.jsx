@@ -2,19 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/common/Button';
 import ErrorBanner from '../../../components/common/ErrorBanner';
+import { useVersePassage } from '../../../components/memory/useVersePassage.js';
 import { useApp } from '../../../context/AppContext';
 import { useToast } from '../../../context/ToastContext';
-import { useFormat } from '../../../context/useFormat.js';
 
 /** Adds those of the looked-up `verses` that can be added. */
 const AddButton = ({ verses = [], onAdded }) => {
   const { t } = useTranslation();
   const toast = useToast();
-  const format = useFormat();
   const { memory } = useApp();
   const ready = verses.filter(verse => !verse.problem);
   const count = ready.length;
-  const passage = count === 1 && format.ref(ready[0].ref);
+  const passage = useVersePassage(count === 1 ? ready[0] : null);
   const adding = useMutation({
     mutationFn: () => memory.addMany(ready),
     onSuccess: () => {

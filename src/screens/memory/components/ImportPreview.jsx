@@ -21,7 +21,7 @@ const ImportPreview = ({ list: { items, unread }, onBack, onAdded }) => {
   const [chosen, setChosen] = useState();
   const [leftOut, setLeftOut] = useState({});
   const translation = chosen ?? usual;
-  const found = useLookUp(items, { translation });
+  const found = useLookUp(items, { translation, isTyped: true });
 
   return (
     <StepScreen

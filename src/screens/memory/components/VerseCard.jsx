@@ -12,15 +12,15 @@ import IconDisc from '../../../components/common/IconDisc';
 import ListCard from '../../../components/common/ListCard';
 import Ring from '../../../components/common/Ring';
 import { useDueLabel } from '../../../components/memory/useDueLabel.js';
+import { useVersePassage } from '../../../components/memory/useVersePassage.js';
 import { useVerseSource } from '../../../components/memory/useVerseSource.js';
-import { useFormat } from '../../../context/useFormat.js';
 import { MASTERED_INTERVAL, stageOf } from '../../../rules/memory/scheduler.js';
 
 const ICONS = { new: faSeedling, growing: faBrain, mastered: faCheck };
 
 const VerseCard = ({ verse, isChosen, onOpen, onMenu }) => {
   const { t } = useTranslation();
-  const passage = useFormat().ref(verse.ref);
+  const passage = useVersePassage(verse);
   const stage = stageOf(verse);
   const details = [
     stage !== 'growing' && t(`memory.stages.${stage}`),

@@ -7,7 +7,6 @@ import SearchField from '../../../components/common/SearchField';
 import SectionTitle from '../../../components/common/SectionTitle';
 import Text from '../../../components/common/Text';
 import { useToday } from '../../../context/useCalendar.js';
-import { useFormat } from '../../../context/useFormat.js';
 import { soonestFirst } from '../../../rules/memory/scheduler.js';
 import {
   createVerseSearch,
@@ -20,6 +19,7 @@ import MemoryVerseMenu from './MemoryVerseMenu';
 import PracticeTiles from './PracticeTiles';
 import Shelves from './Shelves';
 import VerseCard from './VerseCard';
+import { useVerseNames } from './useVerseNames.js';
 
 const ALL = { status: 'all' };
 // Verses are sorted as they are neared. The first frame has just those under the header.
@@ -30,7 +30,7 @@ const CARD_MARGIN = 4;
 
 const VerseList = ({ verses, columns, padding, chosenId, onOpen }) => {
   const { t } = useTranslation();
-  const format = useFormat();
+  const nameOf = useVerseNames(verses);
   const today = useToday();
   const [query, setQuery] = useState('');
   const [chosenShelf, setShelf] = useState(ALL);
@@ -48,8 +48,8 @@ const VerseList = ({ verses, columns, padding, chosenId, onOpen }) => {
     [verses, shelf, today],
   );
   const search = useMemo(
-    () => createVerseSearch(shelved, format.ref),
-    [shelved, format],
+    () => createVerseSearch(shelved, nameOf),
+    [shelved, nameOf],
   );
   const shown = useMemo(
     () => soonestFirst(search(query), limit),
