@@ -58,7 +58,7 @@ export const createServer = async ({ settings, db, shelves }) => {
   await serveBrowserApp(server);
   await guardRoutes(server);
   await limitRates(server);
-  // JSON only: packs and sealed files do not shrink, and pages are built compressed.
+  // For JSON. Pages are built compressed, and the routes of packs and sealed files opt out.
   await server.register(compress, {
     customTypes: /json/,
     encodings: ['gzip'],

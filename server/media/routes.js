@@ -54,6 +54,7 @@ export const mediaRoutes = async server => {
   server.get(
     '/media/:key',
     {
+      compress: false,
       schema: {
         produces: [BYTES_TYPE],
         params: mediaKey,

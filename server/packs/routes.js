@@ -26,6 +26,7 @@ export const packRoutes = async server => {
     '/packs/:file',
     {
       ...PUBLIC,
+      compress: false,
       schema: {
         params: z.object({ file: z.string() }),
         querystring: withOptionalPass,
