@@ -24,6 +24,7 @@ const RecallText = ({
 }) => {
   const { t } = useTranslation();
   const { fontScale } = useLayout();
+  const blankName = useMemo(() => t('memory.blank'), [t]);
   const parts = useMemo(
     () =>
       splitParts(
@@ -49,7 +50,7 @@ const RecallText = ({
             place={PLACES[Math.sign(at - position) + 1]}
             isHidden={at >= position && (!hidden || hidden.has(at))}
             isMissed={missed?.includes(at)}
-            name={at === position && t('memory.blank')}
+            name={at === position && blankName}
             inside={(at === position && typed) || initial}
           />
         );

@@ -37,17 +37,18 @@ const RecallWord = ({ word, place, isHidden, isMissed, inside, name }) => (
     <View
       {...(isHidden &&
         name && { accessible: true, role: 'img', 'aria-label': name })}
-      className={`absolute -inset-x-0.5 inset-y-1 rounded-lg border-2 ${isHidden ? blankClasses(place === 'current', isMissed) : 'border-transparent'}`}
-    />
-    {isHidden && Boolean(inside) && (
-      <VerseText
-        text={inside}
-        tone="inkSoft"
-        numberOfLines={1}
-        ellipsizeMode="clip"
-        className="absolute inset-0 web:text-clip"
-      />
-    )}
+      className={`absolute -inset-x-0.5 inset-y-1 rounded-lg border-2 web:[contain:size_layout] ${isHidden ? blankClasses(place === 'current', isMissed) : 'border-transparent'}`}
+    >
+      {isHidden && Boolean(inside) && (
+        <VerseText
+          text={inside}
+          tone="inkSoft"
+          numberOfLines={1}
+          ellipsizeMode="clip"
+          className="absolute inset-x-0 -top-1.5 web:text-clip"
+        />
+      )}
+    </View>
   </View>
 );
 
