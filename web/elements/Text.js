@@ -7,10 +7,10 @@ const InTextContext = createContext(false);
 const SELECTION = { true: ' selectable', false: ' unselectable' };
 
 const directionOf = (lang, isInText) => {
-  if (lang) {
-    return lang === 'he' ? 'rtl' : 'ltr';
+  if (lang === 'he') {
+    return 'rtl';
   }
-  return isInText ? undefined : 'auto';
+  return lang || isInText ? undefined : 'auto';
 };
 
 const clickOnEnter = ({ key, currentTarget }) =>

@@ -15,6 +15,15 @@ const SAME_IN_DOM =
 const tagOf = ({ role, 'aria-level': level = 1 }) =>
   role === 'heading' ? `h${level}` : TAGS[role];
 
+const converted = new WeakMap();
+
+const toDomStyle = style => {
+  if (!converted.has(style)) {
+    converted.set(style, createStyled('div', { style }).props);
+  }
+  return converted.get(style);
+};
+
 /** The element for a View's, Text's or Pressable's `props`. `dom` is what that part adds. */
 export const drawElement = (tag, props, dom) => {
   for (const name in props) {
@@ -30,7 +39,7 @@ export const drawElement = (tag, props, dom) => {
     dom.className += ` events-${pointerEvents}`;
   }
   if (style) {
-    const styled = createStyled('div', { style }).props;
+    const styled = toDomStyle(style);
     dom.style = styled.style;
     dom.className += ` ${styled.className ?? ''}`;
   }

@@ -1,4 +1,5 @@
 import { faMagnifyingGlass, faXmark } from '@fortawesome/free-solid-svg-icons';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Field from './Field';
 import IconButton from './IconButton';
@@ -32,4 +33,4 @@ const SearchField = ({ label, value, onChangeText, ...props }) => {
   );
 };
 
-export default SearchField;
+export default memo(SearchField);

@@ -22,6 +22,9 @@ const breakAtVerses = block =>
 
 // A highlight ends at the last word, so the space and footnotes after it stand apart.
 const splitEnding = spans => {
+  if (spans.at(-1).text.slice(-1).trim()) {
+    return { spans, lastNotes: [] };
+  }
   const last = spans.findLastIndex(span => span.text.trim());
   return {
     spans: spans

@@ -18,8 +18,8 @@ export const createPackSearch = ({ open }) => {
   const readySearch = async (id, signal) => {
     const pack = await open(id);
     await pack.readAhead(pack.keys[0], PARTS.documents, signal);
-    // The patterns that know every alphabet are compiled on their first use.
-    await search(id, 'and “and”');
+    // The patterns that know every alphabet are compiled on first use, for plain and for wide text.
+    await Promise.all(['a and', '“a” “and”'].map(text => search(id, text)));
   };
 
   return { search, readySearch };

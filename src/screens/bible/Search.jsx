@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Header from '../../components/common/Header';
@@ -6,7 +6,6 @@ import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import Trailing from '../../components/common/Trailing';
 import TranslationPill from '../../components/reader/header/TranslationPill';
-import { usePush } from '../../components/scripture/usePush.js';
 import { ROUTES } from '../../constants/routes.js';
 import SearchResults from './components/SearchResults';
 import SearchScope from './components/SearchScope';
@@ -19,20 +18,20 @@ const SearchHeader = memo(({ title }) => (
   </Header>
 ));
 
-const Search = () => {
+const Search = ({ navigation }) => {
   const { t } = useTranslation();
-  const push = usePush();
   const [text, setText] = useState('');
   const [scope, setScope] = useState('wholeBible');
   const search = useVerseSearch(text, scope);
   const typedRefs = useTypedRefs(text);
 
   // A word such as "mark" or "job" is a search, even though it names a book.
-  const submit = () => {
-    if (typedRefs.length > 0 && (/\d/.test(text) || !search.found?.count)) {
-      push(ROUTES.passage, { passage: typedRefs[0].passage });
-    }
-  };
+  const passage =
+    /\d/.test(text) || !search.found?.count ? typedRefs[0]?.passage : undefined;
+  const submit = useCallback(
+    () => passage && navigation.push(ROUTES.passage, { passage }),
+    [navigation, passage],
+  );
 
   return (
     <Screen

@@ -5,12 +5,6 @@ import CitingText from './CitingText';
 import VerseNumber from './VerseNumber';
 import VerseWords from './VerseWords';
 
-// Phones cannot indent the wrapped lines of one Text, so only browsers hang them.
-const POETRY_INDENTS = [
-  { own: 0, hanging: 'web:ps-8 web:-indent-8' },
-  { own: 16, hanging: 'web:ps-4 web:-indent-4' },
-  { own: 32, hanging: 'web:ps-4 web:-indent-4' },
-];
 const ALIGNS = { center: 'text-center', end: 'text-right' };
 
 /** One paragraph, line of poetry, heading or psalm title. `marks` has one for each run. */
@@ -80,23 +74,20 @@ const TextBlock = ({
         </Text>
       );
     case 'poetry': {
-      const { own, hanging } =
-        POETRY_INDENTS[level - 1] ?? POETRY_INDENTS.at(-1);
-      const margin = own + look.smallType.fontSize * 2.5;
+      const { hanging, gutter, indented } =
+        look.poetry[level - 1] ?? look.poetry.at(-1);
       const line = (className, style) => (
         <Text
           variant="reading"
           className={`${className} ${ALIGNS[align] ?? hanging}`}
           {...look.type}
-          style={[look.type.style, style]}
+          style={style}
         >
           {words}
         </Text>
       );
       if (!hangs) {
-        return line('', {
-          [look.isRtl ? 'marginRight' : 'marginLeft']: margin,
-        });
+        return line('', indented);
       }
       return (
         <View
@@ -104,11 +95,11 @@ const TextBlock = ({
         >
           <View
             className={look.isRtl ? 'items-end' : 'items-start'}
-            style={{ minWidth: margin }}
+            style={gutter}
           >
             {numberOf(0)}
           </View>
-          {line('flex-1')}
+          {line('flex-1', look.type.style)}
         </View>
       );
     }

@@ -4,14 +4,15 @@ import { LINE_SPACINGS } from '../../../constants/reading.js';
 import { PAGE_TEXT_SCALE } from '../../../context/pageTextScale';
 import { usePrefs } from '../../../context/useRecords.js';
 import { scriptProps } from '../../scripture/scripts.js';
+import { setPoetry } from './setPoetry';
 
 /** How the reader likes this translation set. `type` is the props of a line of it. */
 export const useLook = ({ language, direction } = {}) => {
   const { t } = useTranslation();
   const { textSize, spacing, redLetters, footnotes } = usePrefs('readerPrefs');
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const look = {
       type: scriptProps(language, [
         textSize,
         textSize * LINE_SPACINGS[spacing],
@@ -25,7 +26,7 @@ export const useLook = ({ language, direction } = {}) => {
       footnotes,
       // Handed down, since a hook in each of a chapter's numbers is slow.
       t,
-    }),
-    [language, direction, textSize, spacing, redLetters, footnotes, t],
-  );
+    };
+    return { ...look, poetry: setPoetry(look) };
+  }, [language, direction, textSize, spacing, redLetters, footnotes, t]);
 };
