@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,8 @@ const SearchHeader = memo(({ title }) => (
   </Header>
 ));
 
-const Search = ({ navigation }) => {
+const Search = () => {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [scope, setScope] = useState('wholeBible');
