@@ -2,9 +2,16 @@ import { Refusal } from '../../rules/Refusal.js';
 
 const loadProgrammes = () => import('./programmes/index.js');
 
-export const itemsOfAll = async (source, parts = source.parts) => {
+export const itemsOfAll = async (
+  source,
+  parts = source.parts,
+  isWanted = () => true,
+) => {
   const items = [];
   for (const part of parts) {
+    if (!isWanted()) {
+      break;
+    }
     items.push(...(await source.itemsOf(part)));
   }
   return items;
@@ -75,12 +82,19 @@ export const createQueueLoader = account => {
 
     const grow = async () => {
       const [back, ahead] = reach;
+      // A long queue would go on being read after a stop, and hold the next one up.
+      const isWanted = () => turn === latest;
       const earlier = await itemsOfAll(
         source,
         parts.slice(Math.max(first - back, 0), first),
+        isWanted,
       );
-      const later = await itemsOfAll(source, parts.slice(next, next + ahead));
-      return turn === latest && player.extend(earlier, later);
+      const later = await itemsOfAll(
+        source,
+        parts.slice(next, next + ahead),
+        isWanted,
+      );
+      return isWanted() && player.extend(earlier, later);
     };
     if (turn === latest) {
       // If the rest cannot be read, the first part still plays.
