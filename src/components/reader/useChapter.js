@@ -1,11 +1,21 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useApp } from '../../context/AppContext';
+import { layOutChapter } from '../../rules/bible/layOutChapter.js';
 
 const READ_AHEAD_AFTER_MS = 500;
 
-/** The `query` for a chapter's blocks, and `load`, which readies another chapter's. */
-export const useChapter = ({ translation, version, chapter, neighbours }) => {
+const layouts = new WeakMap();
+
+/** A chapter's `text` and its `query`, and `load`, which reads and lays out another ahead. */
+export const useChapter = ({
+  translation,
+  version,
+  numbering,
+  byVerse,
+  chapter,
+  neighbours,
+}) => {
   const { library } = useApp();
   const queryClient = useQueryClient();
   const queryFor = ref => ({
@@ -13,8 +23,24 @@ export const useChapter = ({ translation, version, chapter, neighbours }) => {
     queryFn: () => library.readChapter(translation, ref),
     staleTime: Infinity,
   });
-  const load = ref => queryClient.prefetchQuery(queryFor(ref));
-  const query = useQuery({ ...queryFor(chapter), enabled: Boolean(chapter) });
+  const query = useQuery({ ...queryFor(chapter), enabled: Boolean(numbering) });
+
+  const layOut = (ref, blocks) => {
+    if (blocks && numbering && layouts.get(blocks)?.byVerse !== byVerse) {
+      const text = layOutChapter(
+        blocks,
+        numbering.englishVersesIn(ref),
+        byVerse,
+      );
+      layouts.set(blocks, { byVerse, text });
+    }
+    return numbering && layouts.get(blocks)?.text;
+  };
+  const blocksOf = ref => queryClient.getQueryData(queryFor(ref).queryKey);
+  const load = async ref => {
+    await queryClient.prefetchQuery(queryFor(ref));
+    layOut(ref, blocksOf(ref));
+  };
 
   const readAhead = useEffectEvent(() =>
     neighbours.filter(Boolean).forEach(load),
@@ -25,5 +51,10 @@ export const useChapter = ({ translation, version, chapter, neighbours }) => {
     return () => clearTimeout(timer);
   }, [query.data]);
 
-  return { query, load };
+  return {
+    query,
+    text: layOut(chapter, query.data),
+    load,
+    whenLoaded: (ref, act) => (blocksOf(ref) ? act() : load(ref).then(act)),
+  };
 };

@@ -1,10 +1,9 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   useInstalledPacks,
   useReadingTranslation,
 } from '../../context/useLibrary.js';
 import { usePrefs } from '../../context/useRecords.js';
-import { layOutChapter } from '../../rules/bible/layOutChapter.js';
 import { CHAPTERS, chapterOf, parseRef } from '../../rules/bible/references.js';
 import { useChapter } from './useChapter.js';
 import { useNumbering } from './useNumbering.js';
@@ -32,20 +31,19 @@ export const useReading = ({ start, spoken, onMove }) => {
   const [previous, next] =
     index < 0 ? [] : [chapters[index - 1], chapters[index + 1]];
 
-  const { query: blocksQuery, load } = useChapter({
+  const {
+    query: blocksQuery,
+    text,
+    load,
+    whenLoaded,
+  } = useChapter({
     translation,
     version: pack?.version,
-    chapter: numbering && chapter,
+    numbering,
+    byVerse,
+    chapter,
     neighbours: [previous, next],
   });
-  const blocks = blocksQuery.data;
-
-  const text = useMemo(
-    () =>
-      blocks &&
-      layOutChapter(blocks, numbering.englishVersesIn(chapter), byVerse),
-    [blocks, numbering, chapter, byVerse],
-  );
 
   const visit = useRef(0);
   const move = (target, visits) => {
@@ -86,7 +84,12 @@ export const useReading = ({ start, spoken, onMove }) => {
     failed: [numberingQuery, blocksQuery].find(query => query.error),
     toOwn: ref => numbering?.toOwn(ref) ?? ref,
     /** Jumps to a chapter once it is read, so that the page is never blank between two. */
-    go: target => load(target).then(() => move(target, 1)),
+    go: (target, onTurn) =>
+      whenLoaded(target, () => {
+        move(target, 1);
+        onTurn?.();
+      }),
+    load,
     /** Notes the verse that was scrolled to, or the chapter's top, unless the page has turned since. */
     see: verse =>
       visit.current === place.visit &&

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { TESTAMENTS } from '../../../constants/canon.js';
 import { useLayout } from '../../../context/useLayout.js';
 import { useReadAhead } from '../../../context/useLibrary.js';
+import { countVerses, parseRef } from '../../../rules/bible/references.js';
 import Grid from '../../common/Grid';
 import IconButton from '../../common/IconButton';
 import Sheet from '../../common/Sheet';
@@ -15,6 +16,9 @@ const SQUARE = 56;
 const SHEET_PADDING = 40;
 const MOST_COLUMNS = 9;
 
+// Unpacking such a chapter would be felt after the tap.
+const isLong = ref => countVerses(parseRef(ref).start) > 60;
+
 const topWithin = (element, ancestor) =>
   element && element !== ancestor
     ? element.offsetTop + topWithin(element.offsetParent, ancestor)
@@ -22,7 +26,7 @@ const topWithin = (element, ancestor) =>
 
 /** The translation's books and then a book's chapters, each opened at the present one. */
 const ChapterPicker = ({
-  reading: { translation, chapter, chapters, go },
+  reading: { translation, chapter, chapters, go, load },
   onClose,
 }) => {
   const { t } = useTranslation();
@@ -52,7 +56,7 @@ const ChapterPicker = ({
   useLayoutEffect(showCurrent, [book, height, scroller, content, current]);
 
   // The sheet goes in the same frame as the new chapter comes.
-  const pick = ref => go(ref).then(onClose);
+  const pick = ref => go(ref, onClose);
   const cell = (key, isCurrent, props) => (
     <PickerCell
       key={key}
@@ -69,11 +73,16 @@ const ChapterPicker = ({
       onPress: () => pick(ref),
     });
 
+  const openBook = code => {
+    setBook(code);
+    chaptersOf(code).filter(isLong).forEach(load);
+  };
+
   const bookCell = code =>
     cell(code, chapter.startsWith(code), {
       text: t(`canon.${code}`),
       onPress: () =>
-        chaptersOf(code).length > 1 ? setBook(code) : pick(`${code}.1`),
+        chaptersOf(code).length > 1 ? openBook(code) : pick(`${code}.1`),
     });
 
   const testament = ([name, books]) =>
