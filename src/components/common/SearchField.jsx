@@ -3,9 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Field from './Field';
 import IconButton from './IconButton';
+import { usePainted } from './usePainted.js';
 
 const SearchField = ({ label, value, onChangeText, ...props }) => {
   const { t } = useTranslation();
+  // The first key's results come before its Clear button.
+  const hasText = usePainted(Boolean(value));
 
   return (
     <Field
@@ -19,7 +22,7 @@ const SearchField = ({ label, value, onChangeText, ...props }) => {
       value={value}
       onChangeText={onChangeText}
       trailing={
-        Boolean(value) && (
+        hasText && (
           <IconButton
             kind="bare"
             icon={faXmark}
