@@ -42,7 +42,9 @@ const ChapterPicker = ({
   useReadAhead(
     useCallback(
       (library, signal) =>
-        book && library.readyChapters(translation, chaptersOf(book), signal),
+        book &&
+        translation &&
+        library.readyChapters(translation, chaptersOf(book), signal),
       [translation, chaptersOf, book],
     ),
   );
@@ -75,7 +77,9 @@ const ChapterPicker = ({
 
   const openBook = code => {
     setBook(code);
-    chaptersOf(code).filter(isLong).forEach(load);
+    chaptersOf(code)
+      .filter(isLong)
+      .forEach(ref => load?.(ref));
   };
 
   const bookCell = code =>

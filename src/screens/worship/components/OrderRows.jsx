@@ -66,7 +66,8 @@ const OrderRows = ({ prefs, order, onChoose }) => {
           reading={{
             chapter: chapterOf(passage),
             chapters: CHAPTERS,
-            go: chapter => onChoose({ nextVerse: `${chapter}.1` }),
+            go: (chapter, onTurn) =>
+              onChoose({ nextVerse: `${chapter}.1` }).then(onTurn),
           }}
           onClose={onClose}
         />
