@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import Screen from '../../components/common/Screen';
 import SearchField from '../../components/common/SearchField';
 import Trailing from '../../components/common/Trailing';
 import TranslationPill from '../../components/reader/header/TranslationPill';
+import { usePush } from '../../components/scripture/usePush.js';
 import { ROUTES } from '../../constants/routes.js';
 import SearchResults from './components/SearchResults';
 import SearchScope from './components/SearchScope';
@@ -20,7 +20,7 @@ const SearchHeader = memo(({ title }) => (
 ));
 
 const Search = () => {
-  const navigation = useNavigation();
+  const push = usePush();
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [scope, setScope] = useState('wholeBible');
@@ -31,8 +31,8 @@ const Search = () => {
   const passage =
     /\d/.test(text) || !search.found?.count ? typedRefs[0]?.passage : undefined;
   const submit = useCallback(
-    () => passage && navigation.push(ROUTES.passage, { passage }),
-    [navigation, passage],
+    () => passage && push(ROUTES.passage, { passage }),
+    [push, passage],
   );
 
   return (
