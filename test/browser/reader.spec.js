@@ -158,6 +158,9 @@ test('search works offline as you type, and Back returns to it', async ({
 
   await query.fill('zebra');
   await expect(shown(page, 'No verses found')).toBeVisible();
+  await press(page, 'Clear');
+  await expect(query).toHaveValue('');
+  await expect(shown(page, /^Type some words/)).toBeVisible();
   await query.fill('Uppenbarelseboken 21:4');
   await expect(button(page, 'Go to Revelation 21:4')).toBeVisible();
   await query.fill('Hechos 8:37');

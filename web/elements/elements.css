@@ -14,10 +14,10 @@
 :where(.text) {
   display: inline;
   min-width: 0;
-  position: relative;
   overflow-wrap: break-word;
 }
 :where(:not(.text) > .text) {
+  position: relative;
   white-space: pre-wrap;
 }
 :where(.pressable:not(:disabled)) {

@@ -1,17 +1,27 @@
 import { faMagnifyingGlass, faXmark } from '@fortawesome/free-solid-svg-icons';
-import { memo } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Field from './Field';
 import IconButton from './IconButton';
-import { usePainted } from './usePainted.js';
 
-const SearchField = ({ label, value, onChangeText, ...props }) => {
+/** Without a `value` it keeps its own text, and is told whether it `hasText`. */
+const SearchField = ({
+  label,
+  value,
+  hasText = Boolean(value),
+  onChangeText,
+  ...props
+}) => {
   const { t } = useTranslation();
-  // The first key's results come before its Clear button.
-  const hasText = usePainted(Boolean(value));
+  const input = useRef(null);
+  const clear = () => {
+    input.current.clear();
+    onChangeText('');
+  };
 
   return (
     <Field
+      ref={input}
       hideLabel
       label={label}
       placeholder={label}
@@ -27,7 +37,7 @@ const SearchField = ({ label, value, onChangeText, ...props }) => {
             kind="bare"
             icon={faXmark}
             label={t('common.clear')}
-            onPress={() => onChangeText('')}
+            onPress={clear}
           />
         )
       }
@@ -36,4 +46,4 @@ const SearchField = ({ label, value, onChangeText, ...props }) => {
   );
 };
 
-export default memo(SearchField);
+export default SearchField;

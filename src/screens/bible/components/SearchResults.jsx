@@ -1,7 +1,6 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons';
 import {
   createContext,
-  memo,
   useCallback,
   useContext,
   useEffect,
@@ -37,16 +36,16 @@ const drawVerse = ({ verses, clauses, language, counts }, index, key) => (
 );
 
 // By context, the header is drawn a frame before the list round it.
-const ResultsContext = createContext(null);
+const ResultContext = createContext(null);
 
 const FirstScreenful = () => {
   const { t } = useTranslation();
-  const { found, error, typedRefs } = useContext(ResultsContext);
+  const { text, found, error, typedRefs } = useContext(ResultContext);
   const needsAdvice = !found?.count && !error && typedRefs.length === 0;
 
   return (
     <View>
-      <SearchShortcuts text={found?.text} typedRefs={typedRefs} />
+      <SearchShortcuts text={text} typedRefs={typedRefs} />
       {found?.verses
         .slice(0, SCREENFUL)
         .map((_, index) => drawVerse(found, index, index))}
@@ -62,12 +61,13 @@ const FirstScreenful = () => {
   );
 };
 
-const SearchResults = ({ found, error, refetch, fetchNextPage, typedRefs }) => {
+const ResultList = ({ found, error, onEndReached, onRetry }) => {
   const list = useRef(null);
-  const name = found?.name;
+  // Another page has the same clauses, and another search has new ones.
+  const clauses = found?.clauses;
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [name]);
+  }, [clauses]);
 
   const others = useMemo(() => found?.verses.slice(SCREENFUL), [found]);
   const drawOther = useCallback(
@@ -76,26 +76,27 @@ const SearchResults = ({ found, error, refetch, fetchNextPage, typedRefs }) => {
   );
 
   return (
-    <ResultsContext.Provider value={{ found, error, typedRefs }}>
-      <Trailing>
-        <ColumnList
-          ref={list}
-          data={others}
-          renderItem={drawOther}
-          onEndReached={() =>
-            found?.verses.length < found?.count &&
-            fetchNextPage({ cancelRefetch: false })
-          }
-          onEndReachedThreshold={1}
-          onScrollBeginDrag={Keyboard.dismiss}
-          ListHeaderComponent={FirstScreenful}
-          ListFooterComponent={
-            error && <ErrorState error={error} onRetry={refetch} />
-          }
-        />
-      </Trailing>
-    </ResultsContext.Provider>
+    <ColumnList
+      ref={list}
+      data={others}
+      renderItem={drawOther}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListHeaderComponent={FirstScreenful}
+      ListFooterComponent={
+        error && <ErrorState error={error} onRetry={onRetry} />
+      }
+    />
   );
 };
 
-export default memo(SearchResults);
+const SearchResults = ({ result, typedRefs, ...props }) => (
+  <ResultContext.Provider value={{ ...result, typedRefs }}>
+    <Trailing>
+      <ResultList found={result.found} error={result.error} {...props} />
+    </Trailing>
+  </ResultContext.Provider>
+);
+
+export default SearchResults;

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BOOKS } from '../../../constants/canon.js';
 import { LIMITS } from '../../../constants/limits.js';
@@ -11,10 +11,10 @@ const NONE = [];
 const FEWEST_LETTERS = 3;
 
 /**
- * The references in what was typed, or the books whose names start so. Each `ref` is
- * read in the numbering of the open translation; `passage` is the same in English's.
+ * Finds the references in what was typed, or the books whose names start so. Each `ref`
+ * is read in the numbering of the open translation; `passage` is the same in English's.
  */
-export const useTypedRefs = text => {
+export const useTypedRefs = () => {
   const {
     t,
     i18n: { language },
@@ -25,24 +25,27 @@ export const useTypedRefs = text => {
     [t, language],
   );
 
-  return useMemo(() => {
-    if (
-      text.trim().length < FEWEST_LETTERS ||
-      text.length > LIMITS.titleCharacters
-    ) {
-      return NONE;
-    }
-    const start = foldWord(text.trim(), language);
-    const refs = /\D\d/.test(start)
-      ? findTypedRefs(text, language, numbering?.verseCounts)
-      : BOOKS.filter((_, at) => names[at].startsWith(start)).map(
-          book => `${book}.1`,
-        );
-    return refs.length > 0
-      ? refs.map(ref => ({
-          ref,
-          passage: numbering?.toEnglish(ref) ?? ref,
-        }))
-      : NONE;
-  }, [text, language, names, numbering]);
+  return useCallback(
+    text => {
+      if (
+        text.trim().length < FEWEST_LETTERS ||
+        text.length > LIMITS.titleCharacters
+      ) {
+        return NONE;
+      }
+      const start = foldWord(text.trim(), language);
+      const refs = /\D\d/.test(start)
+        ? findTypedRefs(text, language, numbering?.verseCounts)
+        : BOOKS.filter((_, at) => names[at].startsWith(start)).map(
+            book => `${book}.1`,
+          );
+      return refs.length > 0
+        ? refs.map(ref => ({
+            ref,
+            passage: numbering?.toEnglish(ref) ?? ref,
+          }))
+        : NONE;
+    },
+    [language, names, numbering],
+  );
 };
