@@ -1,4 +1,5 @@
 import { faBullseye } from '@fortawesome/free-solid-svg-icons';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Skeleton from '../../../components/common/Skeleton';
 import { useFormat } from '../../../context/useFormat.js';
@@ -57,4 +58,4 @@ const Accuracy = ({ range }) => {
   );
 };
 
-export default Accuracy;
+export default memo(Accuracy);
