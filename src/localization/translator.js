@@ -25,6 +25,8 @@ export const createTranslator = ({ device, preferences }) => {
     lng: language(),
     fallbackLng: 'en',
     initAsync: false,
+    // Unless it is named, every key is first tested for being a sentence.
+    keySeparator: '.',
     // React Native shows text as text, so there is nothing to escape.
     interpolation: { escapeValue: false },
   });
