@@ -9,6 +9,7 @@ import {
   reschedule,
 } from '../rules/memory/scheduler.js';
 import { lookUpVerses } from '../services/memory/lookUpVerses.js';
+import { readImport } from '../services/memory/readImport.js';
 
 const ENOUGH_FOR_A_DAY = 2 * ROUND_SIZE;
 
@@ -72,6 +73,7 @@ export const createMemoryStore = ({ records, library, habits, clock }) => {
   };
 
   return {
+    readImport: (text, options) => readImport(library, text, options),
     lookUp,
     addMany,
 

@@ -127,14 +127,44 @@ test('a wide window shows the chosen verse beside the list', async ({
 test.describe('with the Swedish Bible', () => {
   needPacks('swe1917');
 
-  test('a verse is typed and shown under that Bible’s own number', async ({
-    openApp,
-  }) => {
+  const openAddVerse = async openApp => {
     const page = await openApp({ locale: 'sv-SE' });
     await openTab(page, /^Bibel/);
     await expect(shown(page, /I begynnelsen/)).toBeVisible({ timeout: 20000 });
     await openTab(page, 'Memorera');
     await press(page, 'Lägg till din första vers');
+    return page;
+  };
+
+  test('an import takes a number that English Bibles lack', async ({
+    openApp,
+  }) => {
+    const page = await openAddVerse(openApp);
+    await press(page, 'Importera en lista');
+    await field(page, 'Bibelställen').fill('Ps 51:21\nJoh 3:16');
+    await press(page, 'Förhandsgranska');
+    await page.getByRole('checkbox', { name: /3:16/ }).click();
+
+    await press(page, /^Översättning/);
+    await choose(page, 'KJV');
+    await expect(shown(page, '1 rad gick inte att läsa')).toBeVisible();
+    await expect(
+      page.getByRole('checkbox', { name: /3:16 \(KJV/ }),
+    ).not.toBeChecked();
+    await checkScreen(page, 'import-other-numbers');
+
+    await press(page, /^Översättning/);
+    await choose(page, '1917');
+    await expect(shown(page, /ditt altare/)).toBeVisible();
+    await checkScreen(page, 'import-own-numbers');
+    await press(page, 'Lägg till Psalm 51:21');
+    await expect(shown(page, /^Psalm 51:21$/)).toBeVisible();
+  });
+
+  test('a verse is typed and shown under that Bible’s own number', async ({
+    openApp,
+  }) => {
+    const page = await openAddVerse(openApp);
     await field(page, 'Bibelställe').fill('Ps 51:20');
     await expect(shown(page, /Sion/)).toBeVisible();
     await field(page, 'Bibelställe').fill('Ps 51:12');

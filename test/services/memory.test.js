@@ -131,6 +131,45 @@ test('a typed reference means the verse that its Bible prints under that number'
   ]);
 });
 
+describe('an import, beside a Bible that gives Jude a 26th verse,', () => {
+  beforeEach(async () => {
+    await packs.addBible(
+      'own',
+      String.raw`\id JUD \c 1 \p \v 25 Able. \v 26 Glory.`,
+      parseShifts('JUD.1.24-25=1.25-26'),
+    );
+    await packs.addBible('plain', String.raw`\id JUD \c 1 \p \v 25 Glory.`);
+    ({ memory } = (await world.addPhone({ shelves: [packs.shelf] })).account);
+  });
+
+  test.each([
+    ['Jude 26', 'own', 'JUD.1.25', 'Glory.'],
+    ['Jude 26 OWN', 'plain', 'JUD.1.25', 'Glory.'],
+    ['Jude 25ff', 'own', 'JUD.1.24-JUD.1.25', 'Able. Glory.'],
+    [
+      'reference,passage,source\nJude 26,Amen.,OWN',
+      'plain',
+      'JUD.1.25',
+      'Amen.',
+    ],
+  ])('finds %j with %s chosen', async (list, translation, ref, text) => {
+    const options = { language: 'en', translation, isTyped: true };
+    const { items } = await memory.readImport(list, options);
+    const added = await memory.addMany(await memory.lookUp(items, options));
+    expect(added).toMatchObject([{ translation: 'own', ref, text }]);
+  });
+
+  test.each([
+    ['Jude 26', 'plain'],
+    ['Jude 26 PLAIN', 'own'],
+    ['Jude 27', 'own'],
+  ])('leaves %j unread with %s chosen', async (list, translation) => {
+    expect(
+      await memory.readImport(list, { language: 'en', translation }),
+    ).toMatchObject({ items: [], unread: [list] });
+  });
+});
+
 test('every passage of the twelve starter sets can be added', async () => {
   expect(await addAll(Object.values(STARTER_SETS).flat())).toHaveLength(72);
 });

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../constants/limits.js';
 import { Refusal } from '../Refusal.js';
 import { findRefs } from '../bible/findRefs.js';
-import { tidyText } from '../bible/readCitation.js';
+import { readCitation, styleOf, tidyText } from '../bible/readCitation.js';
 import { flattenTable } from '../plans/import/flattenTable.js';
 import { isCitation, isWord } from '../plans/import/sortCitations.js';
 import { tokenize } from '../plans/import/tokenize.js';
@@ -14,8 +14,8 @@ import { foldLetters } from './words.js';
 const SETTING = /^(#[a-z ]+:\S+|sep=.)$/;
 const TRANSLATION = /^[\s,;|"([-]*([A-Z]{2,6}\d{0,4})\b(?! \w)/i;
 const NAME_AND_NUMBER = /\p{L}\.? ?\d/u;
-// A line's references end with the last number that stands by itself.
-const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?/i;
+// A line's references end with the last number that stands by itself, or its "ff".
+const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?(?: ?(?:ff|ss)\b)?/i;
 const SEARCHED_CHARACTERS = 5000;
 const LONGEST_REFERENCE = 200;
 const SAMPLE_LINES = 12;
@@ -34,10 +34,15 @@ const refuseMany = count => {
 const findCited = (text, options) => {
   const tokens = tokenize(text, options);
   const isProse = tokens.some(isWord);
+  // A plan's tokens know only English numbers, so each is read again in the Bible's own.
+  const style = {
+    ...styleOf(text, options.language),
+    verseCounts: options.verseCounts,
+  };
   return tokens
     .filter(isCitation)
     .filter(token => !(isProse && (token.isBare || options.skipsProse)))
-    .flatMap(token => token.refs);
+    .flatMap(token => readCitation(token.text, 0, style).refs);
 };
 
 // A reference that exists in no language still gives its null, to be listed.
@@ -50,7 +55,7 @@ const readCell = (text, options) => {
   return refs.length > 0 ? refs : findCited(text, options);
 };
 
-const readLine = (given, options) => {
+const readLine = (given, { verseCountsOf, ...options }) => {
   const line = tidyText(given);
   const cells = NAME_AND_NUMBER.test(line) ? line.split('\t') : [line];
   const items = [];
@@ -61,6 +66,7 @@ const readLine = (given, options) => {
     // An Anki note has its reference on the front and its words on the back.
     const refs = readCell(references, {
       ...options,
+      verseCounts: verseCountsOf({ source }),
       skipsProse: items.some(item => item.ref),
     });
     items.push(...refs.map(ref => ({ ref, source })));
@@ -80,7 +86,8 @@ const looksDated = (lines, language) => {
   return dated.length > Math.max(sample.length / 2, 1);
 };
 
-const listLines = (given, language) => {
+const listLines = (given, options) => {
+  const { language } = options;
   const lines = given
     .map(line => line.replace(/(<[^<>]*>|&nbsp;|[^\S\t])+/g, ' ').trim())
     .filter(line => foldLetters(line) && !SETTING.test(line));
@@ -101,7 +108,7 @@ const listLines = (given, language) => {
     row.text
       ? {
           line: lines[index],
-          read: () => readLine(row.text, { language, isNumbered, hasMarch }),
+          read: () => readLine(row.text, { ...options, isNumbered, hasMarch }),
         }
       : [],
   );
@@ -111,23 +118,28 @@ const listLines = (given, language) => {
 const intervalAt = level =>
   level > 0 ? Math.min(2 ** (level - 1), LONGEST_INTERVAL) : 0;
 
-const readReference = (text, preferred) =>
+const readReference = (text, preferred, verseCounts) =>
   text.length > LONGEST_REFERENCE
     ? []
     : findInAnyLanguage(
         preferred,
-        language => findRefs(text, language),
+        language => findRefs(text, language, verseCounts),
         refs => refs.length === 1,
       );
 
-const readRow = ({ reference, passage, source, level, labels }, language) =>
-  readReference(tidy(reference), language).map(ref => ({
-    ref,
+const readRow = (
+  { reference, passage, source, level, labels },
+  { language, verseCountsOf },
+) => {
+  const item = {
     source: tidy(source).normalize('NFKC').replace(/\.$/, '') || undefined,
     text: foldLetters(tidy(passage)) ? tidy(passage) : undefined,
     collections: tidy(labels).split(/[,;]/).map(tidy).filter(Boolean),
     interval: intervalAt(parseInt(tidy(level).normalize('NFKC'), 10)),
-  }));
+  };
+  const refs = readReference(tidy(reference), language, verseCountsOf(item));
+  return refs.map(ref => ({ ref, ...item }));
+};
 
 const readExportColumns = ({ line, delimiter }) => {
   const keys = cellsOf(line.slice(0, SEARCHED_CHARACTERS), delimiter).map(
@@ -136,7 +148,7 @@ const readExportColumns = ({ line, delimiter }) => {
   return keys.includes('reference') && keys.includes('passage') && keys;
 };
 
-const listRows = (lines, { index, delimiter, columns }, language) => {
+const listRows = (lines, { index, delimiter, columns }, options) => {
   // The lines above are left empty, so that a refusal names the right row.
   const table = lines.map((line, place) => (place > index ? line : ''));
   const rows = rowsOf(table.join('\n'), delimiter);
@@ -151,7 +163,7 @@ const listRows = (lines, { index, delimiter, columns }, language) => {
             Object.fromEntries(
               columns.map((key, place) => [key, cells[place]]),
             ),
-            language,
+            options,
           ),
   }));
 };
@@ -160,14 +172,19 @@ const listRows = (lines, { index, delimiter, columns }, language) => {
  * Reads a list of references, an Anki export or a Remember Me export. Gives
  * `items`, `[{ref, source?, text?, collections?, interval?}]`, where `source`
  * names a translation, and the lines that are wholly or partly `unread`.
+ * `verseCountsOf({source, text})` gives those of the Bible that an item is read in.
  */
-export const readVerseList = (given, language) => {
+export const readVerseList = (
+  given,
+  language,
+  verseCountsOf = () => undefined,
+) => {
   refuseLargeFile(given.length, LIMITS.importBytes);
   const lines = given.normalize().split(/\r\n?|\n/);
   const header = findHeader(lines, readExportColumns);
   const entries = header
-    ? listRows(lines, header, language)
-    : listLines(lines, language);
+    ? listRows(lines, header, { language, verseCountsOf })
+    : listLines(lines, { language, verseCountsOf });
   refuseMany(entries.length);
 
   const items = [];

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import ImportSteps from '../../components/ImportSteps';
-import { readVerseList } from '../../rules/memory/importVerses.js';
+import { useApp } from '../../context/AppContext';
+import { useReadingTranslation } from '../../context/useLibrary.js';
 import ImportPreview from './components/ImportPreview';
 
 const ImportVerses = () => {
   const { t, i18n } = useTranslation();
+  const { memory } = useApp();
+  const translation = useReadingTranslation();
 
   return (
     <ImportSteps
@@ -17,7 +20,9 @@ const ImportVerses = () => {
         chooseFile: t('memory.import.chooseFile'),
         preview: t('memory.import.preview'),
       }}
-      read={text => readVerseList(text, i18n.language)}
+      read={text =>
+        memory.readImport(text, { language: i18n.language, translation })
+      }
       Preview={ImportPreview}
     />
   );

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../constants/limits.js';
 import { chapterOf, versesIn } from '../../rules/bible/references.js';
 import { listTranslations } from '../../rules/bible/translations.js';
+import { translationOf } from '../../rules/memory/translationOf.js';
 
 // No run of this many verses fits in one text, so it is refused unread.
 const TOO_MANY_VERSES = 2000;
@@ -19,15 +20,6 @@ export const lookUpVerses = async (
 ) => {
   const packs = listTranslations(library.getState().installed);
 
-  const translationOf = ({ source, text }) => {
-    const name = source?.toLowerCase();
-    const pack = packs.find(({ id, abbreviation }) =>
-      [id, abbreviation.toLowerCase()].includes(name),
-    );
-    // Words that the user brings keep their own translation's name, or none.
-    return pack?.id ?? (text ? (name ?? '') : chosen);
-  };
-
   const inEnglishNumbering = async (translation, ref) => {
     if (!isTyped || !packs.some(({ id }) => id === translation)) {
       return ref;
@@ -39,7 +31,7 @@ export const lookUpVerses = async (
   };
 
   const read = async ({ source, ...item }) => {
-    const translation = translationOf({ source, ...item });
+    const translation = translationOf({ source, ...item }, packs, chosen);
     const verse = {
       ...item,
       translation,

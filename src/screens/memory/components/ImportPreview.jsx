@@ -7,21 +7,29 @@ import RowGroup from '../../../components/common/RowGroup';
 import StepScreen from '../../../components/common/StepScreen';
 import StepTitle from '../../../components/common/StepTitle';
 import Text from '../../../components/common/Text';
-import { useReadingTranslation } from '../../../context/useLibrary.js';
+import { useApp } from '../../../context/AppContext';
+import { useToast } from '../../../context/ToastContext';
 import AddButton from './AddButton';
 import FoundVerses from './FoundVerses';
 import InPages from './InPages';
 import TranslationRow from './TranslationRow';
 import { useLookUp } from './useLookUp.js';
 
-const ImportPreview = ({ list: { items, unread }, onBack, onAdded }) => {
-  const { t } = useTranslation();
+const ImportPreview = ({ list: firstRead, onBack, onAdded }) => {
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const usual = useReadingTranslation();
-  const [chosen, setChosen] = useState();
+  const { memory } = useApp();
+  const toast = useToast();
+  const [{ text, translation, items, unread }, setList] = useState(firstRead);
   const [leftOut, setLeftOut] = useState({});
-  const translation = chosen ?? usual;
   const found = useLookUp(items, { translation, isTyped: true });
+
+  // Another Bible has other verses, so lines may join or leave the list.
+  const readIn = id =>
+    memory
+      .readImport(text, { language: i18n.language, translation: id })
+      .then(setList, toast.error);
+  const keyAt = index => `${items[index].source}/${items[index].ref}`;
 
   return (
     <StepScreen
@@ -30,7 +38,7 @@ const ImportPreview = ({ list: { items, unread }, onBack, onAdded }) => {
       onBack={onBack}
       footer={
         <AddButton
-          verses={found.data?.filter((_, index) => !leftOut[index])}
+          verses={found.data?.filter((_, index) => !leftOut[keyAt(index)])}
           onAdded={() => onAdded().then(() => navigation.goBack())}
         />
       }
@@ -62,16 +70,17 @@ const ImportPreview = ({ list: { items, unread }, onBack, onAdded }) => {
           />
         </View>
       )}
-      {items.some(item => !item.text) && (
+      {(unread.length > 0 || items.some(item => !item.text)) && (
         <RowGroup>
-          <TranslationRow value={translation} onChange={setChosen} />
+          <TranslationRow value={translation} onChange={readIn} />
         </RowGroup>
       )}
       <FoundVerses
         found={found}
         propsFor={index => ({
-          isKept: !leftOut[index],
-          onToggle: isKept => setLeftOut({ ...leftOut, [index]: !isKept }),
+          isKept: !leftOut[keyAt(index)],
+          onToggle: isKept =>
+            setLeftOut({ ...leftOut, [keyAt(index)]: !isKept }),
         })}
       />
     </StepScreen>
