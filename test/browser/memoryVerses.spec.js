@@ -175,5 +175,9 @@ test.describe('with the Swedish Bible', () => {
     await expect(shown(page, /^Psalm 51:12$/)).toBeHidden();
     await page.getByRole('textbox').fill('51:12');
     await expect(shown(page, /^Psalm 51:12$/)).toBeVisible();
+    await page.setViewportSize(TABLET);
+    await expect(
+      page.getByRole('heading', { name: 'Psalm 51:12' }),
+    ).toBeVisible();
   });
 });

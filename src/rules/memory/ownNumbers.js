@@ -9,3 +9,7 @@ export const readNumberings = async (library, ids) => {
     ),
   );
 };
+
+/** A verse's reference with the numbers that its translation prints, where those are known. */
+export const ownRefOf = ({ translation, ref }, numberings) =>
+  numberings?.get(translation)?.toOwn(ref) ?? ref;

@@ -1,20 +1,20 @@
 import { useMemo, useState } from 'react';
 import Text from '../../../components/common/Text';
+import { useVersePassage } from '../../../components/memory/useVersePassage.js';
 import ListAndDetail from '../../../components/split/ListAndDetail';
-import { useFormat } from '../../../context/useFormat.js';
 import { soonestFirst } from '../../../rules/memory/scheduler.js';
 import VerseDetail from './VerseDetail';
 import VerseList from './VerseList';
 
 /** On a wide window the list has the chosen verse beside it, or else the one due first. */
 const SideBySide = ({ verses }) => {
-  const format = useFormat();
   const [chosenId, setChosenId] = useState(null);
   const verse = useMemo(
     () =>
       verses.find(({ id }) => id === chosenId) ?? soonestFirst(verses, 1)[0],
     [verses, chosenId],
   );
+  const passage = useVersePassage(verse);
 
   return (
     <ListAndDetail
@@ -30,7 +30,7 @@ const SideBySide = ({ verses }) => {
       )}
     >
       <Text variant="heading" level={2} className="px-1">
-        {format.ref(verse.ref)}
+        {passage}
       </Text>
       <VerseDetail verse={verse} />
     </ListAndDetail>

@@ -6,6 +6,7 @@ import LongList from '../../../components/common/LongList';
 import SearchField from '../../../components/common/SearchField';
 import SectionTitle from '../../../components/common/SectionTitle';
 import Text from '../../../components/common/Text';
+import { useVerseNames } from '../../../components/memory/useVerseNames.js';
 import { useToday } from '../../../context/useCalendar.js';
 import { soonestFirst } from '../../../rules/memory/scheduler.js';
 import {
@@ -19,7 +20,6 @@ import MemoryVerseMenu from './MemoryVerseMenu';
 import PracticeTiles from './PracticeTiles';
 import Shelves from './Shelves';
 import VerseCard from './VerseCard';
-import { useVerseNames } from './useVerseNames.js';
 
 const ALL = { status: 'all' };
 // Verses are sorted as they are neared. The first frame has just those under the header.
@@ -70,7 +70,6 @@ const VerseList = ({ verses, columns, padding, chosenId, onOpen }) => {
         renderItem={({ item }) => (
           <VerseCard
             verse={item}
-
             isChosen={item.id === chosenId}
             onOpen={onOpen}
             onMenu={setMenuId}

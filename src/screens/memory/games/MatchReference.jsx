@@ -6,7 +6,7 @@ import ChoiceTile from '../../../components/memory/ChoiceTile';
 import Instruction from '../../../components/memory/Instruction';
 import RecallCard from '../../../components/memory/RecallCard';
 import VerseText from '../../../components/memory/VerseText';
-import { useOwnNumbers } from '../../../components/memory/useVersePassage.js';
+import { useVerseNames } from '../../../components/memory/useVerseNames.js';
 import { useRecords } from '../../../context/useRecords.js';
 import { referenceChoices } from '../../../rules/memory/games.js';
 import { joinWords } from '../../../rules/memory/words.js';
@@ -14,7 +14,7 @@ import { useGuesses } from './useGuesses.js';
 
 const MatchReference = ({ verse, words, onSolved }) => {
   const { t } = useTranslation();
-  const describe = useOwnNumbers(verse.translation);
+  const nameOf = useVerseNames([verse]);
   const verses = useRecords('memoryVerses');
   const [refs] = useState(() =>
     referenceChoices(
@@ -40,7 +40,7 @@ const MatchReference = ({ verse, words, onSolved }) => {
           {refs.map(ref => (
             <ChoiceTile
               key={ref}
-              label={describe(ref)}
+              label={nameOf({ ...verse, ref })}
               variant="item"
               {...tileFor(ref)}
             />

@@ -8,6 +8,7 @@ import {
   playlistOf,
   withPauses,
 } from '../../../rules/listening/radio.js';
+import { ownRefOf, readNumberings } from '../../../rules/memory/ownNumbers.js';
 import { narrate } from './scripture.js';
 
 /** Memory verses with a pause after each. A verse that nothing can read is left out. */
@@ -20,6 +21,10 @@ export const openRadio = async (account, prefs, failedParts) => {
   const playlist = playlistOf(all, prefs, clock.today());
   const verses = new Map(playlist.map(verse => [verse.id, verse]));
   const voice = pickVoice(prefs.voice, narrations, all);
+  const numberings = await readNumberings(
+    library,
+    playlist.map(verse => verse.translation),
+  );
 
   const languageFor = id =>
     languageOf(verses.get(id), library.getState().installed, i18n.language);
@@ -43,17 +48,11 @@ export const openRadio = async (account, prefs, failedParts) => {
     id => !(voice === 'mine' && verses.get(id)?.recordingKey),
   );
 
-  const ownRefOf = async ({ translation, ref }) =>
-    library.getState().installed[translation]
-      ? (await library.readNumbering(translation)).toOwn(ref)
-      : ref;
-
-  const byNarrator = async verse => {
+  const byNarrator = async (verse, passage) => {
     const narration = narrationFor(verse, voice, narrations);
     if (!narration) {
       return null;
     }
-    const passage = await ownRefOf(verse);
     const stretches = await Promise.all(
       chaptersIn(passage).map(chapter =>
         narrate(account, narration, { chapter, passage, isOffline }),
@@ -72,14 +71,15 @@ export const openRadio = async (account, prefs, failedParts) => {
 
   const itemsOf = async id => {
     const verse = verses.get(id);
+    const passage = ownRefOf(verse, numberings);
     const recorded =
       !failedParts.includes(id) &&
-      ((await byMe(verse)) || (await byNarrator(verse)));
+      ((await byMe(verse)) || (await byNarrator(verse, passage)));
     const reading = recorded || (await byDevice(verse));
     return reading
       ? asTrack(withPauses(reading.items, verse.ref, prefs), {
           part: id,
-          title: describeRef(await ownRefOf(verse), i18n.t),
+          title: describeRef(passage, i18n.t),
           subtitle: reading.subtitle,
         })
       : [];
