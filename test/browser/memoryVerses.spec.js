@@ -116,6 +116,11 @@ test('a wide window shows the chosen verse beside the list', async ({
   await expect(button(page, /^Genesis 1:1/)).toBeVisible();
   await checkScreen(page, 'memorize-wide');
 
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect(shown(page, 'Jesus wept')).toBeHidden();
+  await page.setViewportSize(TABLET);
+  await expect(shown(page, 'Jesus wept')).toBeVisible();
+
   await press(page, 'Menu for John 11:35');
   await press(page, 'Delete');
   await expect(shown(page, 'In the beginning')).toBeVisible();

@@ -1,6 +1,6 @@
 import { faPlus, faSliders } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
@@ -22,6 +22,8 @@ const Memorize = () => {
   const { content } = useColumn();
   const canSplit = useCanSplit();
   const verses = useRecords('memoryVerses');
+  // Kept here to outlast a narrow window, as when a tablet is turned and turned back.
+  const [chosenId, setChosenId] = useState(null);
   const isEmpty = verses?.length === 0;
   const openVerse = useCallback(
     id => navigation.navigate(ROUTES.memoryVerse, { id }),
@@ -29,7 +31,7 @@ const Memorize = () => {
   );
 
   const list = canSplit ? (
-    <SideBySide verses={verses} />
+    <SideBySide verses={verses} chosenId={chosenId} onChoose={setChosenId} />
   ) : (
     <VerseList
       verses={verses}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import Text from '../../../components/common/Text';
 import { useVersePassage } from '../../../components/memory/useVersePassage.js';
 import ListAndDetail from '../../../components/split/ListAndDetail';
@@ -7,8 +7,7 @@ import VerseDetail from './VerseDetail';
 import VerseList from './VerseList';
 
 /** On a wide window the list has the chosen verse beside it, or else the one due first. */
-const SideBySide = ({ verses }) => {
-  const [chosenId, setChosenId] = useState(null);
+const SideBySide = ({ verses, chosenId, onChoose }) => {
   const verse = useMemo(
     () =>
       verses.find(({ id }) => id === chosenId) ?? soonestFirst(verses, 1)[0],
@@ -25,7 +24,7 @@ const SideBySide = ({ verses }) => {
           columns={1}
           padding={padding}
           chosenId={verse.id}
-          onOpen={setChosenId}
+          onOpen={onChoose}
         />
       )}
     >
