@@ -1,46 +1,10 @@
-import { useToday, useWeekStart } from '../../../context/useCalendar.js';
-import {
-  useDailyReading,
-  useDevotional,
-} from '../../../context/useDailyReading.js';
-import {
-  usePassages,
-  useReadingTranslation,
-} from '../../../context/useLibrary.js';
-import { useModernTranslation } from '../../../context/useModernTranslation.js';
-import { useRecords } from '../../../context/useRecords.js';
-import { monthOf } from '../../../rules/days.js';
-import { monthsRecalledOn } from '../../../rules/journal/entries.js';
-
-const useArticle = (habit, today) => {
-  const entry = useDailyReading(habit, today).data;
-  usePassages(
-    useReadingTranslation(),
-    entry && (entry.passages ?? [entry.ref]),
-  );
-};
-
-const useSpurgeon = (part, today) =>
-  usePassages(useModernTranslation(), useDevotional(today, part).data?.refs);
-
-const useJournal = (_, today) => {
-  useWeekStart();
-  useRecords('journalEntries', [monthOf(today), ...monthsRecalledOn(today)]);
-};
-
-const READERS = {
-  verse: useArticle,
-  vocab: useArticle,
-  attribute: useArticle,
-  morning: useSpurgeon,
-  evening: useSpurgeon,
-  gratitude: useJournal,
-};
+import { useToday } from '../../../context/useCalendar.js';
+import { QUIET_HABITS } from './quietHabits.js';
 
 /** Reads what a habit's screen will show, so that it opens whole. `kind` must not change. */
 const ReadAhead = ({ kind }) => {
   const today = useToday();
-  READERS[kind]?.(kind, today);
+  QUIET_HABITS[kind]?.(kind, today);
   return null;
 };
 

@@ -6,18 +6,10 @@ import { HABIT_SCREENS } from '../../../constants/habits.js';
 import { useApp } from '../../../context/AppContext';
 import { useSpareMoments } from '../../../context/useSpareMoments.js';
 import { isBrowser } from '../../../device/links';
+import { QUIET_HABITS } from './quietHabits.js';
 
 // Between the moments in which the tabs are drawn.
 const FIRST_AFTER_MS = 950;
-// Their screens do nothing until they are touched.
-const QUIET_HABITS = [
-  'verse',
-  'morning',
-  'evening',
-  'vocab',
-  'attribute',
-  'gratitude',
-];
 
 /**
  * In a browser, draws the screens of today's undone readings and journal ahead of time.
@@ -36,7 +28,7 @@ export const useHabitPreload = () => {
   const listJobs = useCallback(
     () =>
       pending
-        .filter(kind => isBrowser && QUIET_HABITS.includes(kind))
+        .filter(kind => isBrowser && kind in QUIET_HABITS)
         .filter(kind => isUnlocked || kind !== 'gratitude')
         .map(kind => () => navigation.preload(...HABIT_SCREENS[kind])),
     [navigation, pending, isUnlocked],
