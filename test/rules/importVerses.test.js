@@ -51,8 +51,15 @@ test.each([
   '"John 3:16","KJV"',
   'John 3:16 – KJV',
   'Reference,Translation\nJohn 3:16,KJV',
+  'Translation,Reference\nKJV,John 3:16',
+  'KJV;John 3:16',
+  'John 3:16（ＫＪＶ）',
 ])('%j names its translation', text => {
   expect(named(text)).toEqual(['JHN.3.16 KJV']);
+});
+
+test('a translation may go by its year, as in a verse shared from the app', () => {
+  expect(named('Johannes 3:16 (1917)', 'sv')).toEqual(['JHN.3.16 1917']);
 });
 
 test('a pasted list may have numbers, several to a line and the words after them', () => {

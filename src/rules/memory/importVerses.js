@@ -13,6 +13,9 @@ import { foldLetters } from './words.js';
 // Anki opens its exports with settings, and a spreadsheet may name its separator.
 const SETTING = /^(#[a-z ]+:\S+|sep=.)$/;
 const TRANSLATION = /^[\s,;|"([-]*([A-Z]{2,6}\d{0,4})\b(?! \w)/i;
+const TRANSLATION_FIRST = /^\t?"?([A-Z]{2,6}\d{0,4})"? ?[,;|\t]/;
+// The Swedish Bible goes by its year.
+const TRANSLATION_YEAR = /\((\d{4})$/;
 const NAME_AND_NUMBER = /\p{L}\.? ?\d/u;
 // A line's references end with the last number that stands by itself, or its "ff".
 const REFERENCES = /^.{0,400}\d(?<![A-Z]{2}\d+)[ab]?(?: ?(?:ff|ss)\b)?/i;
@@ -62,7 +65,11 @@ const readLine = (given, { verseCountsOf, ...options }) => {
   cells.forEach((cell, place) => {
     const [references = ''] = REFERENCES.exec(cell) ?? [];
     const after = `${cell.slice(references.length)}\t${cells[place + 1] ?? ''}`;
-    const source = TRANSLATION.exec(after)?.[1];
+    const [, source] =
+      TRANSLATION.exec(after.normalize('NFKC')) ??
+      TRANSLATION_FIRST.exec(line) ??
+      TRANSLATION_YEAR.exec(references) ??
+      [];
     // An Anki note has its reference on the front and its words on the back.
     const refs = readCell(references, {
       ...options,
