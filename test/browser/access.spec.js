@@ -1,11 +1,42 @@
+import { TEST_LOGIN } from '../../dev/testLogin.js';
+import { TABLET } from './support/chromium.js';
 import {
   button,
   expect,
   openTab,
   press,
   shown,
+  signIn,
   test,
 } from './support/fixtures.js';
+
+const doubleTextSize = async page => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+};
+
+/** The words that are broken over two lines, or cut off by their box. */
+const findCutWords = root => {
+  const texts = document.createTreeWalker(root, window.NodeFilter.SHOW_TEXT);
+  const cut = [];
+  while (texts.nextNode()) {
+    const node = texts.currentNode;
+    const { right } = node.parentElement.getBoundingClientRect();
+    for (const { 0: word, index } of node.data.matchAll(/\p{L}{2,}/gu)) {
+      const range = document.createRange();
+      // The first letter's box would take in a soft hyphen on the line above.
+      range.setStart(node, index + 1);
+      range.setEnd(node, index + word.length);
+      const boxes = [...range.getClientRects()];
+      if (
+        boxes.some(box => box.top !== boxes[0].top || box.right > right + 0.1)
+      ) {
+        cut.push(word);
+      }
+    }
+  }
+  return cut;
+};
 
 test('the keyboard and Back keep their place, and the page names its language', async ({
   openApp,
@@ -40,8 +71,7 @@ test("text follows the browser's font size, and tiles make room", async ({
   openApp,
 }) => {
   const page = await openApp();
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await doubleTextSize(page);
   await page.reload();
 
   await openTab(page, 'More');
@@ -49,6 +79,40 @@ test("text follows the browser's font size, and tiles make room", async ({
   const { width } = await button(page, 'Reading plans').boundingBox();
   expect(width).toBeGreaterThan(page.viewportSize().width * 0.9);
 });
+
+for (const locale of ['en-US', 'es-ES', 'sv-SE']) {
+  test(`large text on a small phone cuts no word of the setup or the tabs in ${locale}`, async ({
+    server,
+    newPage,
+  }) => {
+    await server.addAccount(TEST_LOGIN);
+    const page = await newPage({
+      locale,
+      viewport: { width: 320, height: 568 },
+    });
+    const expectWhole = part =>
+      expect.poll(() => part.evaluate(findCutWords)).toEqual([]);
+    const [habits, buttons, tabs] = ['checkbox', 'button', 'navigation'].map(
+      role => page.getByRole(role),
+    );
+    await doubleTextSize(page);
+    await signIn(page, server.url);
+
+    await habits.first().waitFor();
+    for (const habit of await habits.all()) {
+      await habit.click();
+    }
+    await expectWhole(page.locator('body'));
+    await buttons.last().click();
+    await expect(habits).toHaveCount(0);
+    await expectWhole(page.locator('body'));
+    await buttons.last().click();
+    await expectWhole(tabs);
+    await page.setViewportSize(TABLET);
+    await page.reload();
+    await expectWhole(tabs);
+  });
+}
 
 test('Tab leads into a screen that has just opened', async ({ openApp }) => {
   const page = await openApp();

@@ -3,7 +3,7 @@ export default {
     verse: 'Dagens vers',
     morning: 'Morgonandakt',
     evening: 'Kvällsandakt',
-    plan: 'Bibelläsningsplan',
+    plan: 'Bibelläsnings\u00adplan',
     memory: 'Minnesverser',
     prayer: 'Bön',
     gratitude: 'Tacksamhets\u00addagbok',

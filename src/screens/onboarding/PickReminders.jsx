@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import BackButton from '../../components/common/BackButton';
 import Button from '../../components/common/Button';
 import Grid from '../../components/common/Grid';
-import IconDisc from '../../components/common/IconDisc';
-import ListCard from '../../components/common/ListCard';
 import Screen from '../../components/common/Screen';
 import StepHeader from '../../components/common/StepHeader';
 import StepTitle from '../../components/common/StepTitle';
-import ReminderChip from '../../components/habits/ReminderChip';
 import ReminderNotice from '../../components/habits/ReminderNotice';
-import { HABIT_ICONS } from '../../constants/habitIcons.js';
 import { HABIT_KINDS } from '../../constants/habits.js';
 import { useApp } from '../../context/AppContext';
 import { useToast } from '../../context/ToastContext';
+import ReminderCard from './components/ReminderCard';
 
 const PickReminders = ({ route }) => {
   const { t } = useTranslation();
@@ -42,17 +39,11 @@ const PickReminders = ({ route }) => {
       {Object.values(times).some(Boolean) && <ReminderNotice />}
       <Grid columns={1}>
         {kinds.map(kind => (
-          <ListCard
+          <ReminderCard
             key={kind}
-            leading={<IconDisc icon={HABIT_ICONS[kind]} />}
-            title={t(`habits.names.${kind}`)}
-            trailing={
-              <ReminderChip
-                kind={kind}
-                time={times[kind]}
-                onChange={time => setTimes({ ...times, [kind]: time })}
-              />
-            }
+            kind={kind}
+            time={times[kind]}
+            onChange={time => setTimes({ ...times, [kind]: time })}
           />
         ))}
       </Grid>

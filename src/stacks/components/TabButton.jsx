@@ -5,6 +5,7 @@ import Icon from '../../components/common/Icon';
 import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 
+/** It starts as wide as its label, so that a long one takes room from the others and is not cut. */
 const TabButton = ({
   routeKey,
   name,
@@ -22,10 +23,10 @@ const TabButton = ({
       role="tab"
       aria-selected={isChosen}
       onPress={() => onPress(routeKey, name)}
-      className="flex-1 items-center justify-center gap-0.5 rounded-3xl"
+      className="grow items-center justify-center gap-0.5 rounded-3xl"
     >
       <View
-        className={`h-[30px] w-[52px] items-center justify-center rounded-full ${isChosen ? 'bg-wash' : 'bg-transparent'}`}
+        className={`-mx-0.5 h-[30px] w-[52px] items-center justify-center rounded-full ${isChosen ? 'bg-wash' : 'bg-transparent'}`}
       >
         <Icon icon={icon} tone={tone} />
         {Badge && <Badge />}
