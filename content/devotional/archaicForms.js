@@ -64,8 +64,32 @@ export const ARCHAIC_FORMS = new Map([
     peradventure:perhaps whoso:whoever whosoever:whoever whatsoever:whatever
     hither:here thither:there whither:where thence:from_there whilst:while
     fain:gladly anon:soon blest:blessed whereunto:to_which amongst:among
-    fulness:fullness`),
+    fulness:fullness nigh:near aforetime:formerly straightway:immediately
+    aright:rightly alway:always twain:two girt:girded whithersoever:wherever
+    whence:from_where wherein:where whereof:of_which whereon:on_which
+    wherewith:with_which thereof:of_it thereon:on_it thereto:to_it
+    therefrom:from_it therewith:with_it`),
 ]);
+
+// What would go wrong word by word.
+export const SET_PHRASES = {
+  'canst not': 'cannot',
+  'have whereof': 'have reason',
+  'how darest thou': 'how dare you',
+  'like unto': 'like',
+  'quit you like': 'act like',
+  'received ye': 'did you receive',
+  'the hosts thereof': 'their hosts',
+  'therewith to be content': 'to be content with it',
+  'well nigh': 'nearly',
+  'which art in heaven': 'in heaven',
+  'yea rather': 'or rather',
+  'you hath he quickened': 'he has quickened you',
+  // Misprints in the source.
+  'among couriers': 'among courtiers',
+  'and gladens': 'and gladdens',
+  'tempted O Christian': 'tempted Christian',
+};
 
 // "Thine" is "yours", and "mine" stays, unless a noun follows.
 export const NEVER_NOUNS = words('alone and be is now prove the to was');
@@ -81,3 +105,15 @@ export const COMMANDS = words(`
   be believe brook come cry do dwell enter fear fly follow gather go help hold hope
   keep know learn leave marvel meet open praise quicken rest say see seek serve set
   sit talk think trust tune wait walk`);
+
+// A prohibition takes "do": "slight not that work". "Fear not" is still said.
+export const PROHIBITIONS = words(`
+  attempt be boast build cease covet deny dishonour doubt draw dream flinch follow
+  forget forsake fret gather give go hide hoard hold keep lament leave limit loiter
+  look mingle mix murmur neglect plead quail refuse rest run say seek set shrink sit
+  slight soil speak stand stop suffer take talk think touch trifle vex waste withdraw`);
+
+/** What "be" becomes after "if" and each subject: "if I be" is "if I am". */
+export const BE_AFTER = new Map(
+  pairs('i:am we:are thou:are ye:are you:are they:are he:is it:is there:is'),
+);

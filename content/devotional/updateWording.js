@@ -1,9 +1,12 @@
 import {
   ARCHAIC_FORMS,
   BEFORE_THE_NOUN_ART,
+  BE_AFTER,
   COMMANDS,
   NEVER_NOUNS,
   NOUNS_AFTER_MINE,
+  PROHIBITIONS,
+  SET_PHRASES,
   THOU_VERBS,
 } from './archaicForms.js';
 
@@ -13,13 +16,27 @@ const phrase = pattern => new RegExp(`\\b(?:${pattern})\\b`, 'gi');
 // Where a word's neighbours decide its modern form. These run before the table.
 const PHRASES = [
   [/['’]tis\b/gi, () => 'it is'],
-  [phrase('which art in heaven'), () => 'in heaven'],
+  ...Object.entries(SET_PHRASES).map(([old, modern]) => [
+    phrase(old),
+    () => modern,
+  ]),
+  [phrase(`except(?= (?:${anyOf(BE_AFTER.keys())}|a man)\\b)`), () => 'unless'],
   [
-    phrase('(if|whether|though|unless|except) (?:thou|ye) be'),
-    word => `${word} you are`,
+    phrase(
+      `(if|whether|(?:al)?though|unless) (${anyOf(BE_AFTER.keys())}) be(?! never so| a few)`,
+    ),
+    (word, subject) =>
+      `${word} ${subject} ${BE_AFTER.get(subject.toLowerCase())}`,
   ],
-  [phrase('like unto'), () => 'like'],
-  [phrase('yea rather'), () => 'or rather'],
+  [
+    phrase('(am|are|is) come'),
+    verb => `${verb === 'is' ? 'has' : 'have'} come`,
+  ],
+  [phrase('(are|is) hid'), verb => `${verb} hidden`],
+  [phrase('an(?= (?:hart|heroic|high|holy|horrible|hundred)\\b)'), () => 'a'],
+  [phrase('(is not|made) meet'), before => `${before} fit`],
+  [phrase('wherewith(?= shall)'), () => 'with what'],
+  [phrase('whence(?= so many)'), () => 'why'],
   [phrase('to-(day|morrow|night)'), time => `to${time}`],
   [phrase('(?<!and )wherefore(?= then should| should| thou)'), () => 'why'],
   [phrase('(?<!and )wherefore'), () => 'therefore'],
@@ -31,8 +48,6 @@ const PHRASES = [
     phrase('(what|why) (say|stand) ye'),
     (asking, verb) => `${asking} do you ${verb}`,
   ],
-  [phrase('received ye'), () => 'did you receive'],
-  [phrase('how darest thou'), () => 'how dare you'],
   // The source has "has" for "hast", and "doest" for "dost", once each.
   [phrase('thou has'), () => 'you have'],
   [phrase('doest thou(?= feed)'), () => 'do you'],
@@ -51,6 +66,13 @@ const PHRASES = [
       `(${anyOf(COMMANDS)}) (?:thou|ye)(?! (?:art|wilt|shalt|\\w+[adeno]st)\\b)`,
     ),
     verb => verb,
+  ],
+  // Only at the start of a clause, where no subject stands before the verb.
+  [
+    phrase(
+      `(?<=^|[^\\w\\s] ?|\\b(?:O|and|therefore) )(${anyOf(PROHIBITIONS)}) not`,
+    ),
+    verb => `do not ${verb.toLowerCase()}`,
   ],
   [phrase('(get|turn) thee'), verb => verb],
   [phrase('bethink thee'), () => 'think'],
@@ -72,7 +94,7 @@ const inCaseOf = (original, modern) => {
     : modern;
 };
 
-/** Spurgeon's prose with today's pronouns and verbs. Nothing else is reworded. */
+/** Spurgeon's prose with today's pronouns, verbs and small words. No sentence is rewritten. */
 export const updateWording = prose =>
   PHRASES.reduce(
     (text, [pattern, reword]) =>

@@ -33,6 +33,35 @@ test.each([
     'The dearest guest in Nazareth has teeth.',
     'The dearest guest in Nazareth has teeth.',
   ],
+  [
+    'Thou hearest the sound thereof, but canst not tell whence it cometh.',
+    'You hear the sound of it, but cannot tell from where it comes.',
+  ],
+  [
+    'If I be his, and if they be hard, except it be so.',
+    'If I am his, and if they are hard, unless it is so.',
+  ],
+  [
+    'Nothing is thine own except thy sin.',
+    'Nothing is your own except your sin.',
+  ],
+  [
+    'Draw not nigh, and be not proud. Fear not, that ye be not judged.',
+    'Do not draw near, and do not be proud. Fear not, that you be not judged.',
+  ],
+  [
+    'An high priest is come for an hour.',
+    'A high priest has come for an hour.',
+  ],
+  [
+    'You hath he quickened who were well nigh lost.',
+    'He has quickened you who were nearly lost.',
+  ],
+  ['Our life is hid, where he hid it.', 'Our life is hidden, where he hid it.'],
+  [
+    'Think not ye who mourn, that it is vain.',
+    'Do not think you who mourn, that it is vain.',
+  ],
 ])('%s', (original, updated) => {
   expect(updateWording(original)).toBe(updated);
 });
