@@ -116,8 +116,11 @@ test('a wide window shows the chosen verse beside the list', async ({
   await expect(button(page, /^Genesis 1:1/)).toBeVisible();
   await checkScreen(page, 'memorize-wide');
 
+  await field(page, 'Search your verses').fill('john');
   await page.setViewportSize({ width: 820, height: 1180 });
   await expect(shown(page, 'Jesus wept')).toBeHidden();
+  await expect(field(page, 'Search your verses')).toHaveValue('john');
+  await press(page, 'Clear');
   await page.setViewportSize(TABLET);
   await expect(shown(page, 'Jesus wept')).toBeVisible();
 

@@ -1,16 +1,13 @@
 import { faFileImport, faPlus } from '@fortawesome/free-solid-svg-icons';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import VaultGate from '../../components/VaultGate';
 import Header from '../../components/common/Header';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import { useColumn } from '../../components/common/useColumn.js';
 import { useCanSplit } from '../../components/split/useCanSplit.js';
 import { ROUTES } from '../../constants/routes.js';
-import PrayList from './components/PrayList';
-import SideBySide from './components/SideBySide';
+import PrayerPanes from './components/PrayerPanes';
 import { VIEWS } from './components/ViewSwitch';
 import { useCards } from './components/usePrayer.js';
 
@@ -18,22 +15,9 @@ const Pray = ({ route }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canSplit = useCanSplit();
-  const { content } = useColumn('list');
   const cards = useCards();
   const view = VIEWS.find(name => name === route.params?.view) ?? 'cards';
-  const [filter, onFilter] = useState({ shelf: 'all', query: '' });
-  const shown = { cards, view, filter, onFilter };
   const isSplit = canSplit && cards?.length !== 0;
-
-  const lists = isSplit ? (
-    <SideBySide {...shown} />
-  ) : (
-    <PrayList
-      {...shown}
-      padding={content}
-      onOpen={id => navigation.navigate(ROUTES.prayerCard, { id })}
-    />
-  );
 
   return (
     <VaultGate root title={t('prayer.title')}>
@@ -56,7 +40,7 @@ const Pray = ({ route }) => {
           </Header>
         }
       >
-        {cards && lists}
+        {cards && <PrayerPanes cards={cards} view={view} isSplit={isSplit} />}
       </Screen>
     </VaultGate>
   );

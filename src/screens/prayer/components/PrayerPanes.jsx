@@ -1,14 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SectionTitle from '../../../components/common/SectionTitle';
 import GroupList from '../../../components/groups/GroupList';
 import ListAndDetail from '../../../components/split/ListAndDetail';
+import { ROUTES } from '../../../constants/routes.js';
 import CardDetail from './CardDetail';
 import PrayList from './PrayList';
 
-/** On a wide window the list has its detail beside it. */
-const SideBySide = ({ cards, view, ...props }) => {
+/** The list, with its detail beside it if `isSplit`. */
+const PrayerPanes = ({ cards, view, isSplit }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState({ shelf: 'all', query: '' });
   const [chosen, setChosen] = useState({});
   const card = useMemo(
     () =>
@@ -21,15 +25,22 @@ const SideBySide = ({ cards, view, ...props }) => {
 
   return (
     <ListAndDetail
+      isSplit={isSplit}
+      column="list"
       chosenId={card?.id}
       renderList={padding => (
         <PrayList
-          {...props}
           cards={cards}
           view={view}
-          chosenId={card?.id}
+          filter={filter}
+          onFilter={setFilter}
+          chosenId={isSplit ? card?.id : undefined}
           padding={padding}
-          onOpen={id => setChosen({ ...chosen, [view]: id })}
+          onOpen={id =>
+            isSplit
+              ? setChosen({ ...chosen, [view]: id })
+              : navigation.navigate(ROUTES.prayerCard, { id })
+          }
         />
       )}
     >
@@ -44,4 +55,4 @@ const SideBySide = ({ cards, view, ...props }) => {
   );
 };
 
-export default SideBySide;
+export default PrayerPanes;
