@@ -20,7 +20,7 @@ const RAIL = { width: LAYOUT.railWidth, height: 380, maxHeight: '94%' };
 /** The floating pill, which stands upright at the left of a wide window. */
 const TabBar = ({ state, descriptors, navigation }) => {
   const { shadows } = useTheme();
-  const { isWide, tabBarBottom, clearance } = useLayout();
+  const { isWide, isCramped, tabBarBottom, clearance } = useLayout();
   const isKeyboardShown = useIsKeyboardShown();
   const isTucked =
     !isWide && descriptors[state.routes[state.index].key].options.isTucked;
@@ -65,6 +65,7 @@ const TabBar = ({ state, descriptors, navigation }) => {
               name={name}
               {...descriptors[key].options.button}
               isChosen={index === state.index}
+              fitsLabel={isCramped}
               onPress={press}
             />
           ))}

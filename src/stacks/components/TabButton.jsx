@@ -5,7 +5,7 @@ import Icon from '../../components/common/Icon';
 import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
 
-/** It starts as wide as its label, so that a long one takes room from the others and is not cut. */
+/** Tabs are equally wide, unless one that `fitsLabel` takes room from the others. */
 const TabButton = ({
   routeKey,
   name,
@@ -13,6 +13,7 @@ const TabButton = ({
   icon,
   Badge,
   isChosen,
+  fitsLabel,
   onPress,
 }) => {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ const TabButton = ({
       role="tab"
       aria-selected={isChosen}
       onPress={() => onPress(routeKey, name)}
-      className="grow items-center justify-center gap-0.5 rounded-3xl"
+      className={`${fitsLabel ? 'grow' : 'flex-1'} items-center justify-center gap-0.5 rounded-3xl`}
     >
       <View
         className={`-mx-0.5 h-[30px] w-[52px] items-center justify-center rounded-full ${isChosen ? 'bg-wash' : 'bg-transparent'}`}
