@@ -52,6 +52,8 @@ test.each([
   'John 3:16 – KJV',
   'Reference,Translation\nJohn 3:16,KJV',
   'Translation,Reference\nKJV,John 3:16',
+  'Reference,Tag,Version\nJohn 3:16,love,KJV',
+  'Reference,Translation\nJohn 3:16,ＫＪＶ',
   'KJV;John 3:16',
   'John 3:16（ＫＪＶ）',
 ])('%j names its translation', text => {
@@ -60,6 +62,9 @@ test.each([
 
 test('a translation may go by its year, as in a verse shared from the app', () => {
   expect(named('Johannes 3:16 (1917)', 'sv')).toEqual(['JHN.3.16 1917']);
+  expect(named('Referens;Översättning\nJohannes 3:16;1917', 'sv')).toEqual([
+    'JHN.3.16 1917',
+  ]);
 });
 
 test('a pasted list may have numbers, several to a line and the words after them', () => {

@@ -36,8 +36,9 @@ export const tidyText = text =>
     .replace(/[^\S\t]+/g, ' ');
 
 /** Spanish and Swedish may put a comma where English has a colon. */
-export const styleOf = (text, language) => ({
+export const styleOf = (text, language, verseCounts) => ({
   language,
+  verseCounts,
   hasVerseComma: language !== 'en' && !/\d:\d/.test(text),
 });
 

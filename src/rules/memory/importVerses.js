@@ -1,7 +1,7 @@
 import { LIMITS } from '../../constants/limits.js';
 import { Refusal } from '../Refusal.js';
 import { findRefs } from '../bible/findRefs.js';
-import { readCitation, styleOf, tidyText } from '../bible/readCitation.js';
+import { tidyText } from '../bible/readCitation.js';
 import { flattenTable } from '../plans/import/flattenTable.js';
 import { isCitation, isWord } from '../plans/import/sortCitations.js';
 import { tokenize } from '../plans/import/tokenize.js';
@@ -14,6 +14,7 @@ import { foldLetters } from './words.js';
 const SETTING = /^(#[a-z ]+:\S+|sep=.)$/;
 const TRANSLATION = /^[\s,;|"([-]*([A-Z]{2,6}\d{0,4})\b(?! \w)/i;
 const TRANSLATION_FIRST = /^\t?"?([A-Z]{2,6}\d{0,4})"? ?[,;|\t]/;
+const TRANSLATION_CELL = /^(\w{2,10})$/;
 // The Swedish Bible goes by its year.
 const TRANSLATION_YEAR = /\((\d{4})$/;
 const NAME_AND_NUMBER = /\p{L}\.? ?\d/u;
@@ -37,15 +38,10 @@ const refuseMany = count => {
 const findCited = (text, options) => {
   const tokens = tokenize(text, options);
   const isProse = tokens.some(isWord);
-  // A plan's tokens know only English numbers, so each is read again in the Bible's own.
-  const style = {
-    ...styleOf(text, options.language),
-    verseCounts: options.verseCounts,
-  };
   return tokens
     .filter(isCitation)
     .filter(token => !(isProse && (token.isBare || options.skipsProse)))
-    .flatMap(token => readCitation(token.text, 0, style).refs);
+    .flatMap(token => token.refs);
 };
 
 // A reference that exists in no language still gives its null, to be listed.
@@ -58,14 +54,18 @@ const readCell = (text, options) => {
   return refs.length > 0 ? refs : findCited(text, options);
 };
 
-const readLine = (given, { verseCountsOf, ...options }) => {
-  const line = tidyText(given);
+const readLine = (
+  { text, translation = '' },
+  { verseCountsOf, ...options },
+) => {
+  const line = tidyText(text);
   const cells = NAME_AND_NUMBER.test(line) ? line.split('\t') : [line];
   const items = [];
   cells.forEach((cell, place) => {
     const [references = ''] = REFERENCES.exec(cell) ?? [];
     const after = `${cell.slice(references.length)}\t${cells[place + 1] ?? ''}`;
     const [, source] =
+      TRANSLATION_CELL.exec(translation.normalize('NFKC')) ??
       TRANSLATION.exec(after.normalize('NFKC')) ??
       TRANSLATION_FIRST.exec(line) ??
       TRANSLATION_YEAR.exec(references) ??
@@ -115,7 +115,7 @@ const listLines = (given, options) => {
     row.text
       ? {
           line: lines[index],
-          read: () => readLine(row.text, { ...options, isNumbered, hasMarch }),
+          read: () => readLine(row, { ...options, isNumbered, hasMarch }),
         }
       : [],
   );

@@ -3,6 +3,8 @@ import { cellsOf, findHeader } from '../../tables.js';
 import { describeColumn, settleColumns, wordCell } from './tableColumns.js';
 
 const LONGEST_HEADING = 40;
+const TRANSLATION_HEADING =
+  /translation|versi[oó]n|traducci[oó]n|översättning/i;
 
 const QUOTED_CELL = /(^|[,;\t])"[^"]{0,500}"(?=[,;\t]|$)/gm;
 
@@ -49,7 +51,8 @@ const findPlanHeader = (lines, language) =>
 
 /**
  * Rewrites the rows under a header as plain lines, with tabs between their
- * readings: `[{text, isRow}]`, one for each line. The header becomes empty.
+ * readings: `[{text, isRow, translation}]`, one for each line. The header
+ * becomes empty.
  */
 export const flattenTable = (lines, language) => {
   const header = findPlanHeader(lines, language);
@@ -62,6 +65,9 @@ export const flattenTable = (lines, language) => {
       header.columns,
       rows.filter(cells => cells.length > 1),
     );
+  const translationAt = header?.columns.findIndex(({ heading }) =>
+    TRANSLATION_HEADING.test(heading),
+  );
   return lines.map((line, index) => {
     if (line === header?.line) {
       return { text: '' };
@@ -73,6 +79,10 @@ export const flattenTable = (lines, language) => {
     const text = columns
       .map(column => wordCell(cells[column.place], column))
       .join('');
-    return { text: text || line, isRow: true };
+    return {
+      text: text || line,
+      isRow: true,
+      translation: cells[translationAt],
+    };
   });
 };

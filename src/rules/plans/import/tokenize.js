@@ -17,8 +17,11 @@ const LAST_LISTED_NUMBER = /[,;] ?(\d\d?)$/;
  * cannot tell are given for the whole text: `isNumbered` (lines open with a day
  * number, so "2 John 2" is day 2) and `hasMarch` ("Mar 3" is a date).
  */
-export const tokenize = (text, { language, isNumbered, hasMarch }) => {
-  const style = styleOf(text, language);
+export const tokenize = (
+  text,
+  { language, isNumbered, hasMarch, verseCounts },
+) => {
+  const style = styleOf(text, language, verseCounts);
   const tokens = [];
   const seen = new Set();
 
