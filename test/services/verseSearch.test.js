@@ -34,6 +34,28 @@ test('a scope keeps the text, and the counts of the other books', async () => {
   expect(search.getState().found.counts).toEqual({ JHN: 2 });
 });
 
+test('a scope does not change what a word means', async () => {
+  const { search, refs } = await start();
+  const { counts } = await search.ask({ text: 'dan' });
+  expect(await search.ask({ scope: 'newTestament' })).toMatchObject({
+    count: 0,
+    verses: [],
+  });
+  expect(search.getState().found.counts).toEqual(counts);
+
+  await search.ask({ text: 'danci' });
+  expect(refs()).toEqual(['LUK.15.25']);
+});
+
+test('a text is refused only past 200 characters', async () => {
+  const { search } = await start();
+  expect(await search.ask({ text: 'x'.repeat(200) })).toMatchObject({
+    count: 0,
+  });
+  await search.ask({ text: 'x'.repeat(201) });
+  expect(search.getState().error.key).toBe('errors.titleTooLong');
+});
+
 test('a slow read does not replace the results of a later key', async () => {
   const { search, readTexts, refs } = await start();
   readTexts.mockImplementationOnce(async (...asked) => {

@@ -16,6 +16,7 @@ const SearchField = ({
   const input = useRef(null);
   const clear = () => {
     input.current.clear();
+    input.current.focus();
     onChangeText('');
   };
 

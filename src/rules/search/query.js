@@ -5,12 +5,16 @@ import { locateWords } from './words.js';
 // A phrase whose closing quote is not typed yet runs to the end.
 const CLAUSE = /["“”„«»][^"“”„«»]*["“”„«»]?|[^\s,;"“”„«»]+/g;
 
+/** A last star is free, since the search adds one to a word that is being typed. */
+export const isTooLong = text =>
+  text.length > LIMITS.titleCharacters + Number(text.endsWith('*'));
+
 /**
  * What was typed, as clauses that must all match. A clause is a row of
  * neighbouring terms, `{word, isPrefix}`: one word, or a phrase.
  */
 export const parseQuery = (text, language) => {
-  if (text.length > LIMITS.titleCharacters) {
+  if (isTooLong(text)) {
     throw new Refusal('errors.titleTooLong');
   }
   return (text.match(CLAUSE) ?? [])

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,12 +8,14 @@ import Trailing from '../../../components/common/Trailing';
 import { useColumn } from '../../../components/common/useColumn.js';
 import { usePush } from '../../../components/scripture/usePush.js';
 import { ROUTES } from '../../../constants/routes.js';
+import { isTooLong } from '../../../rules/search/query.js';
 import SearchResults from './SearchResults';
 import SearchScope from './SearchScope';
 import { useTypedRefs } from './useTypedRefs.js';
 import { useVerseSearch } from './useVerseSearch.js';
 
 const VerseSearch = () => {
+  const navigation = useNavigation();
   const push = usePush();
   const { t } = useTranslation();
   const { sides } = useColumn('list');
@@ -28,7 +31,10 @@ const VerseSearch = () => {
   const submit = async ({ nativeEvent: { text: typed } }) => {
     const passage = findRefs(typed)[0]?.passage;
     // A word such as "mark" or "job" is a search, even though it names a book.
-    if (passage && (/\d/.test(typed) || !(await lookUp(typed))?.count)) {
+    const isMeant =
+      passage && (/\d/.test(typed) || !(await lookUp(typed))?.count);
+    // By now the user may have left, or pressed Enter a second time.
+    if (isMeant && navigation.isFocused()) {
       push(ROUTES.passage, { passage });
     }
   };
@@ -55,7 +61,7 @@ const VerseSearch = () => {
         result={result}
         typedRefs={typedRefs}
         onEndReached={search.readMore}
-        onRetry={() => search.ask()}
+        onRetry={isTooLong(text) ? undefined : () => search.ask()}
       />
     </>
   );

@@ -1,10 +1,11 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BOOKS } from '../../../constants/canon.js';
-import { LIMITS } from '../../../constants/limits.js';
 import { useNumbering } from '../../../components/reader/useNumbering.js';
 import { useReadingTranslation } from '../../../context/useLibrary.js';
-import { findTypedRefs } from '../../../rules/search/typedRefs.js';
+import { passageToOpen } from '../../../rules/search/passageToOpen.js';
+import { isTooLong } from '../../../rules/search/query.js';
+import { findBooks, findTypedRefs } from '../../../rules/search/typedRefs.js';
 import { foldWord } from '../../../rules/search/words.js';
 
 const NONE = [];
@@ -27,22 +28,16 @@ export const useTypedRefs = () => {
 
   return useCallback(
     text => {
-      if (
-        text.trim().length < FEWEST_LETTERS ||
-        text.length > LIMITS.titleCharacters
-      ) {
+      if (text.trim().length < FEWEST_LETTERS || isTooLong(text)) {
         return NONE;
       }
-      const start = foldWord(text.trim(), language);
-      const refs = /\D\d/.test(start)
+      const refs = /\D\d/.test(text.trim())
         ? findTypedRefs(text, language, numbering?.verseCounts)
-        : BOOKS.filter((_, at) => names[at].startsWith(start)).map(
-            book => `${book}.1`,
-          );
+        : findBooks(text.trim(), language, names).map(book => `${book}.1`);
       return refs.length > 0
         ? refs.map(ref => ({
             ref,
-            passage: numbering?.toEnglish(ref) ?? ref,
+            passage: numbering ? passageToOpen(ref, numbering) : ref,
           }))
         : NONE;
     },
