@@ -91,7 +91,19 @@ test('a download is cancelled, retried, updated, read offline and removed', asyn
 });
 
 test.describe('with the library built', () => {
-  needPacks('bsb', 'swe1917', 'wlc', 'treasury', 'crossrefs');
+  needPacks('bsb', 'bsb-narration', 'swe1917', 'wlc', 'treasury', 'crossrefs');
+
+  test('narration is credited, though Downloads does not list it', async ({
+    openApp,
+  }) => {
+    const page = await openApp();
+    await openTab(page, 'More');
+    await press(page, 'Downloads');
+    await expect(shown(page, 'The Treasury of David')).toBeVisible();
+    await expect(shown(page, 'Berean Standard Bible audio')).toBeHidden();
+    await press(page, 'Credits and licences');
+    await expect(shown(page, /audio read by Barry Hays/)).toBeVisible();
+  });
 
   test('a Swedish user starts with a Swedish Bible', async ({ openApp }) => {
     const page = await openApp({ locale: 'sv-SE' });

@@ -5,8 +5,7 @@ const SECTIONS = {
   readings: [],
 };
 
-// Narration is downloaded book by book, on a screen of its own.
-const UNLISTED = ['narration', 'recordings'];
+export const isAudio = ({ kind }) => ['narration', 'recordings'].includes(kind);
 
 const sectionOf = ({ kind }) =>
   Object.keys(SECTIONS).find(name => SECTIONS[name].includes(kind)) ??
@@ -21,10 +20,7 @@ export const mergeCatalog = (installed, catalog) => {
   const all = {};
   missing.forEach(pack => (all[pack.id] = { ...pack, status: 'missing' }));
   building.forEach(pack => (all[pack.id] = { ...pack, status: 'building' }));
-  // Recordings stay on the server, which streams them.
-  packs
-    .filter(({ kind }) => kind !== 'recordings')
-    .forEach(pack => (all[pack.id] = { ...pack, status: 'available' }));
+  packs.forEach(pack => (all[pack.id] = { ...pack, status: 'available' }));
 
   for (const pack of Object.values(installed)) {
     const offered = all[pack.id];
@@ -47,9 +43,7 @@ export const intoSections = (packs, language) =>
     .map(name => ({
       name,
       packs: packs
-        .filter(
-          pack => sectionOf(pack) === name && !UNLISTED.includes(pack.kind),
-        )
+        .filter(pack => sectionOf(pack) === name)
         .sort(
           (a, b) =>
             (b.language === language) - (a.language === language) ||

@@ -12,7 +12,7 @@ import CatalogError from '../../components/library/CatalogError';
 import PackRow from '../../components/library/PackRow';
 import { usePackList } from '../../components/library/usePackList.js';
 import { ROUTES } from '../../constants/routes.js';
-import { intoSections } from '../../rules/packs/catalog.js';
+import { intoSections, isAudio } from '../../rules/packs/catalog.js';
 import RemoveDialog from './components/RemoveDialog';
 import StorageSummary from './components/StorageSummary';
 
@@ -21,6 +21,8 @@ const Downloads = () => {
   const navigation = useNavigation();
   const { catalog, packs } = usePackList();
   const [leaving, setLeaving] = useState(null);
+  // Narration is downloaded book by book, on a screen of its own.
+  const texts = Object.values(packs).filter(pack => !isAudio(pack));
 
   return (
     <Screen column="list" header={<Header title={t('library.title')} />}>
@@ -34,7 +36,7 @@ const Downloads = () => {
           text={t('library.howToAdd', { command: 'npm run packs' })}
         />
       )}
-      {intoSections(Object.values(packs), i18n.language).map(section => (
+      {intoSections(texts, i18n.language).map(section => (
         <RowGroup
           key={section.name}
           title={t(`library.sections.${section.name}`)}
