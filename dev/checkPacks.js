@@ -3,8 +3,7 @@ import { openShelves } from '../content/openShelves.js';
 import { countPack } from './packChecks/countPack.js';
 import { EXPECTED_COUNTS } from './packChecks/expectedCounts.js';
 
-const MARKUP =
-  /[\\*|ǁ¶⸀-⸅\ufffd]|<\/?[a-z][^>]*>|&(?!c;)#?\w+;|\{\{|^[#>]|\bundefined\.\d/m;
+const MARKUP = /[\\*_|<>{}ǁ¶⸀-⸅\ufffd]|&(?!c;)#?\w+;|^#|\bundefined\.\d/m;
 
 const readParts = async pack => {
   const parts = new Map();
@@ -38,7 +37,8 @@ const findFaults = ({ id, kind }, parts) => {
   ];
 };
 
-for (const shelf of await openShelves()) {
+const shelves = await openShelves();
+for (const shelf of shelves) {
   for (const entry of shelf.list()) {
     const faults = findFaults(
       entry,
@@ -56,4 +56,11 @@ for (const shelf of await openShelves()) {
       console.log(`ok   ${entry.id}: ${[...agreed, 'no markup'].join(', ')}`);
     }
   }
+}
+
+const unbuilt = Object.keys(EXPECTED_COUNTS).filter(
+  id => !shelves.some(shelf => shelf.find(id)),
+);
+if (unbuilt.length > 0) {
+  console.log(`Not built, so not checked: ${unbuilt.join(', ')}`);
 }

@@ -25,7 +25,7 @@ const readEaston = ([json]) =>
       kind: 'text',
       // A bar begins each line of a table.
       text: text
-        .replace(/\[\d+\]/g, '')
+        .replace(/\[\d+\]|_/g, '')
         .replace(/ ?\| ?/g, '\n')
         .trim(),
     })),

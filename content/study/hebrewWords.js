@@ -26,7 +26,8 @@ const readEntries = (xml, glosses) =>
       lemma: textOf(child(entry, 'w')),
       translit: child(entry, 'w').attribs.xlit,
       gloss: glosses[number] ?? glosses[`${number} a`] ?? '',
-      definition: textOf(child(entry, 'meaning')),
+      // H3967 ends in a stray brace.
+      definition: textOf(child(entry, 'meaning')).replace(/}$/, ''),
       origin: textOf(child(entry, 'source')).replace(/;$/, ''),
       usage: textOf(child(entry, 'usage')),
     };

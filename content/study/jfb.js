@@ -3,7 +3,7 @@ import path from 'node:path';
 // Tags that were stripped from the source left spaces round its punctuation.
 const closeGaps = text =>
   text
-    .replace(/[\s\\]+/g, ' ')
+    .replace(/[\s\\{}]+/g, ' ')
     .replace(/ (?=[,;:?!)\]—]|\.(?! ?\.))|(?<=[([—]) /g, '')
     .trim();
 

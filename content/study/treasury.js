@@ -8,6 +8,15 @@ const PSALM_LABEL = /^(Whole Psalm|Title|Subject|Division)\b[^—]{0,20}—/;
 // Verses that the exposition of the verse before also treats.
 const TREATED_EARLIER = { 106: [22, 24, 27, 41], 141: [4] };
 
+// The source writes a footnote's number as {1}, and has a few ends of tags and a misprint.
+const tidy = ({ kind, text }) => ({
+  kind,
+  text: text
+    .replace(/\{(\d)\}/g, '[$1]')
+    .replace(/( p)?>/g, '')
+    .replace('t}fe', 'the'),
+});
+
 const FAR_APART = 8;
 
 // A note on "Verses 72, 127" goes with the first, not with every verse between.
@@ -85,7 +94,7 @@ export const readTreasury = files => {
   const psalms = {};
   for (const [file, bytes] of files) {
     const [, psalm, stanza] = /psalm-(\d+)(?:\/verses(.*))?/.exec(file);
-    const blocks = readPage(String(bytes));
+    const blocks = readPage(String(bytes)).map(tidy);
     (psalms[psalm] ??= []).push(
       ...(stanza
         ? readStanza(blocks, versesNamed(stanza))

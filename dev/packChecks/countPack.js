@@ -56,6 +56,21 @@ const COUNTERS = {
     ).size,
   }),
 
+  creeds: parts => ({
+    units: [...parts.values()].flatMap(({ units = [] }) => units).length,
+  }),
+
+  narration: (parts, chapters) => ({
+    chapters: chapters.length,
+    verses: chapters.flatMap(([, timings]) => timings).length,
+  }),
+
+  plan: parts => ({
+    days: parts.get('days').length,
+    strays: countUnreal(parts.get('days').flat()),
+  }),
+
+  devotional: parts => ({ readings: parts.size }),
   dictionary: parts => ({ terms: parts.get('terms').length }),
   topics: parts => ({ terms: parts.get('terms').length }),
 };

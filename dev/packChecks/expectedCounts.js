@@ -1,4 +1,5 @@
 import { SOURCES } from '../../content/sources/sourceList.js';
+import { sumBy } from '../../src/rules/lists.js';
 
 const entries = id => SOURCES[id].counts.entries;
 
@@ -10,6 +11,11 @@ const bible = (id, moreVerses = 0) => {
 
 const PLAIN_BIBLES =
   'web kjv asv ylt darby geneva webster bbe lsv rv1909 sblgnt wlc';
+
+const CREED_SOURCES =
+  'creeds creeds-dort-baptist creeds-schaff creeds-augsburg';
+
+const TIMINGS = SOURCES['audio-timings-bsb'].counts;
 
 /** What each pack must hold: the source list's counts, and each reason to differ. */
 export const EXPECTED_COUNTS = {
@@ -30,6 +36,10 @@ export const EXPECTED_COUNTS = {
     entries: entries('lexicon-strongs-greek') - 101,
   },
   hebrew: { entries: entries('lexicon-strongs-hebrew') },
+  creeds: { units: sumBy(CREED_SOURCES.split(' '), entries) },
+  'morning-evening': { readings: entries('devotional-morning-evening') },
+  mcheyne: { days: entries('plans-mcheyne') },
+  'bsb-narration': { chapters: TIMINGS.chapters, verses: TIMINGS.verses },
   hymns: { songs: entries('hymns') },
   psalter: { songs: entries('psalter-scottish-1650') },
   // A term that comes twice has its articles joined.
