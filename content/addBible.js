@@ -67,6 +67,9 @@ export const addBible = async (
       `"${id}" is one of the library's own packs. Choose another abbreviation.`,
     );
   }
+  if (!title.trim() || !notice.trim()) {
+    throw new Error('--title and --notice cannot be empty.');
+  }
   if (!SHIFTS.test(table)) {
     throw new Error(
       'Write each shift like MAL.4.1-6=3.19-24, with spaces between them.',

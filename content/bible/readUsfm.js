@@ -2,7 +2,8 @@ import { BOOKS } from '../../src/constants/canon.js';
 import { createChapterWriter } from './chapterWriter.js';
 import { LEFT_OUT, STYLES, blockFor } from './usfmMarkers.js';
 
-const ASIDES = /\\(x|ex|fig|rq|va|vp|ca)\s[^]*?\\\1\*/g;
+const ASIDES = /\\(x|ex|fig|rq|va|vp|ca|cat)\s[^]*?\\\1\*/g;
+const SIDEBARS = /\\esb\s[^]*?\\esbe\b/g;
 const MILESTONES = /\\[a-z]+\d?(-[se])?\s*(\|[^\\]*)?\\\*/g;
 const ATTRIBUTES = /\|[^\\|\n]*(?=\\\+?[a-z]+\*)/g;
 const WORD_TAGS = /\\\+?w[ *]/g;
@@ -26,6 +27,7 @@ const TOKEN = new RegExp(
 const simplify = usfm =>
   usfm
     .replace(ASIDES, '')
+    .replace(SIDEBARS, '')
     .replace(MILESTONES, '')
     .replace(ATTRIBUTES, '')
     .replace(WORD_TAGS, '')

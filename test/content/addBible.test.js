@@ -71,3 +71,9 @@ test('a text in another numbering is refused until it is mapped', () => {
   expect(stderr).toMatch(/no place for MAL\.3\.19.*--shifts/);
   expect(fs.existsSync(path.join(home, 'packs'))).toBe(false);
 });
+
+test('a text with an empty notice is refused', () => {
+  const { status, stderr } = addBible('--notice= ');
+  expect(status).toBe(1);
+  expect(stderr).toMatch('cannot be empty');
+});

@@ -58,6 +58,10 @@ test.each([
     'milestones',
     usfm`\p \v 1 \zaln-s |x-strong="H1"\*The\zaln-e\* LORD is near.\ts\*`,
   ],
+  [
+    'a study sidebar',
+    usfm`\p \v 1 The LORD \esb \cat Ideas\cat* \ms Nearness \p An essay. \esbe \m is near.`,
+  ],
   ['a space before a stop', usfm`\p \v 1 The LORD is \add near\add* .`],
   ['an empty title', usfm`\d \v 1 The LORD is near.`],
   ['a closing book title', usfm`\p \v 1 The LORD is near. \mte9 The end`],
