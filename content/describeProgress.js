@@ -1,3 +1,7 @@
+import { IS_CHECKOUT } from './places.js';
+
+const COMMAND = IS_CHECKOUT ? 'npm run packs' : 'npx streamside packs';
+
 /** One line on what is missing, why, and how to get it. */
 export const describeFailures = failed => {
   const reasons = [...new Set(failed.map(({ reason }) => reason))];
@@ -7,7 +11,7 @@ export const describeFailures = failed => {
       .map(({ id }) => id);
     return `${ids.join(', ')} (${reason})`;
   });
-  return `Not built: ${groups.join('; ')}. To add them, go online or point CONTENT_MIRROR at a folder of the sources, and run "npm run packs".`;
+  return `Not built: ${groups.join('; ')}. To add them, go online or point CONTENT_MIRROR at a folder of the sources, and run "${COMMAND}".`;
 };
 
 export const printProgress = ({ waiting, failed, built }) => {

@@ -41,7 +41,10 @@ export const createSourceReader = ({
   return async id => {
     const archive = path.join(mirror ?? downloads, `${id}.tar.gz`);
     if (fs.existsSync(archive)) {
-      return verified(id, await readArchive(archive), archive);
+      const kept = await readArchive(archive).catch(({ message }) => {
+        throw new Error(`${archive} cannot be read: ${message}`);
+      });
+      return verified(id, kept, archive);
     }
     if (mirror) {
       throw new Error(`not in the mirror ${mirror}`);

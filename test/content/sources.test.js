@@ -104,6 +104,15 @@ test('a mirror that lacks a source does not fall back to the network', async () 
   expect(requests).toEqual([]);
 });
 
+test('an archive that was cut short is named', async () => {
+  await createReader()('one');
+  const archive = path.join(folder, 'one.tar.gz');
+  fs.truncateSync(archive, 60);
+  await expect(createReader()('one')).rejects.toThrow(
+    `${archive} cannot be read`,
+  );
+});
+
 test('one line says what is missing and how to get it', () => {
   const failed = ['bsb', 'wlc'].map(id => ({ id, reason: 'no answer' }));
   expect(describeFailures(failed)).toMatch(
