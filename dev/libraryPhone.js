@@ -18,3 +18,11 @@ export const startPhoneWith = async (ids, options) => {
   }
   return startPhone({ shelves, ...options });
 };
+
+export const libraryWithBible = async id => {
+  const { library } = await startPhoneWith([id]);
+  if (library.getState().installed[id]?.kind !== 'bible') {
+    throw new Error(`The pack "${id}" is not a Bible.`);
+  }
+  return library;
+};

@@ -1,6 +1,6 @@
 import { Refusal } from '../../src/rules/Refusal.js';
-import { refExists } from '../../src/rules/bible/references.js';
-import { startPhoneWith } from '../libraryPhone.js';
+import { parseRef, refExists } from '../../src/rules/bible/references.js';
+import { libraryWithBible } from '../libraryPhone.js';
 
 export const addCommand = (program, asJson) =>
   program
@@ -10,13 +10,15 @@ export const addCommand = (program, asJson) =>
     )
     .action(
       asJson(async (id, passage) => {
+        if (!parseRef(passage)) {
+          throw new Error(
+            'Write the reference like JHN.3, JHN.3.16 or JHN.3.16-JHN.3.18.',
+          );
+        }
         if (!refExists(passage)) {
           throw new Refusal('errors.noSuchPassage');
         }
-        const { library } = await startPhoneWith([id]);
-        if (library.getState().installed[id]?.kind !== 'bible') {
-          throw new Error(`The pack "${id}" is not a Bible.`);
-        }
+        const library = await libraryWithBible(id);
         const verses = await library.readPassage(id, passage);
         return {
           verses: verses.map(({ ref, ownRef = ref, text }) => ({

@@ -1,8 +1,8 @@
 import { versesIn } from '../../src/rules/bible/references.js';
-import { startPhoneWith } from '../libraryPhone.js';
+import { libraryWithBible } from '../libraryPhone.js';
 
 const search = async (id, query) => {
-  const { library } = await startPhoneWith([id]);
+  const library = await libraryWithBible(id);
   const found = await library.search(id, query);
   const { toEnglish } = await library.readNumbering(id);
   return { refs: [...new Set(found.keys().map(toEnglish).flatMap(versesIn))] };
