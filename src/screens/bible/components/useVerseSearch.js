@@ -5,14 +5,14 @@ import {
   useReadAhead,
   useReadingTranslation,
 } from '../../../context/useLibrary.js';
-import { createVerseSearch } from '../../../stores/verseSearch.js';
+import { createBibleSearch } from '../../../stores/bibleSearch.js';
 
 /** A search that follows the open translation and the `scope`. */
 export const useVerseSearch = scope => {
   const { library } = useApp();
   const id = useReadingTranslation();
   const pack = useInstalledPacks()[id];
-  const [search] = useState(() => createVerseSearch(library));
+  const [search] = useState(() => createBibleSearch(library));
 
   useEffect(() => {
     search.ask({ pack: id && { id, ...pack }, scope });

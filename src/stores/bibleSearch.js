@@ -7,7 +7,7 @@ const TYPING_PAUSE_MS = 250;
  * One search of a Bible, as it is typed. The state, `{text, found, error}`, changes
  * only when a read has ended, so that a key draws the screen once.
  */
-export const createVerseSearch = library => {
+export const createBibleSearch = library => {
   const store = createStore(() => ({ text: '' }));
   let query = { text: '' };
   let reading = null;

@@ -1,6 +1,6 @@
 import { openShelves } from '../../content/openShelves.js';
 import { startPhone } from '../../dev/standInPhone.js';
-import { createVerseSearch } from '../../src/stores/verseSearch.js';
+import { createBibleSearch } from '../../src/stores/bibleSearch.js';
 
 const KJV = { id: 'kjv', language: 'en' };
 
@@ -11,7 +11,7 @@ beforeAll(async () => {
 
 const start = async () => {
   const readTexts = jest.fn(library.readTexts);
-  const search = createVerseSearch({ ...library, readTexts });
+  const search = createBibleSearch({ ...library, readTexts });
   await search.ask({ pack: KJV, scope: 'wholeBible' });
   const refs = () => search.getState().found.verses.map(({ ref }) => ref);
   return { search, readTexts, refs };
