@@ -1,11 +1,9 @@
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TESTAMENTS } from '../../../constants/canon.js';
 import { useLayout } from '../../../context/useLayout.js';
-import { useReadAhead } from '../../../context/useLibrary.js';
-import { countVerses, parseRef } from '../../../rules/bible/references.js';
 import Grid from '../../common/Grid';
 import IconButton from '../../common/IconButton';
 import Sheet from '../../common/Sheet';
@@ -16,38 +14,22 @@ const SQUARE = 56;
 const SHEET_PADDING = 40;
 const MOST_COLUMNS = 9;
 
-// Unpacking such a chapter would be felt after the tap.
-const isLong = ref => countVerses(parseRef(ref).start) > 60;
-
 const topWithin = (element, ancestor) =>
   element && element !== ancestor
     ? element.offsetTop + topWithin(element.offsetParent, ancestor)
     : 0;
 
-/** The translation's books and then a book's chapters, each opened at the present one. */
-const ChapterPicker = ({
-  reading: { translation, chapter, chapters, go, load },
-  onClose,
-}) => {
+/**
+ * The books that `chapters` has and then a book's chapters, each opened at the present
+ * `chapter`. `onList` hears of the chapters on show, which are none among the books.
+ */
+const ChapterPicker = ({ chapter, chapters, onList, onPick, onClose }) => {
   const { t } = useTranslation();
   const { width, height, isTablet } = useLayout();
   const [book, setBook] = useState(null);
   const [scroller, content, current] = [useRef(), useRef(), useRef()];
-  const chaptersOf = useCallback(
-    code => chapters.filter(ref => ref.startsWith(code)),
-    [chapters],
-  );
+  const chaptersOf = code => chapters.filter(ref => ref.startsWith(code));
   const present = new Set(chapters.map(ref => ref.slice(0, 3)));
-
-  useReadAhead(
-    useCallback(
-      (library, signal) =>
-        book &&
-        translation &&
-        library.readyChapters(translation, chaptersOf(book), signal),
-      [translation, chaptersOf, book],
-    ),
-  );
 
   const showCurrent = () => {
     const y = topWithin(current.current, content.current) - height / 3;
@@ -57,8 +39,6 @@ const ChapterPicker = ({
   };
   useLayoutEffect(showCurrent, [book, height, scroller, content, current]);
 
-  // The sheet goes in the same frame as the new chapter comes.
-  const pick = ref => go(ref, onClose);
   const cell = (key, isCurrent, props) => (
     <PickerCell
       key={key}
@@ -72,21 +52,19 @@ const ChapterPicker = ({
     cell(ref, ref === chapter, {
       text: index + 1,
       label: t('bible.chapter', { number: index + 1 }),
-      onPress: () => pick(ref),
+      onPress: () => onPick(ref),
     });
 
   const openBook = code => {
     setBook(code);
-    chaptersOf(code)
-      .filter(isLong)
-      .forEach(ref => load?.(ref));
+    onList?.(code ? chaptersOf(code) : []);
   };
 
   const bookCell = code =>
     cell(code, chapter.startsWith(code), {
       text: t(`canon.${code}`),
       onPress: () =>
-        chaptersOf(code).length > 1 ? openBook(code) : pick(`${code}.1`),
+        chaptersOf(code).length > 1 ? openBook(code) : onPick(`${code}.1`),
     });
 
   const testament = ([name, books]) =>
@@ -110,7 +88,7 @@ const ChapterPicker = ({
             kind="well"
             icon={faArrowLeft}
             label={t('bible.books')}
-            onPress={() => setBook(null)}
+            onPress={() => openBook(null)}
           />
         )
       }

@@ -63,12 +63,11 @@ const OrderRows = ({ prefs, order, onChoose }) => {
       </RowGroup>
       {open === 'reading' && (
         <ChapterPicker
-          reading={{
-            chapter: chapterOf(passage),
-            chapters: CHAPTERS,
-            go: (chapter, onTurn) =>
-              onChoose({ nextVerse: `${chapter}.1` }).then(onTurn),
-          }}
+          chapter={chapterOf(passage)}
+          chapters={CHAPTERS}
+          onPick={chapter =>
+            onChoose({ nextVerse: `${chapter}.1` }).then(onClose)
+          }
           onClose={onClose}
         />
       )}
