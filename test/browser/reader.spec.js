@@ -116,6 +116,46 @@ test('the place holds through a new translation, a new size and a restart', asyn
   await expect(shown(page, /^is$/)).toHaveCSS('font-family', 'Literata-Italic');
 });
 
+test('a chapter opened at a verse moves only as the reader scrolls it', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp();
+  // Turns the wheel while the other rows arrive, and gives how far the verse moved in all.
+  const travel = async (passage, turns) => {
+    await page.goto(`${server.url}/search`);
+    await field(page, 'Words or a reference').fill(passage);
+    const places = await page.evaluateHandle(() => {
+      const seen = [];
+      const watch = () => {
+        const verse = document.querySelector(
+          '[data-testid=chapter] [aria-current=true]',
+        );
+        if (verse) {
+          seen.push(verse.getBoundingClientRect().y);
+        }
+        requestAnimationFrame(watch);
+      };
+      watch();
+      return seen;
+    });
+    await press(page, /^Go to/);
+    await page.waitForFunction(seen => seen.length > 0, places);
+    for (const distance of turns) {
+      await page.mouse.wheel(0, distance);
+    }
+    await heading(page, 'Psalm 119').waitFor();
+    return places.evaluate(seen => seen[0] - seen.at(-1));
+  };
+
+  expect(await travel('Psalm 119:105', Array(20).fill(20))).toBeCloseTo(
+    400,
+    -1,
+  );
+  expect(await travel('Psalm 119:105', [-50, -50])).toBeGreaterThan(-105);
+  expect(await travel('Psalm 119:174', [])).toBeCloseTo(0, -1);
+});
+
 test('search works offline as you type, and Back returns to it', async ({
   openApp,
 }) => {

@@ -14,6 +14,9 @@ import { useAnnotations } from './useAnnotations.js';
 import { useTuckedTabBar } from './useTuckedTabBar.js';
 
 const MARGIN = 24;
+// The bars' usual heights, so that measuring them moves no text.
+const HEADER_HEIGHT = 56;
+const BAR_HEIGHT = 60;
 const HEADER = { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 };
 
 const useHeight = initial => {
@@ -33,8 +36,8 @@ const ReadingPane = ({
   footer,
 }) => {
   const { clearance, isWide, isShort } = useLayout();
-  const [headerHeight, measureHeader] = useHeight(56);
-  const [barHeight, measureBar] = useHeight(0);
+  const [headerHeight, measureHeader] = useHeight(HEADER_HEIGHT);
+  const [barHeight, measureBar] = useHeight(BAR_HEIGHT);
   const [dockHeight, measureDock] = useHeight(0);
   const [tuckedVisit, setTuckedVisit] = useState(null);
   const annotations = useAnnotations(reading.translation);

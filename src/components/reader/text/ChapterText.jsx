@@ -120,13 +120,15 @@ const ChapterText = ({
       {...scroll.props}
     >
       <View collapsable={false}>
-        <Text
-          variant="title"
-          level={1}
-          className={`pb-1 pt-2 ${look.isRtl ? 'text-right' : ''}`}
-        >
-          {format.ref(reading.chapter)}
-        </Text>
+        {first === 0 && (
+          <Text
+            variant="title"
+            level={1}
+            className={`pb-1 pt-2 ${look.isRtl ? 'text-right' : ''}`}
+          >
+            {format.ref(reading.chapter)}
+          </Text>
+        )}
         {lines}
         {end === rows.length && (
           <>

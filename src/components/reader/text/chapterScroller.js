@@ -14,6 +14,8 @@ export const createScroller = (firstOffset, animated) => {
     rows: [],
     view: null,
     pinned: firstOffset,
+    // How far the top is from that character, when it lies in a space with no text.
+    gap: 0,
     y: 0,
     contentHeight: 0,
   };
@@ -40,10 +42,14 @@ export const createScroller = (firstOffset, animated) => {
     );
   };
 
+  const placeY = () => yOf(state.pinned) + state.gap;
+
   const holdPlace = () => {
-    const y = yOf(state.pinned);
+    const y = placeY();
     if (y > 0 && Math.abs(y - state.y) > SLACK) {
       state.view.scrollTo({ y, animated: false });
+      // The new size is reported late, and the reader may scroll before that.
+      state.contentHeight = state.view.scrollHeight;
     }
   };
 
@@ -68,29 +74,30 @@ export const createScroller = (firstOffset, animated) => {
     },
 
     /** Gives how far the reader moved; 0 when the scroll only held the place. */
-    onScroll: ({ contentOffset: { y }, contentSize, layoutMeasurement }) => {
-      const distance = y - state.y;
-      const pinnedY = yOf(state.pinned);
+    onScroll: ({ contentOffset, contentSize, layoutMeasurement }) => {
+      // iOS bounces past the top.
+      const y = Math.max(contentOffset.y, 0);
+      const place = placeY();
       const held = Math.min(
-        pinnedY,
+        place,
         contentSize.height - layoutMeasurement.height,
       );
       // Rows that arrive below the place leave it where it was.
       const isReflowing =
-        !contentSize.height ||
-        (Math.abs(contentSize.height - state.contentHeight) > SLACK &&
-          Math.abs(pinnedY - state.y) > SLACK);
+        Math.abs(contentSize.height - state.contentHeight) > SLACK &&
+        Math.abs(place - state.y) > SLACK;
       state.y = y;
-      if (isReflowing || (state.pinned > 0 && Math.abs(y - held) <= SLACK)) {
+      if (isReflowing || Math.abs(y - held) <= SLACK) {
         return 0;
       }
       state.pinned = offsetAt(y);
-      return distance;
+      state.gap = y - yOf(state.pinned);
+      return y - held;
     },
 
     /** The verse being read; none at the chapter's top. */
     verseInView: verses => {
-      const offset = offsetAt(yOf(state.pinned) + READING_LINE);
+      const offset = offsetAt(placeY() + READING_LINE);
       return state.pinned > 0
         ? verses.find(verse => verse.end > offset)
         : undefined;

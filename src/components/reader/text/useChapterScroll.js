@@ -62,7 +62,11 @@ export const useChapterScroll = ({
     return () => clearTimeout(timer);
   }, [reach, isWhole]);
 
-  const latest = useRef({ touchedAt: -Infinity, viewHeight: height }).current;
+  const latest = useRef({
+    touchedAt: -Infinity,
+    travel: 0,
+    viewHeight: height,
+  }).current;
   useEffect(() => () => clearTimeout(latest.settling), [latest]);
   useLayoutEffect(
     () => scroller.onRows(rows),
@@ -79,15 +83,19 @@ export const useChapterScroll = ({
     if (distance === 0) {
       return;
     }
-    const verse = scroller.verseInView(verses);
     clearTimeout(latest.settling);
-    latest.settling = setTimeout(() => reading.see(verse), SETTLE_MS);
+    latest.settling = setTimeout(
+      () => reading.see(scroller.verseInView(verses)),
+      SETTLE_MS,
+    );
 
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const left =
       contentSize.height - layoutMeasurement.height - contentOffset.y;
     const isNearEnd = Math.min(contentOffset.y, left) < TUCK_BELOW;
-    if (isInHand() && (isNearEnd || Math.abs(distance) > TUCK_STEP)) {
+    latest.travel = isInHand() ? latest.travel + distance : 0;
+    if (Math.abs(latest.travel) > (isNearEnd ? 0 : TUCK_STEP)) {
+      latest.travel = 0;
       touch();
       onHandScroll(distance > 0 && !isNearEnd);
     }
@@ -106,7 +114,8 @@ export const useChapterScroll = ({
     follow: verse => isInHand() || scroller.reveal(verse, room(), true),
     props: {
       ref: scroller.viewRef,
-      scrollEventThrottle: 48,
+      // Holding the place would undo any scrolling that went unreported.
+      scrollEventThrottle: 1,
       onScroll,
       onContentSizeChange: scroller.onContentSizeChange,
       onScrollBeginDrag: touch,
