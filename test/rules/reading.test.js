@@ -90,6 +90,11 @@ test('a quotation names the verses left out, and numbers that differ', () => {
     ]),
   ).toEqual(['ACT.8.37']);
   expect(
+    omittedVerses('ACT.19.40-ACT.19.41', [
+      { ref: 'ACT.19.40', joins: ['ACT.19.41'] },
+    ]),
+  ).toEqual([]);
+  expect(
     citePassage(
       'MAL.4.1',
       [{ ref: 'MAL.4.1', ownRef: 'MAL.3.19' }],

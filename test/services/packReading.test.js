@@ -24,7 +24,12 @@ test('joined verses come once, divided ones whole, and omitted ones not at all',
   );
   const library = await openLibrary();
   expect(await library.readPassage('own', 'JUD.1')).toEqual([
-    { ref: 'JUD.1.2', ownRef: 'JUD.1.1', text: 'Two and three.' },
+    {
+      ref: 'JUD.1.2',
+      ownRef: 'JUD.1.1',
+      text: 'Two and three.',
+      joins: ['JUD.1.3'],
+    },
     {
       ref: 'JUD.1.4',
       ownRef: 'JUD.1.2-JUD.1.3',

@@ -1,7 +1,7 @@
 import { describeRef } from './describeRef.js';
 import { formatRef, parseRef, versesIn } from './references.js';
 
-// `verses` is what a translation has of a passage: [{ref, text, ownRef?}].
+// `verses` is what a translation has of a passage: [{ref, text, ownRef?, joins?}].
 
 export const joinVerses = verses => verses.map(verse => verse.text).join(' ');
 
@@ -10,7 +10,9 @@ export const omittedVerses = (passage, verses) => {
   if (!parseRef(passage).start.verse) {
     return [];
   }
-  const present = new Set(verses.flatMap(verse => versesIn(verse.ref)));
+  const present = new Set(
+    verses.flatMap(({ ref, joins = [] }) => [ref, ...joins]),
+  );
   return versesIn(passage).filter(ref => !present.has(ref));
 };
 

@@ -29,20 +29,28 @@ export const createBibleReader = ({ open, readPart, oncePerVersion }) => {
 
   /**
    * The verses that a translation has of an English reference: `[{ref, text}]`,
-   * with `ownRef` where it numbers one otherwise. Verses that it joins come once.
+   * with `ownRef` where it numbers one otherwise. Verses that it joins come once, under
+   * the first, with the others in `joins`.
    */
   const readPassage = async (id, passage) => {
     const { ownVersesOf } = await readNumbering(id);
     const verses = versesIn(passage);
-    const unread = await readTexts(id, verses.flatMap(ownVersesOf));
+    const texts = await readTexts(id, verses.flatMap(ownVersesOf));
+    const unread = new Set(texts.keys());
 
-    return verses.flatMap(ref => {
+    const found = [];
+    for (const ref of verses) {
       const own = ownVersesOf(ref).filter(verse => unread.has(verse));
-      const text = own.map(verse => unread.get(verse)).join(' ');
+      const text = own.map(verse => texts.get(verse)).join(' ');
       const ownRef = own.length > 1 ? `${own[0]}-${own.at(-1)}` : own[0];
       own.forEach(verse => unread.delete(verse));
-      return text ? { ref, text, ...(ownRef !== ref && { ownRef }) } : [];
-    });
+      if (text) {
+        found.push({ ref, text, ...(ownRef !== ref && { ownRef }) });
+      } else if (ownVersesOf(ref).some(verse => texts.get(verse))) {
+        (found.at(-1).joins ??= []).push(ref);
+      }
+    }
+    return found;
   };
 
   return { readChapter, readyChapters, readNumbering, readTexts, readPassage };
