@@ -125,6 +125,14 @@ test.describe('with the library', () => {
     await expect(button(page, 'Verse 19')).toHaveCSS('direction', 'rtl');
     await checkScreen(page, 'reader-hebrew');
 
+    await press(page, 'Study pane');
+    await tab(page, 'Related').click();
+    await download(page);
+    await expect(
+      button(page, /^Matthew 3:12 · BSB His winnowing fork/i),
+    ).toBeAttached();
+    await press(page, 'Close');
+
     await press(page, 'Search the Bible');
     await field(page, 'Words or a reference').fill('בראשית');
     await expect(button(page, /^Genesis 1:1/)).toBeVisible();
@@ -137,5 +145,7 @@ test.describe('with the library', () => {
     await press(page, 'Go to John 1');
     await expect(shown(page, /John 1 is not part of this text/)).toBeVisible();
     await checkScreen(page, 'reader-lacking');
+    await press(page, 'Read it in BSB');
+    await expect(shown(page, /^In the beginning was the Word/)).toBeVisible();
   });
 });

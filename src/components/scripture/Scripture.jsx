@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TYPE_SIZES } from '../../constants/tokens.js';
 import { useFormat } from '../../context/useFormat.js';
-import {
-  useInstalledPacks,
-  usePassage,
-  useReadingTranslation,
-} from '../../context/useLibrary.js';
+import { useInstalledPacks } from '../../context/useLibrary.js';
 import { describeError } from '../../rules/Refusal.js';
 import {
   citePassage,
@@ -18,6 +14,7 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import VerseMenu from './VerseMenu';
 import { scriptProps } from './scripts.js';
+import { useQuotation } from './useQuotation.js';
 
 /**
  * A passage's text and reference, in the reader's translation unless one is given.
@@ -35,10 +32,8 @@ const Scripture = ({
 }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const own = useReadingTranslation();
-  const translation = given ?? own;
+  const { translation, verses, error } = useQuotation(passage, given);
   const pack = useInstalledPacks()[translation];
-  const { data: verses, error } = usePassage(translation, passage);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = () => setIsMenuOpen(true);
   const softTone = onGrove ? 'groveMist' : 'inkSoft';

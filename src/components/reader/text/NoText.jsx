@@ -2,14 +2,33 @@ import { faBookOpen } from '@fortawesome/free-solid-svg-icons';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../../../context/useFormat.js';
+import { useInstalledPacks } from '../../../context/useLibrary.js';
 import Button from '../../common/Button';
 import EmptyState from '../../common/EmptyState';
 import ErrorState from '../../common/ErrorState';
 import Skeleton from '../../common/Skeleton';
+import { useUsualTranslation } from '../../scripture/useUsualTranslation.js';
+import { useReaderPrefs } from '../useReaderPrefs.js';
+
+const ReadInUsual = ({ translation }) => {
+  const { t } = useTranslation();
+  const [, remember] = useReaderPrefs();
+  const usual = useUsualTranslation();
+  const name = useInstalledPacks()[usual]?.abbreviation;
+
+  return (
+    usual !== translation && (
+      <Button
+        label={t('bible.readIn', { translation: name })}
+        onPress={() => remember({ translation: usual })}
+      />
+    )
+  );
+};
 
 /** Stands in for a chapter that is loading, unreadable, or not in this translation. */
 const NoText = ({
-  reading: { text, failed, pack, chapter, chapters, go },
+  reading: { text, failed, translation, pack, chapter, chapters, go },
   frame,
 }) => {
   const { t } = useTranslation();
@@ -25,7 +44,9 @@ const NoText = ({
           title={pack?.title}
           text={t('bible.lacksChapter', { passage: format.ref(chapter) })}
         >
+          <ReadInUsual translation={translation} />
           <Button
+            kind="quiet"
             label={t('bible.goTo', { passage: format.ref(chapters[0]) })}
             onPress={() => go(chapters[0])}
           />
