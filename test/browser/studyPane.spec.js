@@ -100,6 +100,15 @@ test.describe('with the library', () => {
     await expect(link).toBeInViewport();
   });
 
+  test("the footnote of a psalm's title opens", async ({ openApp }) => {
+    const page = await openApp();
+    await openTab(page, 'Bible');
+    await button(page, 'Translation: BSB').waitFor();
+    await openChapter(page, 'Psalms', 9);
+    await page.getByRole('link', { name: 'Footnote a' }).click();
+    await expect(pane(page)).toContainText('acrostic');
+  });
+
   test('Hebrew reads right to left, at the same passage under its own numbers', async ({
     openApp,
   }) => {

@@ -12,15 +12,20 @@ import { useLook } from './useLook.js';
 import { useMarks } from './useMarks.js';
 
 // Rows are drawn again only when their marks change, so they get handlers that never do.
-const useTaps = focus => {
-  const latest = useRef(focus);
+const useTaps = (focus, verses) => {
+  const latest = useRef({ focus, verses });
   useEffect(() => {
-    latest.current = focus;
+    latest.current = { focus, verses };
   });
   return useMemo(
     () => ({
-      verse: ({ ref }) => latest.current.tap(ref),
-      footnote: ({ ref }) => latest.current.study(ref, 'notes'),
+      verse: ({ ref }) => latest.current.focus.tap(ref),
+      footnote: note => {
+        const { ref } = latest.current.verses.find(({ footnotes }) =>
+          footnotes.includes(note),
+        );
+        latest.current.focus.study(ref, 'notes');
+      },
     }),
     [],
   );
@@ -43,7 +48,7 @@ const ChapterText = ({
   const toast = useToast();
   const { rows, verses } = reading.text;
   const look = useLook(reading.pack);
-  const taps = useTaps(focus);
+  const taps = useTaps(focus, verses);
   const verseOf = ref =>
     ref && verses.find(verse => refsOverlap(ref, verse.ref));
 

@@ -5,8 +5,8 @@ const FootnoteMark = ({ letter, look, isHighlighted, onPress }) => {
 
   return (
     <Text
-      role={onPress && 'link'}
-      aria-label={onPress && t('bible.footnote', { letter })}
+      role="link"
+      aria-label={t('bible.footnote', { letter })}
       onPress={onPress}
       className={`font-uiBold web:relative web:-top-1.5 web:py-2 web:leading-none ${isHighlighted ? 'text-inkSoft' : 'text-leaf'}`}
       style={look.smallType}

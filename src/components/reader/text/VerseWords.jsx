@@ -20,14 +20,14 @@ const VerseWords = ({
   look,
   taps,
 }) => {
-  const footnote = ({ letter }, isHighlighted) =>
+  const footnote = (note, isHighlighted) =>
     look.footnotes && (
       <FootnoteMark
-        key={letter}
-        letter={letter}
+        key={note.letter}
+        letter={note.letter}
         look={look}
         isHighlighted={isHighlighted}
-        onPress={verse && (() => taps.footnote(verse))}
+        onPress={() => taps.footnote(note)}
       />
     );
 
