@@ -32,6 +32,11 @@ test('beside the text, the pane follows the verse in view and keeps off a hinge'
   await expect(paneTitle(page)).toHaveText('John 1:19');
   await press(page, 'Next verse');
   await expect(paneTitle(page)).toHaveText('John 1:20');
+  await button(page, 'Verse 20').focus();
+  await expect(async () => {
+    await page.keyboard.press('ArrowUp');
+    await expect(paneTitle(page)).not.toHaveText('John 1:20', { timeout: 500 });
+  }).toPass({ timeout: 15000 });
 
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setDeviceMetricsOverride', {
@@ -47,6 +52,21 @@ test('beside the text, the pane follows the verse in view and keeps off a hinge'
   };
   await expect.poll(textEnd).toBe(540);
   expect((await pane(page).boundingBox()).x).toBeGreaterThanOrEqual(574);
+});
+
+test("the drawer leaves its verse in view at a chapter's end", async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp();
+  await page.goto(`${server.url}/passage/PSA.46.11`);
+  await press(page, 'Study pane');
+  const topOf = async element => (await element.boundingBox()).y;
+
+  await expect
+    .poll(() => topOf(button(page, 'Verse 11')))
+    .toBeLessThan((await topOf(page.getByRole('dialog'))) - 60);
+  await expect(paneTitle(page)).toHaveText('Psalm 46:11');
 });
 
 test.describe('with the library', () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useInstalledPacks } from '../../context/useLibrary.js';
 import { afterTap, firstVerseOf } from '../../rules/bible/selection.js';
 import { CROSS_REFS } from '../../rules/packs/studyPacks.js';
@@ -19,6 +19,16 @@ export const useVerseFocus = ({ text, place, visit }, panes, firstTab) => {
     setTab(wantedTab);
     panes.setIsStudying(true);
   };
+
+  // The drawer may cover the verse in view, and a chosen verse is brought above it.
+  const choosePlace = useEffectEvent(
+    () => studied || set({ selection, studied: firstVerseOf(place) }),
+  );
+  useEffect(() => {
+    if (panes.isDrawer) {
+      choosePlace();
+    }
+  }, [panes.isDrawer]);
 
   const select = ref =>
     set({

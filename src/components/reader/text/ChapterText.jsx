@@ -66,11 +66,11 @@ const ChapterText = ({
     look,
     frame,
     width,
-    onHandScroll: isDownwards => {
+    onReadOn: () => {
       setDims(false);
       focus.followScroll();
-      onTuck(isDownwards);
     },
+    onHandScroll: onTuck,
   });
   const {
     isWhole,
@@ -82,8 +82,8 @@ const ChapterText = ({
     (ref, how) => verseOf(ref) && scroll[how](verseOf(ref)),
   );
   useEffect(() => {
-    show(focus.chosen, 'reveal');
-  }, [focus.chosen, frame.paddingBottom]);
+    show(isWhole && focus.chosen, 'reveal');
+  }, [isWhole, focus.chosen, frame.paddingBottom]);
   useEffect(() => {
     show(isWhole && spoken, 'follow');
   }, [isWhole, spoken]);

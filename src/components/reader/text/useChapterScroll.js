@@ -15,18 +15,22 @@ const PAUSE_MS = 10;
 const SETTLE_MS = 200;
 // For this long after a touch, scrolling is the reader's own and nothing overrides it.
 const HAND_MS = 3000;
+// For this long after a verse is brought into view, scrolling is not the reader's.
+const REVEAL_MS = 1500;
 const TUCK_BELOW = 120;
 const TUCK_STEP = 6;
 
 /**
  * Draws the screenful at the reader's verse first and the other rows after it, and
- * reports scrolling. Gives the `[first, end]` of the rows to draw, and the ScrollView's props.
+ * reports the reader's scrolling: `onReadOn` by any means, and `onHandScroll` by touch or
+ * wheel. Gives the `[first, end]` of the rows to draw, and the ScrollView's props.
  */
 export const useChapterScroll = ({
   reading,
   look,
   frame,
   width,
+  onReadOn,
   onHandScroll,
 }) => {
   const { rows, verses } = reading.text;
@@ -64,6 +68,7 @@ export const useChapterScroll = ({
 
   const latest = useRef({
     touchedAt: -Infinity,
+    revealedAt: -Infinity,
     travel: 0,
     viewHeight: height,
   }).current;
@@ -89,6 +94,10 @@ export const useChapterScroll = ({
       SETTLE_MS,
     );
 
+    if (isInHand() || Date.now() - latest.revealedAt > REVEAL_MS) {
+      onReadOn();
+    }
+
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const left =
       contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -101,7 +110,11 @@ export const useChapterScroll = ({
     }
   };
 
-  const room = () => latest.viewHeight - frame.paddingTop - frame.paddingBottom;
+  const bringIntoView = (verse, ahead) => {
+    const room = latest.viewHeight - frame.paddingTop - frame.paddingBottom;
+    latest.revealedAt = Date.now();
+    scroller.reveal(verse, room, ahead);
+  };
 
   return {
     isWhole,
@@ -109,9 +122,9 @@ export const useChapterScroll = ({
     rowRef: scroller.rowRef,
     reveal: verse => {
       latest.touchedAt = -Infinity;
-      scroller.reveal(verse, room());
+      bringIntoView(verse);
     },
-    follow: verse => isInHand() || scroller.reveal(verse, room(), true),
+    follow: verse => isInHand() || bringIntoView(verse, true),
     props: {
       ref: scroller.viewRef,
       // Holding the place would undo any scrolling that went unreported.
