@@ -3,9 +3,11 @@ import { recordId } from '../rules/records/recordId.js';
 
 /** What a reader adds to the text: highlights, notes and their place in it. */
 export const createBibleStore = ({ records, clock }) => ({
-  /** Colours each verse of a passage, or clears them when `color` is null. */
-  highlight: (translation, passage, color) => {
-    const verses = versesIn(passage).map(ref => ({ translation, ref, color }));
+  /** Colours each verse of a passage but the `omitted`, or clears all when `color` is null. */
+  highlight: (translation, passage, color, omitted = []) => {
+    const verses = versesIn(passage)
+      .filter(ref => !color || !omitted.includes(ref))
+      .map(ref => ({ translation, ref, color }));
     return color
       ? records.saveMany('highlights', verses)
       : records.removeMany(

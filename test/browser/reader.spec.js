@@ -70,6 +70,27 @@ test('a range is copied, highlighted and noted, and a second browser lists the m
   await expect(shown(second, 'No notes here')).toBeVisible();
 });
 
+test('a range over an omitted verse says so, and leaves no highlight on it', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  const blue = page.getByRole('checkbox', { name: 'Blue' });
+  await openTab(page, 'Bible');
+  await openChapter(page, 'Luke', 17);
+  await press(page, 'Verse 35');
+  await press(page, 'Verse 37');
+  await shown(page, 'This translation leaves out Luke 17:36.').waitFor();
+  await blue.click();
+  for (const number of [35, 37]) {
+    await press(page, `Verse ${number}, Blue`);
+    await blue.click();
+  }
+
+  await press(page, 'Reading options');
+  await press(page, 'Highlights and notes');
+  await expect(shown(page, 'No highlights here')).toBeVisible();
+});
+
 test('the place holds through a new translation, a new size and a restart', async ({
   openApp,
 }) => {

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TYPE_SIZES } from '../../constants/tokens.js';
-import { useFormat } from '../../context/useFormat.js';
 import { useInstalledPacks } from '../../context/useLibrary.js';
 import { describeError } from '../../rules/Refusal.js';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../rules/bible/quotation.js';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+import Omissions from './Omissions';
 import VerseMenu from './VerseMenu';
 import { scriptProps } from './scripts.js';
 import { useQuotation } from './useQuotation.js';
@@ -31,7 +31,6 @@ const Scripture = ({
   onPress,
 }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const { translation, verses, error } = useQuotation(passage, given);
   const pack = useInstalledPacks()[translation];
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -82,11 +81,7 @@ const Scripture = ({
             ? verses.map(verse => verse.text).join('\n\n')
             : joinVerses(verses)}
         </Text>
-        {omitted.length > 0 && (
-          <Text variant="small" tone={softTone} numberOfLines={2}>
-            {t('bible.omits', { passage: omitted.map(format.ref).join(', ') })}
-          </Text>
-        )}
+        {omitted.length > 0 && <Omissions refs={omitted} tone={softTone} />}
       </Touchable>
       {isMenuOpen && (
         <VerseMenu

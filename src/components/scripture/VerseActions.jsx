@@ -12,23 +12,27 @@ import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes.js';
 import { useApp } from '../../context/AppContext';
 import { useToast } from '../../context/ToastContext';
-import { useFormat } from '../../context/useFormat.js';
 import { useInstalledPacks, usePassage } from '../../context/useLibrary.js';
 import { useRecords } from '../../context/useRecords.js';
 import { copyText } from '../../device/clipboard';
-import { citePassage, joinVerses } from '../../rules/bible/quotation.js';
+import {
+  citePassage,
+  joinVerses,
+  omittedVerses,
+} from '../../rules/bible/quotation.js';
 import { versesIn } from '../../rules/bible/references.js';
 import Button from '../common/Button';
 import Grid from '../common/Grid';
 import { useShareText } from '../useShareText.js';
 import ActionTile from './ActionTile';
 import NoteRows from './NoteRows';
+import Omissions from './Omissions';
 import Swatches from './Swatches';
 import { usePush } from './usePush.js';
 
-/** The colour that every verse of the passage has, if they agree. */
-const useSharedColor = (translation, passage) => {
-  const refs = new Set(versesIn(passage));
+/** The colour that every verse of the passage but the `omitted` has, if they agree. */
+const useSharedColor = (translation, passage, omitted) => {
+  const refs = new Set(versesIn(passage).filter(ref => !omitted.includes(ref)));
   const colors = (useRecords('highlights') ?? [])
     .filter(each => each.translation === translation && refs.has(each.ref))
     .map(each => each.color);
@@ -40,18 +44,18 @@ const useSharedColor = (translation, passage) => {
 /** The verse menu's content. In the Reader, `onStudy` takes the place of opening the chapter. */
 const VerseActions = ({ translation, passage, onStudy, onDone }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const push = usePush();
   const toast = useToast();
   const shareText = useShareText();
   const { bible, memory } = useApp();
   const pack = useInstalledPacks()[translation];
   const { data: verses } = usePassage(translation, passage);
-  const color = useSharedColor(translation, passage);
+  const omitted = verses ? omittedVerses(passage, verses) : [];
+  const color = useSharedColor(translation, passage, omitted);
   const lacksText = !verses?.length;
 
-  const quote = () =>
-    `${joinVerses(verses)}\n${citePassage(passage, verses, t)} ${pack.abbreviation}`;
+  const citation = citePassage(passage, verses, t);
+  const quote = () => `${joinVerses(verses)}\n${citation} ${pack.abbreviation}`;
   const report = (work, text) =>
     work.then(() => toast.success(text), toast.error);
   const closing = act => value => {
@@ -69,10 +73,13 @@ const VerseActions = ({ translation, passage, onStudy, onDone }) => {
 
   return (
     <>
+      {omitted.length > 0 && <Omissions refs={omitted} />}
       <Swatches
         value={color}
         onChange={closing(chosen =>
-          bible.highlight(translation, passage, chosen).catch(toast.error),
+          bible
+            .highlight(translation, passage, chosen, omitted)
+            .catch(toast.error),
         )}
       />
       <Grid columns={3}>
@@ -80,7 +87,7 @@ const VerseActions = ({ translation, passage, onStudy, onDone }) => {
         {tile('bible.memorize', faBrain, () =>
           report(
             memory.add(translation, passage),
-            t('memory.added', { passage: format.ref(passage) }),
+            t('memory.added', { passage: citation }),
           ),
         )}
         {tile('bible.compare', faTableColumns, () =>
