@@ -14,6 +14,7 @@ import { useDraft } from '../../context/useDraft.js';
 import { useForm } from '../../context/useForm.js';
 import { useRecord } from '../../context/useRecords.js';
 import { typedText } from '../../rules/fields.js';
+import { requirePassage } from './components/requirePassage.js';
 
 const schema = z.object({ body: typedText.trim().min(1, 'errors.required') });
 
@@ -68,11 +69,10 @@ const NoteForm = ({ passage, note }) => {
   );
 };
 
-const NoteEditor = ({ route: { params } }) => {
-  const note = useRecord('notes', params.id);
-  return (
-    note !== undefined && <NoteForm passage={params.passage} note={note} />
-  );
+const NoteEditor = ({ route }) => {
+  const passage = requirePassage(route);
+  const note = useRecord('notes', route.params.id);
+  return note !== undefined && <NoteForm passage={passage} note={note} />;
 };
 
 export default NoteEditor;
