@@ -82,6 +82,19 @@ test('neighbouring highlights join only in one colour and translation', () => {
   ]);
 });
 
+test("the footnote of a closing line goes with the chapter's last verse", () => {
+  const blocks = [
+    { kind: 'poetry', spans: [{ verse: 19, text: 'On my high places.' }] },
+    {
+      kind: 'title',
+      spans: [{ text: 'For the director.' }, { text: '', note: 'Or leader' }],
+    },
+  ];
+  expect(layOutChapter(blocks, String).verses[0].footnotes).toMatchObject([
+    { letter: 'a', note: 'Or leader' },
+  ]);
+});
+
 test('a quotation names the verses left out, and numbers that differ', () => {
   expect(
     omittedVerses('ACT.8.36-ACT.8.38', [

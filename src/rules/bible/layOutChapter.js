@@ -45,7 +45,7 @@ const splitEnding = spans => {
  */
 export const layOutChapter = (blocks, refOf, byVerse) => {
   const verses = new Map();
-  // The footnotes of a heading or a title go with the verse after it.
+  // The footnotes of a heading or a title go with the verse after it, or else the last.
   const waiting = [];
   let offset = 0;
   let noteCount = 0;
@@ -84,7 +84,9 @@ export const layOutChapter = (blocks, refOf, byVerse) => {
       return { ...block, runs, start, end: offset };
     },
   );
-  return { rows, verses: [...verses.values()] };
+  const all = [...verses.values()];
+  all.at(-1)?.footnotes.push(...waiting);
+  return { rows, verses: all };
 };
 
 export const rowIndexAt = (rows, offset) => {
