@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { LAYOUT } from '../../constants/tokens.js';
 import { useLayout } from '../../context/useLayout.js';
+import { usePlayer } from '../../context/usePlayer.js';
+import { isActive } from '../../stores/player.js';
 import Trailing from '../common/Trailing';
 import Tuck from '../common/Tuck';
 import ReaderDock from './ReaderDock';
@@ -16,7 +18,7 @@ import { useTuckedTabBar } from './useTuckedTabBar.js';
 const MARGIN = 24;
 // The bars' usual heights, so that measuring them moves no text.
 const HEADER_HEIGHT = 56;
-const BAR_HEIGHT = 60;
+const BAR_HEIGHTS = { idle: 60, playing: 132 };
 const HEADER = { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 };
 
 const useHeight = initial => {
@@ -37,7 +39,11 @@ const ReadingPane = ({
 }) => {
   const { clearance, isWide, isShort } = useLayout();
   const [headerHeight, measureHeader] = useHeight(HEADER_HEIGHT);
-  const [barHeight, measureBar] = useHeight(BAR_HEIGHT);
+  const [barHeight, measureBar] = useHeight(0);
+  const barRoom = Math.max(
+    barHeight,
+    BAR_HEIGHTS[usePlayer(isActive) ? 'playing' : 'idle'],
+  );
   const [dockHeight, measureDock] = useHeight(0);
   const [tuckedVisit, setTuckedVisit] = useState(null);
   const annotations = useAnnotations(reading.translation);
@@ -56,7 +62,7 @@ const ReadingPane = ({
   const frame = {
     paddingHorizontal: margin,
     paddingTop: headerHeight + 8,
-    paddingBottom: Math.max(floor + barHeight, hasDock ? dockHeight : 0) + 16,
+    paddingBottom: Math.max(floor + barRoom, hasDock ? dockHeight : 0) + 16,
   };
 
   return (
