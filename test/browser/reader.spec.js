@@ -9,6 +9,7 @@ import {
   test,
   waitForOfflineCopy,
 } from './support/fixtures.js';
+import { removeVoices } from './support/listening.js';
 import { openChapter, switchTranslation, tab } from './support/readerSteps.js';
 
 const GOLD = 'rgb(253, 235, 168)';
@@ -175,6 +176,27 @@ test('a chapter opened at a verse moves only as the reader scrolls it', async ({
   );
   expect(await travel('Psalm 119:105', [-50, -50])).toBeGreaterThan(-105);
   expect(await travel('Psalm 119:174', [])).toBeCloseTo(0, -1);
+});
+
+test('only the chapter in the player is set verse by verse', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp();
+  const numberColumns = () =>
+    button(page, /^Verse \d/).evaluateAll(
+      numbers =>
+        new Set(numbers.map(each => each.getBoundingClientRect().x)).size,
+    );
+  await removeVoices(page);
+  await page.goto(`${server.url}/passage/JHN.2`);
+  await press(page, 'Listen to John 2');
+  await page.getByTestId('spoken-verse').waitFor();
+  expect(await numberColumns()).toBe(1);
+
+  await openChapter(page, 'John', 4);
+  await heading(page, 'John 4').waitFor();
+  expect(await numberColumns()).toBeGreaterThan(1);
 });
 
 test('search works offline as you type, and Back returns to it', async ({

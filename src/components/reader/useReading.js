@@ -15,8 +15,6 @@ import { useNumbering } from './useNumbering.js';
 export const useReading = ({ start, spoken, onMove }) => {
   const translation = useReadingTranslation();
   const pack = useInstalledPacks()[translation];
-  // The band behind a spoken verse needs the verse on lines of its own.
-  const byVerse = usePrefs('readerPrefs')?.byVerse || Boolean(spoken);
   const numberingQuery = useNumbering(translation);
   const numbering = numberingQuery.data;
   const [place, setPlace] = useState({ ref: start, visit: 0 });
@@ -30,6 +28,14 @@ export const useReading = ({ start, spoken, onMove }) => {
   const index = chapters.indexOf(chapter);
   const [previous, next] =
     index < 0 ? [] : [chapters[index - 1], chapters[index + 1]];
+
+  const spokenChapter =
+    spoken && numbering && chapterOf(numbering.toOwn(spoken));
+  const [lastSpoken, setLastSpoken] = useState(spokenChapter);
+  // The band behind a spoken verse needs the verse on lines of its own.
+  const byVerse =
+    usePrefs('readerPrefs')?.byVerse ||
+    [spokenChapter, lastSpoken].includes(chapter);
 
   const {
     query: blocksQuery,
@@ -54,18 +60,11 @@ export const useReading = ({ start, spoken, onMove }) => {
   };
 
   // The page turns with the narration, unless the reader has gone elsewhere.
-  const spokenChapter =
-    spoken && numbering && chapterOf(numbering.toOwn(spoken));
-  const lastSpoken = useRef(spokenChapter);
   const followNarration = useEffectEvent(() => {
-    if (
-      spokenChapter &&
-      spokenChapter !== chapter &&
-      lastSpoken.current === chapter
-    ) {
+    if (spokenChapter && spokenChapter !== chapter && lastSpoken === chapter) {
       move(spokenChapter, 1);
     }
-    lastSpoken.current = spokenChapter;
+    setLastSpoken(spokenChapter);
   });
   useEffect(() => followNarration(), [spokenChapter]);
 

@@ -16,7 +16,7 @@ export const useMarks = ({ colors, noted, underlined, opened, spoken, dims }) =>
         hasNote: noted.has(ref),
         isUnderlined: isIn(underlined),
         isOpened: isIn(opened),
-        isDimmed: dims && !isIn(opened) && !isIn(underlined),
+        isDimmed: dims && ![opened, underlined, spoken].some(isIn),
         isSpoken: isIn(spoken),
       };
     },
