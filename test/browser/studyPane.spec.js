@@ -174,7 +174,7 @@ test.describe('with the library', () => {
     await press(page, 'Go to John 1');
     await expect(shown(page, /John 1 is not part of this text/)).toBeVisible();
     await checkScreen(page, 'reader-lacking');
-    await press(page, 'Read it in BSB');
+    await press(page, 'Switch to BSB');
     await expect(shown(page, /^In the beginning was the Word/)).toBeVisible();
   });
 });

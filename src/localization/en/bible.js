@@ -32,7 +32,7 @@ export default {
   omits: 'This translation leaves out {{passage}}.',
   lacksChapter:
     '{{passage}} is not part of this text. Pick another translation or passage.',
-  readIn: 'Read it in {{translation}}',
+  switchTo: 'Switch to {{translation}}',
   goTo: 'Go to {{passage}}',
   readToday: 'I read {{passage}} today',
   moreTranslations: 'Get more translations',

@@ -32,7 +32,7 @@ export default {
   omits: 'Esta traducción omite {{passage}}.',
   lacksChapter:
     '{{passage}} no forma parte de este texto. Elige otra traducción u otro pasaje.',
-  readIn: 'Leerlo en {{translation}}',
+  switchTo: 'Cambiar a {{translation}}',
   goTo: 'Ir a {{passage}}',
   readToday: 'Hoy leí {{passage}}',
   moreTranslations: 'Obtener más traducciones',

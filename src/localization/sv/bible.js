@@ -32,7 +32,7 @@ export default {
   omits: 'Den här översättningen saknar {{passage}}.',
   lacksChapter:
     '{{passage}} ingår inte i den här texten. Välj en annan översättning eller ett annat ställe.',
-  readIn: 'Läs i {{translation}}',
+  switchTo: 'Byt till {{translation}}',
   goTo: 'Gå till {{passage}}',
   readToday: 'Jag läste {{passage}} i dag',
   moreTranslations: 'Hämta fler översättningar',

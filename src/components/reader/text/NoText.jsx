@@ -10,7 +10,7 @@ import Skeleton from '../../common/Skeleton';
 import { useUsualTranslation } from '../../scripture/useUsualTranslation.js';
 import { useReaderPrefs } from '../useReaderPrefs.js';
 
-const ReadInUsual = ({ translation }) => {
+const SwitchToUsual = ({ translation }) => {
   const { t } = useTranslation();
   const [, remember] = useReaderPrefs();
   const usual = useUsualTranslation();
@@ -19,7 +19,7 @@ const ReadInUsual = ({ translation }) => {
   return (
     usual !== translation && (
       <Button
-        label={t('bible.readIn', { translation: name })}
+        label={t('bible.switchTo', { translation: name })}
         onPress={() => remember({ translation: usual })}
       />
     )
@@ -44,7 +44,7 @@ const NoText = ({
           title={pack?.title}
           text={t('bible.lacksChapter', { passage: format.ref(chapter) })}
         >
-          <ReadInUsual translation={translation} />
+          <SwitchToUsual translation={translation} />
           <Button
             kind="quiet"
             label={t('bible.goTo', { passage: format.ref(chapters[0]) })}
