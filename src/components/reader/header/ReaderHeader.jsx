@@ -18,10 +18,10 @@ import TranslationPill from './TranslationPill';
 
 const BUTTON_WIDTH = 48;
 const PILLS_WIDTH = 235;
-// What the two pills need beside their words, and the letters of a translation's name.
+// What the two pills need beside their words.
 const PILL_FRAMES = 108;
-const ABBREVIATION = 4;
 const LETTER_WIDTH = 8.5;
+const CAPITAL_WIDTH = 11.5;
 
 const ReaderHeader = ({ leading, reading, panes }) => {
   const { t } = useTranslation();
@@ -50,7 +50,9 @@ const ReaderHeader = ({ leading, reading, panes }) => {
     Math.max(Math.floor((room - PILLS_WIDTH * scale) / BUTTON_WIDTH), 0),
     tools.length,
   );
-  const words = (passage.length + ABBREVIATION) * LETTER_WIDTH * scale;
+  const capitals = reading.pack?.abbreviation.length ?? 0;
+  const words =
+    (passage.length * LETTER_WIDTH + capitals * CAPITAL_WIDTH) * scale;
   const isTight = PILL_FRAMES + words > room - shown * BUTTON_WIDTH;
 
   return (
