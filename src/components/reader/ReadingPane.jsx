@@ -67,7 +67,7 @@ const ReadingPane = ({
 
   return (
     <View className="overflow-hidden" style={panes.textFrame}>
-      <Trailing>
+      <Trailing startsEmpty>
         <Tuck isTucked={isTucked} distance={-headerHeight} style={HEADER}>
           <View
             className="bg-page px-4"
@@ -99,10 +99,12 @@ const ReadingPane = ({
               />
             </PageTurn>
           ) : (
-            <NoText reading={reading} frame={frame} />
+            <Trailing startsEmpty>
+              <NoText reading={reading} frame={frame} />
+            </Trailing>
           )}
         </ChapterSwipe>
-        <Trailing>
+        <Trailing startsEmpty>
           {bar && (
             <View
               pointerEvents="box-none"

@@ -1,5 +1,3 @@
-import { sumBy } from '../lists.js';
-
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 // The part of a line that is left beside poetry's indent.
 const POETRY_SHARE = 0.9;
@@ -39,7 +37,7 @@ const splitEnding = spans => {
 /**
  * A chapter's blocks as the Reader draws them. `start` and `end` count characters
  * from the top, and are the same whether or not it is set `byVerse`.
- *   rows    [{kind, level, start, end, runs: [{verse?, isFirst, spans, lastNotes}]}]
+ *   rows    [{kind, level, align, start, end, runs: [{verse?, isFirst, spans, lastNotes}]}]
  *   verses  [{number, ref, start, end, footnotes: [{letter, note}]}], where `ref`
  *           is what `refOf(number)` gives
  */
@@ -50,14 +48,17 @@ export const layOutChapter = (blocks, refOf, byVerse) => {
   let offset = 0;
   let noteCount = 0;
 
-  const withLetter = span =>
-    span.note
-      ? { ...span, letter: LETTERS[noteCount++ % LETTERS.length] }
-      : span;
+  const takeSpan = span => {
+    offset += span.text.length;
+    if (!span.note) {
+      return span;
+    }
+    waiting.push({ ...span, letter: LETTERS[noteCount++ % LETTERS.length] });
+    return waiting.at(-1);
+  };
 
   const toRun = group => {
-    const spans = group.map(withLetter);
-    const number = spans[0].verse;
+    const number = group[0].verse;
     const isFirst = Boolean(number) && !verses.has(number);
     if (isFirst) {
       verses.set(number, {
@@ -67,21 +68,20 @@ export const layOutChapter = (blocks, refOf, byVerse) => {
         footnotes: [],
       });
     }
-    offset += sumBy(spans, span => span.text.length);
-    waiting.push(...spans.filter(span => span.note));
+    const { spans, lastNotes } = splitEnding(group.map(takeSpan));
     const verse = verses.get(number);
     if (verse) {
       verse.end = offset;
       verse.footnotes.push(...waiting.splice(0));
     }
-    return { verse, isFirst, ...splitEnding(spans) };
+    return { verse, isFirst, spans, lastNotes };
   };
 
   const rows = (byVerse ? blocks.flatMap(breakAtVerses) : blocks).map(
-    ({ spans, ...block }) => {
+    ({ kind, level, align, spans }) => {
       const start = offset;
       const runs = groupByVerse(spans).map(toRun);
-      return { ...block, runs, start, end: offset };
+      return { kind, level, align, runs, start, end: offset };
     },
   );
   const all = [...verses.values()];

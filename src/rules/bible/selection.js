@@ -8,6 +8,15 @@ export const firstVerseOf = ref => {
 export const refsOverlap = (a, b) =>
   refContains(a, firstVerseOf(b)) || refContains(b, firstVerseOf(a));
 
+/** The first of a chapter's `verses`, `[{ref}]`, that lies in a passage. */
+export const verseWithin = (passage, verses) => {
+  const first = firstVerseOf(passage);
+  return (
+    verses.find(({ ref }) => ref === first) ??
+    verses.find(({ ref }) => refsOverlap(passage, ref))
+  );
+};
+
 const span = (first, last) =>
   formatRef(parseRef(first).start, parseRef(last).end);
 

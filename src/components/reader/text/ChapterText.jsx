@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useToast } from '../../../context/ToastContext';
 import { useFormat } from '../../../context/useFormat.js';
-import { refsOverlap } from '../../../rules/bible/selection.js';
+import { verseWithin } from '../../../rules/bible/selection.js';
 import Text from '../../common/Text';
 import ChapterEnd from './ChapterEnd';
 import TextRow from './TextRow';
@@ -49,8 +49,7 @@ const ChapterText = ({
   const { rows, verses } = reading.text;
   const look = useLook(reading.pack);
   const taps = useTaps(focus, verses);
-  const verseOf = ref =>
-    ref && verses.find(verse => refsOverlap(ref, verse.ref));
+  const verseOf = ref => ref && verseWithin(ref, verses);
 
   // An opened passage stands out from its chapter until the reader scrolls on.
   const [dims, setDims] = useState(() => Boolean(verseOf(opened)));
