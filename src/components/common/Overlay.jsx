@@ -3,6 +3,7 @@ import { useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { MOTION_MS } from '../../constants/tokens.js';
 import { ThemeScope } from '../../context/ThemeContext';
+import { useHinge } from '../../context/useHinge.js';
 import { useLayout } from '../../context/useLayout.js';
 import Eased from './Eased';
 import { ClosedContext } from './QuickClosing';
@@ -22,7 +23,8 @@ const Layer = ({ children }) => (
 const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
   // The browser's Back can leave a tab, which stays mounted, with a sheet open.
   const isFocused = useIsFocused();
-  const { isShort } = useLayout();
+  const { width, isShort } = useLayout();
+  const hinge = useHinge();
   const [translateY, setTranslateY] = useState(RISE);
   useEffect(() => {
     const frame = requestAnimationFrame(() => setTranslateY(0));
@@ -54,6 +56,11 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
           <View
             pointerEvents="box-none"
             className={`flex-1 items-center ${centred ? 'justify-center px-4' : 'justify-end'}`}
+            style={
+              hinge?.orientation === 'vertical' && {
+                marginRight: width - hinge.x,
+              }
+            }
           >
             <Eased
               property="transform"

@@ -1,18 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { LAYOUT } from '../../constants/tokens.js';
+import { useHinge } from '../../context/useHinge.js';
 import { useLayout } from '../../context/useLayout.js';
-import { getFold, onFold } from '../../device/fold';
 
 const DRAWER_SHARE = 0.58;
-
-const useFold = () => {
-  const [fold, setFold] = useState(null);
-  useEffect(() => {
-    getFold().then(setFold);
-    return onFold(setFold);
-  }, []);
-  return fold;
-};
 
 /**
  * How the text and the study pane share the window: side by side where there is
@@ -20,18 +11,17 @@ const useFold = () => {
  */
 export const usePanes = startsOpen => {
   const { width, height, isWide, isShort, clearance } = useLayout();
-  const fold = useFold();
+  const hinge = useHinge();
   const [wish, setIsStudying] = useState(startsOpen || null);
 
-  const hinge = fold?.separating && fold.orientation;
-  const isSplit = hinge === 'vertical';
+  const isSplit = hinge?.orientation === 'vertical';
   const hasSide = hinge ? isSplit : width >= 2 * LAYOUT.sidePaneWidth;
   const isStudying = wish ?? (hasSide && (isSplit || (isWide && !isShort)));
   const isBeside = hasSide && isStudying;
 
-  const gap = isSplit ? fold.width : 0;
+  const gap = isSplit ? hinge.width : 0;
   const paneWidth = isSplit
-    ? width - fold.x - gap
+    ? width - hinge.x - gap
     : LAYOUT.sidePaneWidth + clearance.right;
   // The text keeps off a hinge even while the pane is shut.
   const right = isBeside || isSplit ? paneWidth + gap : clearance.right;
@@ -52,6 +42,8 @@ export const usePanes = startsOpen => {
       paddingRight: clearance.right + 16,
       paddingBottom: clearance.bottom + 16,
     },
-    drawerHeight: hinge ? height - fold.y - fold.height : height * DRAWER_SHARE,
+    drawerHeight: hinge
+      ? height - hinge.y - hinge.height
+      : height * DRAWER_SHARE,
   };
 };
