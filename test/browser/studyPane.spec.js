@@ -52,6 +52,11 @@ test('beside the text, the pane follows the verse in view and keeps off a hinge'
   };
   await expect.poll(textEnd).toBe(540);
   expect((await pane(page).boundingBox()).x).toBeGreaterThanOrEqual(574);
+
+  await press(page, /^Passage:/);
+  await expect
+    .poll(async () => (await button(page, 'Close').boundingBox()).x)
+    .toBeLessThan(540);
 });
 
 test("the drawer leaves its verse in view at a chapter's end", async ({
@@ -153,6 +158,18 @@ test.describe('with the library', () => {
     await expect(button(page, 'Verse 19')).toBeInViewport();
     await expect(button(page, 'Verse 19')).toHaveCSS('direction', 'rtl');
     await checkScreen(page, 'reader-hebrew');
+
+    await press(page, 'Verse 19');
+    await press(page, 'Note');
+    await field(page, 'Your note').fill('Healing');
+    await press(page, 'Save');
+    await press(page, /^Verse 19,/);
+    await expect(button(page, /^Malachi 3:19 · .*Healing/)).toBeVisible();
+    await press(page, 'Compare');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+      'Malachi 3:19',
+    );
+    await press(page, 'Back');
 
     await press(page, 'Study pane');
     await tab(page, 'Related').click();

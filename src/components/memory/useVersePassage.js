@@ -1,4 +1,4 @@
-import { useVerseNames } from './useVerseNames.js';
+import { useVerseNames } from '../scripture/useVerseNames.js';
 
 export const useVersePassage = verse => {
   const nameOf = useVerseNames(verse ? [verse] : []);

@@ -5,10 +5,12 @@ import { refsOverlap } from '../../rules/bible/selection.js';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { usePush } from './usePush.js';
+import { usePassageNames } from './useVerseNames.js';
 
 /** The user's notes that touch a passage, each cut to so many `lines`. */
 const NoteRows = ({ passage, lines, onOpen }) => {
   const format = useFormat();
+  const nameOf = usePassageNames();
   const push = usePush();
 
   const edit = ({ id, ref }) => {
@@ -25,7 +27,7 @@ const NoteRows = ({ passage, lines, onOpen }) => {
         className="gap-1 rounded-2xl bg-well px-4 py-3"
       >
         <Text variant="caption" tone="inkSoft">
-          {`${format.ref(note.ref)} · ${format.moment(note.updatedAt, 'withYear')}`}
+          {`${nameOf(note.ref)} · ${format.moment(note.updatedAt, 'withYear')}`}
         </Text>
         <Text numberOfLines={lines}>{note.body}</Text>
       </Touchable>

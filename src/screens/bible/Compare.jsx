@@ -8,8 +8,8 @@ import Header from '../../components/common/Header';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import Scripture from '../../components/scripture/Scripture';
+import { usePassageNames } from '../../components/scripture/useVerseNames.js';
 import { ROUTES } from '../../constants/routes.js';
-import { useFormat } from '../../context/useFormat.js';
 import { useLayout } from '../../context/useLayout.js';
 import {
   useInstalledPacks,
@@ -22,7 +22,7 @@ import { requirePassage } from './components/requirePassage.js';
 const Compare = ({ route }) => {
   const passage = requirePassage(route);
   const { t } = useTranslation();
-  const format = useFormat();
+  const nameOf = usePassageNames();
   const navigation = useNavigation();
   const { isTablet } = useLayout();
   const own = useReadingTranslation();
@@ -32,9 +32,7 @@ const Compare = ({ route }) => {
 
   return (
     <Screen
-      header={
-        <Header overline={t('bible.compare')} title={format.ref(passage)} />
-      }
+      header={<Header overline={t('bible.compare')} title={nameOf(passage)} />}
     >
       <Grid columns={isTablet ? 2 : 1} gap={12}>
         {packs.map(({ id, title }) => (

@@ -7,6 +7,7 @@ import ListCard from '../../../components/common/ListCard';
 import SearchField from '../../../components/common/SearchField';
 import Text from '../../../components/common/Text';
 import { usePush } from '../../../components/scripture/usePush.js';
+import { usePassageNames } from '../../../components/scripture/useVerseNames.js';
 import { ROUTES } from '../../../constants/routes.js';
 import { useFormat } from '../../../context/useFormat.js';
 import { useRecords } from '../../../context/useRecords.js';
@@ -20,6 +21,7 @@ const NoteList = () => {
     i18n: { language },
   } = useTranslation();
   const format = useFormat();
+  const nameOf = usePassageNames();
   const push = usePush();
   const records = useRecords('notes');
   const [text, setText] = useState('');
@@ -28,17 +30,17 @@ const NoteList = () => {
       records
         ?.map(note => ({
           ...note,
-          folded: foldWord(`${format.ref(note.ref)} ${note.body}`, language),
+          folded: foldWord(`${nameOf(note.ref)} ${note.body}`, language),
         }))
         .sort((a, b) => new Date(b.updatedAt) - new Date(a.updatedAt)),
-    [records, format, language],
+    [records, nameOf, language],
   );
   const wanted = foldWord(text, language).split(' ');
 
   const renderNote = ({ item: { id, ref, body, updatedAt } }) => (
     <View className="pb-2">
       <ListCard
-        title={format.ref(ref)}
+        title={nameOf(ref)}
         detail={body}
         detailLines={3}
         trailing={

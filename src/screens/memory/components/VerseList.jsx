@@ -6,7 +6,7 @@ import LongList from '../../../components/common/LongList';
 import SearchField from '../../../components/common/SearchField';
 import SectionTitle from '../../../components/common/SectionTitle';
 import Text from '../../../components/common/Text';
-import { useVerseNames } from '../../../components/memory/useVerseNames.js';
+import { useVerseNames } from '../../../components/scripture/useVerseNames.js';
 import { useToday } from '../../../context/useCalendar.js';
 import { soonestFirst } from '../../../rules/memory/scheduler.js';
 import {

@@ -6,7 +6,7 @@ import ChoiceTile from '../../../components/memory/ChoiceTile';
 import Instruction from '../../../components/memory/Instruction';
 import RecallCard from '../../../components/memory/RecallCard';
 import VerseText from '../../../components/memory/VerseText';
-import { useVerseNames } from '../../../components/memory/useVerseNames.js';
+import { useVerseNames } from '../../../components/scripture/useVerseNames.js';
 import { useRecords } from '../../../context/useRecords.js';
 import { referenceChoices } from '../../../rules/memory/games.js';
 import { joinWords } from '../../../rules/memory/words.js';
