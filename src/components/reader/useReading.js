@@ -48,7 +48,7 @@ export const useReading = ({ start, spoken, onMove }) => {
     numbering,
     byVerse,
     chapter,
-    neighbours: [previous, next],
+    likely: [previous, next],
   });
 
   const visit = useRef(0);

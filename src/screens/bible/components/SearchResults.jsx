@@ -12,6 +12,7 @@ import { Keyboard, View } from 'react-native';
 import EmptyState from '../../../components/common/EmptyState';
 import ErrorState from '../../../components/common/ErrorState';
 import Trailing from '../../../components/common/Trailing';
+import { usePassagesAhead } from '../../../components/reader/usePassagesAhead.js';
 import ColumnList from './ColumnList';
 import FoundVerse from './FoundVerse';
 import SearchShortcuts from './SearchShortcuts';
@@ -61,13 +62,19 @@ const FirstScreenful = () => {
   );
 };
 
-const ResultList = ({ found, error, onEndReached, onRetry }) => {
+const ResultList = ({ found, error, typedRefs, onEndReached, onRetry }) => {
   const list = useRef(null);
   // Another page has the same clauses, and another search has new ones.
   const clauses = found?.clauses;
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [clauses]);
+
+  usePassagesAhead(
+    [...typedRefs, ...(found?.verses ?? [])]
+      .slice(0, SCREENFUL)
+      .map(({ passage }) => passage),
+  );
 
   const others = useMemo(() => found?.verses.slice(SCREENFUL), [found]);
   const drawOther = useCallback(
@@ -94,7 +101,12 @@ const ResultList = ({ found, error, onEndReached, onRetry }) => {
 const SearchResults = ({ result, typedRefs, ...props }) => (
   <ResultContext.Provider value={{ ...result, typedRefs }}>
     <Trailing>
-      <ResultList found={result.found} error={result.error} {...props} />
+      <ResultList
+        found={result.found}
+        error={result.error}
+        typedRefs={typedRefs}
+        {...props}
+      />
     </Trailing>
   </ResultContext.Provider>
 );
