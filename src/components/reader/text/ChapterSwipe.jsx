@@ -10,7 +10,8 @@ const TURN_FROM = 70;
 const ENTER_FROM = 40;
 // The screen's left edge belongs to the system's back gesture.
 const EDGE = 24;
-const FILL = { flex: 1 };
+// A browser's detector sets the last two later, which would style the whole text again.
+const FILL = { flex: 1, touchAction: 'pan-y', userSelect: 'none' };
 
 /** Turns to the next or previous chapter on a swipe. Hebrew turns the other way. */
 const ChapterSwipe = ({ reading: { pack, previous, next, go }, children }) => {
@@ -43,7 +44,7 @@ const ChapterSwipe = ({ reading: { pack, previous, next, go }, children }) => {
     .onEnd(release);
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe} touchAction={FILL.touchAction}>
       <Animated.View style={[FILL, follow]}>{children}</Animated.View>
     </GestureDetector>
   );

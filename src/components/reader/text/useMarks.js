@@ -11,13 +11,18 @@ export const useMarks = ({ colors, noted, underlined, opened, spoken, dims }) =>
         return {};
       }
       const ref = firstVerseOf(verse.ref);
+      const [isUnderlined, isOpened, isSpoken] = [
+        underlined,
+        opened,
+        spoken,
+      ].map(isIn);
       return {
         color: colors.get(ref),
         hasNote: noted.has(ref),
-        isUnderlined: isIn(underlined),
-        isOpened: isIn(opened),
-        isDimmed: dims && ![opened, underlined, spoken].some(isIn),
-        isSpoken: isIn(spoken),
+        isUnderlined,
+        isOpened,
+        isDimmed: dims && !isOpened && !isUnderlined && !isSpoken,
+        isSpoken,
       };
     },
     [colors, noted, underlined, opened, spoken, dims],
