@@ -3,11 +3,11 @@ import { useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { MOTION_MS } from '../../constants/tokens.js';
 import { ThemeScope } from '../../context/ThemeContext';
-import { useHinge } from '../../context/useHinge.js';
 import { useLayout } from '../../context/useLayout.js';
 import Eased from './Eased';
 import { ClosedContext } from './QuickClosing';
 import { UNSEEN } from './unseen';
+import { useHinge } from './useHinge.js';
 
 const RISE = 32;
 const PANEL = { width: '100%', maxHeight: '85%' };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { LAYOUT } from '../../constants/tokens.js';
-import { useHinge } from '../../context/useHinge.js';
 import { useLayout } from '../../context/useLayout.js';
+import { useHinge } from '../common/useHinge.js';
 
 const DRAWER_SHARE = 0.58;
 

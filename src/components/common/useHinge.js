@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getFold, onFold } from '../device/fold';
+import { getFold, onFold } from '../../device/fold';
 
 /** The fold that parts the window in two, as `getFold` gives it; null without one. */
 export const useHinge = () => {
