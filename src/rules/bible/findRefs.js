@@ -9,7 +9,7 @@ const TOKEN = sticky`${LETTER}+|\d+|[^]`;
  */
 export const findRefs = (typed, language = 'en', verseCounts) => {
   const text = tidyText(typed.replace(/[\r\n]+/g, '|'));
-  const style = { ...styleOf(text, language), verseCounts };
+  const style = styleOf(text, language, verseCounts);
   const refs = [];
   for (let position = 0; position < text.length;) {
     const citation = readCitation(text, position, style);

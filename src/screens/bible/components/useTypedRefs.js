@@ -8,7 +8,6 @@ import { isTooLong } from '../../../rules/search/query.js';
 import { findBooks, findTypedRefs } from '../../../rules/search/typedRefs.js';
 import { foldWord } from '../../../rules/search/words.js';
 
-const NONE = [];
 const FEWEST_LETTERS = 3;
 
 /**
@@ -29,17 +28,15 @@ export const useTypedRefs = () => {
   return useCallback(
     text => {
       if (text.trim().length < FEWEST_LETTERS || isTooLong(text)) {
-        return NONE;
+        return [];
       }
       const refs = /\D\d/.test(text.trim())
         ? findTypedRefs(text, language, numbering?.verseCounts)
         : findBooks(text.trim(), language, names).map(book => `${book}.1`);
-      return refs.length > 0
-        ? refs.map(ref => ({
-            ref,
-            passage: numbering ? passageToOpen(ref, numbering) : ref,
-          }))
-        : NONE;
+      return refs.map(ref => ({
+        ref,
+        passage: numbering ? passageToOpen(ref, numbering) : ref,
+      }));
     },
     [language, names, numbering],
   );
