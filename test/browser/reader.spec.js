@@ -166,7 +166,8 @@ test('a chapter opened at a verse moves only as the reader scrolls it', async ({
     for (const distance of turns) {
       await page.mouse.wheel(0, distance);
     }
-    await heading(page, 'Psalm 119').waitFor();
+    await heading(page, passage.split(':')[0]).waitFor();
+    await button(page, /^Next chapter/).waitFor();
     return places.evaluate(seen => seen[0] - seen.at(-1));
   };
 
@@ -176,6 +177,8 @@ test('a chapter opened at a verse moves only as the reader scrolls it', async ({
   );
   expect(await travel('Psalm 119:105', [-50, -50])).toBeGreaterThan(-105);
   expect(await travel('Psalm 119:174', [])).toBeCloseTo(0, -1);
+  // One paragraph of eight screens, whose end is drawn later.
+  expect(await travel('1 Kings 7:20', [])).toBeCloseTo(0, -1);
 });
 
 test('only the chapter in the player is set verse by verse', async ({

@@ -1,9 +1,6 @@
-import {
-  layOutChapter,
-  openingOffset,
-  screenful,
-} from '../../src/rules/bible/layOutChapter.js';
+import { layOutChapter } from '../../src/rules/bible/layOutChapter.js';
 import { citePassage, omittedVerses } from '../../src/rules/bible/quotation.js';
+import { openingOffset, screenful } from '../../src/rules/bible/screenful.js';
 import { afterTap, joinHighlights } from '../../src/rules/bible/selection.js';
 
 const BLOCKS = [
@@ -49,8 +46,31 @@ test('a verse opens at its heading, with earlier rows to fill the screen', () =>
   const { rows, verses } = layOut();
   const offset = openingOffset(rows, verses[2], 40);
   expect(offset).toBe(rows[2].start);
-  expect(screenful(rows, offset, { lines: 1, lineLength: 40 })).toEqual([2, 4]);
-  expect(screenful(rows, offset, { lines: 3, lineLength: 40 })).toEqual([1, 5]);
+  const fill = lines => screenful(rows, offset, { lines, lineLength: 40 });
+  expect(fill(2)).toEqual({ first: 2, rows: rows.slice(0, 4) });
+  expect(fill(4)).toEqual({ first: 1, rows });
+});
+
+describe.each(['paragraph', 'poetry'])('one %s block of sixty verses', kind => {
+  const spans = Array.from({ length: 60 }, (_, at) => ({
+    verse: at + 1,
+    text: 'word '.repeat(16),
+  }));
+  const { rows, verses } = layOutChapter([{ kind, spans }], String);
+  const drawnFrom = verse =>
+    screenful(rows, verses[verse - 1].start, { lines: 20, lineLength: 40 })
+      .rows[0];
+
+  test.each([1, 30])('opened at verse %i ends just below the screen', verse => {
+    const { runs, end } = drawnFrom(verse);
+    // Ten verses of two lines each fill the screen.
+    expect([10, 11]).toContain(runs.length - verse + 1);
+    expect(end).toBe(runs.at(-1).verse.end);
+  });
+
+  test('opened near its end is drawn whole', () => {
+    expect(drawnFrom(55)).toBe(rows[0]);
+  });
 });
 
 test.each([

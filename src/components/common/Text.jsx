@@ -19,6 +19,8 @@ const VARIANTS = {
   spoken: 'font-book text-spoken',
   scripture: 'font-book text-body',
   quotation: 'font-bookItalic text-body',
+  // The Reader's options give this its typeface and size.
+  chapter: '',
 };
 
 const TONES = {
@@ -46,6 +48,7 @@ const MOST_SCALES = {
 
 // The variants that are set in another's size.
 const SIZE_NAMES = {
+  chapter: 'reading',
   label: 'small',
   overline: 'caption',
   scripture: 'body',

@@ -6,6 +6,8 @@ const SCRIPTS = {
     // Browsers and screen readers know Hebrew by its modern code.
     lang: 'he',
     scale: 1.15,
+    // Its points and accents take no room on the line.
+    letterWidth: 0.27,
     style: {
       fontFamily: FONTS.hebrew,
       writingDirection: 'rtl',
@@ -27,3 +29,6 @@ export const scriptProps = (language, [size, lineHeight]) => {
     },
   };
 };
+
+/** A character's usual width, as a share of its text size. */
+export const letterWidthIn = language => SCRIPTS[language]?.letterWidth ?? 0.5;

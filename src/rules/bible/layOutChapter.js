@@ -1,6 +1,4 @@
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
-// The part of a line that is left beside poetry's indent.
-const POETRY_SHARE = 0.9;
 
 const groupByVerse = spans => {
   const groups = [];
@@ -87,40 +85,4 @@ export const layOutChapter = (blocks, refOf, byVerse) => {
   const all = [...verses.values()];
   all.at(-1)?.footnotes.push(...waiting);
   return { rows, verses: all };
-};
-
-export const rowIndexAt = (rows, offset) => {
-  const index = rows.findIndex(row => row.end > offset);
-  return index < 0 ? rows.length - 1 : index;
-};
-
-/** Where to open for a verse: at the headings just above it, or a line early within a paragraph. */
-export const openingOffset = (rows, verse, lineLength) => {
-  let index = rowIndexAt(rows, verse.start);
-  if (rows[index].start < verse.start) {
-    return Math.max(rows[index].start, verse.start - lineLength);
-  }
-  while (index > 0 && !rows[index - 1].runs.some(run => run.verse)) {
-    index--;
-  }
-  return rows[index].start;
-};
-
-/** The rows, `[first, end]`, that fill a screen of so many `lines` from `offset`. */
-export const screenful = (rows, offset, { lines, lineLength }) => {
-  const linesOf = row =>
-    Math.ceil(
-      (row.end - row.start) /
-        (lineLength * (row.kind === 'poetry' ? POETRY_SHARE : 1)),
-    );
-  let first = rowIndexAt(rows, offset);
-  let end = first + 1;
-  let left = lines - (rows[first].end - offset) / lineLength;
-  while (left > 0 && end < rows.length) {
-    left -= linesOf(rows[end++]);
-  }
-  while (left > 0 && first > 0) {
-    left -= linesOf(rows[--first]);
-  }
-  return [first, end];
 };

@@ -46,7 +46,7 @@ const ChapterText = ({
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
-  const { rows, verses } = reading.text;
+  const { verses } = reading.text;
   const look = useLook(reading.pack);
   const taps = useTaps(focus, verses);
   const verseOf = ref => ref && verseWithin(ref, verses);
@@ -71,11 +71,7 @@ const ChapterText = ({
     },
     onHandScroll: onTuck,
   });
-  const {
-    isWhole,
-    rowRef,
-    range: [first, end],
-  } = scroll;
+  const { rows, first, end, isWhole, rowRef } = scroll;
 
   const show = useEffectEvent(
     (ref, how) => verseOf(ref) && scroll[how](verseOf(ref)),
@@ -134,7 +130,7 @@ const ChapterText = ({
           </Text>
         )}
         {lines}
-        {end === rows.length && (
+        {rows[end - 1] === reading.text.rows.at(-1) && (
           <>
             <ChapterEnd reading={reading} />
             {footer && <View className="gap-1 pt-4">{footer}</View>}

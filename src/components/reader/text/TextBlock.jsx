@@ -10,6 +10,7 @@ const ALIGNS = { center: 'text-center', end: 'text-right' };
 /** One paragraph, line of poetry, heading or psalm title. `marks` has one for each run. */
 const TextBlock = ({
   row: { kind, level = 1, align, runs },
+  hangs,
   marks,
   look,
   taps,
@@ -18,12 +19,11 @@ const TextBlock = ({
     return <View className="h-4" />;
   }
 
-  // Poetry hangs the number of a verse that starts the line in the margin.
-  const hangs = kind === 'poetry' && runs[0].isFirst;
-  const numberOf = at => (
+  const numberOf = (at, gutter) => (
     <VerseNumber
       verse={runs[at].verse}
       mark={marks[at]}
+      gutter={gutter}
       look={look}
       taps={taps}
     />
@@ -76,38 +76,25 @@ const TextBlock = ({
     case 'poetry': {
       const { hanging, gutter, indented } =
         look.poetry[level - 1] ?? look.poetry.at(-1);
-      const line = (className, style) => (
-        <Text
-          variant="reading"
-          className={`${className} ${ALIGNS[align] ?? hanging}`}
-          {...look.type}
-          style={style}
-        >
-          {words}
-        </Text>
-      );
-      if (!hangs) {
-        return line('', indented);
-      }
       return (
-        <View
-          className={`items-baseline pt-1 ${look.isRtl ? 'flex-row-reverse' : 'flex-row'}`}
-        >
-          <View
-            className={look.isRtl ? 'items-end' : 'items-start'}
-            style={gutter}
+        <>
+          {hangs && numberOf(0, gutter)}
+          <Text
+            variant="chapter"
+            className={`web:static ${hangs ? 'flex-1' : ''} ${ALIGNS[align] ?? hanging}`}
+            {...look.type}
+            style={hangs ? look.type.style : indented}
           >
-            {numberOf(0)}
-          </View>
-          {line('flex-1', look.type.style)}
-        </View>
+            {words}
+          </Text>
+        </>
       );
     }
     default:
       return (
         <Text
-          variant="reading"
-          className={`py-1.5 ${ALIGNS[align] ?? ''}`}
+          variant="chapter"
+          className={`py-1.5 web:static ${ALIGNS[align] ?? ''}`}
           {...look.type}
         >
           {words}

@@ -1,4 +1,4 @@
-import { rowIndexAt } from '../../../rules/bible/layOutChapter.js';
+import { rowIndexAt } from '../../../rules/bible/screenful.js';
 
 // The verse in view is the one this far under the header.
 const READING_LINE = 36;
@@ -10,6 +10,7 @@ const SLACK = 2;
  */
 export const createScroller = (firstOffset, animated) => {
   const elements = new Map();
+  const heights = new WeakMap();
   const state = {
     rows: [],
     view: null,
@@ -20,14 +21,19 @@ export const createScroller = (firstOffset, animated) => {
     contentHeight: 0,
   };
 
+  const rowAt = offset => state.rows[rowIndexAt(state.rows, offset)];
+
+  const depthIn = (row, offset) =>
+    (heights.get(row) * (offset - row.start)) / (row.end - row.start || 1);
+
   const yOf = offset => {
-    const row = state.rows[rowIndexAt(state.rows, offset)];
+    const row = rowAt(offset);
     const element = elements.get(row);
-    return offset > 0 && element
-      ? element.offsetTop +
-          (element.offsetHeight * (offset - row.start)) /
-            (row.end - row.start || 1)
-      : 0;
+    if (offset <= 0 || !element) {
+      return 0;
+    }
+    heights.set(row, element.offsetHeight);
+    return element.offsetTop + depthIn(row, offset);
   };
 
   const offsetAt = y => {
@@ -64,7 +70,15 @@ export const createScroller = (firstOffset, animated) => {
     },
 
     onRows: rows => {
+      const was = rowAt(state.pinned);
       state.rows = rows;
+      const row = rowAt(state.pinned);
+      // A paragraph that only grows at its end moves none of its lines.
+      const hasGrown = row.start === was?.start && row.end > was.end;
+      if (hasGrown && heights.has(was) && elements.has(row)) {
+        heights.set(row, elements.get(row).offsetHeight);
+        state.gap += depthIn(was, state.pinned) - depthIn(row, state.pinned);
+      }
       holdPlace();
     },
 

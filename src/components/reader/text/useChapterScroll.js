@@ -1,17 +1,9 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useLayout } from '../../../context/useLayout.js';
-import {
-  openingOffset,
-  screenful,
-} from '../../../rules/bible/layOutChapter.js';
 import { createScroller } from './chapterScroller.js';
+import { useRowsToDraw } from './useRowsToDraw.js';
 
-// A letter's width, as a share of the text size.
-const LETTER_WIDTH = 0.5;
-const REST_AFTER_MS = 120;
-const ROWS_AT_ONCE = 24;
-const PAUSE_MS = 10;
 const SETTLE_MS = 200;
 // For this long after a touch, scrolling is the reader's own and nothing overrides it.
 const HAND_MS = 3000;
@@ -21,9 +13,9 @@ const TUCK_BELOW = 120;
 const TUCK_STEP = 6;
 
 /**
- * Draws the screenful at the reader's verse first and the other rows after it, and
- * reports the reader's scrolling: `onReadOn` by any means, and `onHandScroll` by touch or
- * wheel. Gives the `[first, end]` of the rows to draw, and the ScrollView's props.
+ * Holds the reader's place while rows arrive, and reports the reader's scrolling:
+ * `onReadOn` by any means, and `onHandScroll` by touch or wheel. Gives the rows to draw,
+ * as `useRowsToDraw` does, and the ScrollView's props.
  */
 export const useChapterScroll = ({
   reading,
@@ -33,38 +25,14 @@ export const useChapterScroll = ({
   onReadOn,
   onHandScroll,
 }) => {
-  const { rows, verses } = reading.text;
-  const { height, fontScale } = useLayout();
+  const { verses } = reading.text;
+  const { height } = useLayout();
   const animated = !useReducedMotion();
-  const [{ scroller, firstRows }] = useState(() => {
-    const { fontSize, lineHeight } = look.type.style;
-    const lineLength = width / (fontSize * fontScale * LETTER_WIDTH);
-    const verse = verses.findLast(
-      ({ number }) => number <= reading.verseNumber,
-    );
-    const offset =
-      verse && verse !== verses[0] ? openingOffset(rows, verse, lineLength) : 0;
-    return {
-      scroller: createScroller(offset, animated),
-      firstRows: screenful(rows, offset, {
-        lineLength,
-        lines: (height - frame.paddingTop) / (lineHeight * fontScale),
-      }),
-    };
+  const { offset, rows, first, end, isWhole } = useRowsToDraw(reading, look, {
+    width,
+    height: height - frame.paddingTop,
   });
-
-  const [reach, setReach] = useState(0);
-  const first = Math.max(firstRows[0] - reach, 0);
-  const end = Math.min(firstRows[1] + reach, rows.length);
-  const isWhole = first === 0 && end === rows.length;
-  // A few rows at a time, since a tap waits for the rows that are being drawn.
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setReach(isWhole ? Infinity : reach + ROWS_AT_ONCE),
-      reach === 0 ? REST_AFTER_MS : PAUSE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [reach, isWhole]);
+  const [scroller] = useState(() => createScroller(offset, animated));
 
   const latest = useRef({
     touchedAt: -Infinity,
@@ -75,7 +43,7 @@ export const useChapterScroll = ({
   useEffect(() => () => clearTimeout(latest.settling), [latest]);
   useLayoutEffect(
     () => scroller.onRows(rows),
-    [scroller, rows, reach, look, width],
+    [scroller, rows, first, end, look, width],
   );
 
   const isInHand = () => Date.now() - latest.touchedAt < HAND_MS;
@@ -118,7 +86,9 @@ export const useChapterScroll = ({
 
   return {
     isWhole,
-    range: [first, end],
+    rows,
+    first,
+    end,
     rowRef: scroller.rowRef,
     reveal: verse => {
       latest.touchedAt = -Infinity;

@@ -1,32 +1,30 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LINE_SPACINGS } from '../../../constants/reading.js';
-import { PAGE_TEXT_SCALE } from '../../../context/pageTextScale';
 import { usePrefs } from '../../../context/useRecords.js';
-import { scriptProps } from '../../scripture/scripts.js';
-import { setPoetry } from './setPoetry';
+import { setType } from './setType';
+
+// Every chapter needs the same few, and filling a string in is slow.
+const verseNames = {};
 
 /** How the reader likes this translation set. `type` is the props of a line of it. */
 export const useLook = ({ language, direction } = {}) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { textSize, spacing, redLetters, footnotes } = usePrefs('readerPrefs');
+  const isRtl = direction === 'rtl';
 
-  return useMemo(() => {
-    const look = {
-      type: scriptProps(language, [
-        textSize,
-        textSize * LINE_SPACINGS[spacing],
-      ]),
-      titleType: scriptProps(language, [textSize * 0.85, textSize * 1.3]),
-      smallType: {
-        fontSize: Math.max(12, Math.round(textSize * 0.62)) * PAGE_TEXT_SCALE,
-      },
-      isRtl: direction === 'rtl',
+  return useMemo(
+    () => ({
+      ...setType({ language, isRtl, textSize, spacing }),
+      isRtl,
       redLetters,
       footnotes,
       // Handed down, since a hook in each of a chapter's numbers is slow.
       t,
-    };
-    return { ...look, poetry: setPoetry(look) };
-  }, [language, direction, textSize, spacing, redLetters, footnotes, t]);
+      nameVerse: number =>
+        (verseNames[i18n.language + number] ??= i18n.t('bible.verse', {
+          number,
+        })),
+    }),
+    [language, isRtl, textSize, spacing, redLetters, footnotes, t, i18n],
+  );
 };

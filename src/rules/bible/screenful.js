@@ -1,0 +1,60 @@
+// Which of a chapter's rows, as `layOutChapter` gives them, are on screen when it opens.
+
+// The part of a line that is left beside poetry's indent.
+const POETRY_SHARE = 0.9;
+// The space around any other row, in lines.
+const ROW_GAP = 0.3;
+// Letters may be narrower than reckoned.
+const SPARE_LINES = 1;
+
+export const rowIndexAt = (rows, offset) => {
+  const index = rows.findIndex(row => row.end > offset);
+  return index < 0 ? rows.length - 1 : index;
+};
+
+/** Where to open for a verse: at the headings just above it, or a line early within a paragraph. */
+export const openingOffset = (rows, verse, lineLength) => {
+  let index = rowIndexAt(rows, verse.start);
+  if (rows[index].start < verse.start) {
+    return Math.max(rows[index].start, verse.start - lineLength);
+  }
+  while (index > 0 && !rows[index - 1].runs.some(run => run.verse)) {
+    index--;
+  }
+  return rows[index].start;
+};
+
+const dropVersesFrom = (row, limit) => {
+  const at = row.runs.findIndex(run => run.isFirst && run.verse.start >= limit);
+  return at > 0
+    ? { ...row, runs: row.runs.slice(0, at), end: row.runs[at].verse.start }
+    : row;
+};
+
+/**
+ * The `rows` down to the foot of a screen of so many `lines` from `offset`, and the `first`
+ * that shows. The last is cut short, since a paragraph can be ten screens long.
+ */
+export const screenful = (rows, offset, { lines, lineLength }) => {
+  const lengthIn = row =>
+    lineLength * (row.kind === 'poetry' ? POETRY_SHARE : 1);
+  const linesOf = (row, from = row.start) =>
+    Math.ceil((row.end - from) / lengthIn(row)) +
+    (row.kind === 'poetry' ? 0 : ROW_GAP);
+
+  let first = rowIndexAt(rows, offset);
+  let end = first + 1;
+  let left = lines - linesOf(rows[first], offset);
+  while (left > 0 && end < rows.length) {
+    left -= linesOf(rows[end++]);
+  }
+  const last = rows[end - 1];
+  const limit = last.end + (left + SPARE_LINES) * lengthIn(last);
+  while (left > 0 && first > 0) {
+    left -= linesOf(rows[--first]);
+  }
+  return {
+    first,
+    rows: [...rows.slice(0, end - 1), dropVersesFrom(last, limit)],
+  };
+};
