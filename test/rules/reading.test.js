@@ -68,6 +68,12 @@ describe.each(['paragraph', 'poetry'])('one %s block of sixty verses', kind => {
     expect(end).toBe(runs.at(-1).verse.end);
   });
 
+  test('that starts in the screen’s last line is cut to its first verse', () => {
+    const headed = layOutChapter([BLOCKS[2], { kind, spans }], String).rows;
+    const drawn = screenful(headed, 0, { lines: 1.4, lineLength: 41 }).rows;
+    expect(drawn[1].runs).toHaveLength(1);
+  });
+
   test('opened near its end is drawn whole', () => {
     expect(drawnFrom(55)).toBe(rows[0]);
   });

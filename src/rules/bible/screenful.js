@@ -25,7 +25,9 @@ export const openingOffset = (rows, verse, lineLength) => {
 };
 
 const dropVersesFrom = (row, limit) => {
-  const at = row.runs.findIndex(run => run.isFirst && run.verse.start >= limit);
+  const at = row.runs.findIndex(
+    (run, index) => index > 0 && run.isFirst && run.verse.start >= limit,
+  );
   return at > 0
     ? { ...row, runs: row.runs.slice(0, at), end: row.runs[at].verse.start }
     : row;
