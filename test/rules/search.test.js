@@ -83,13 +83,20 @@ test('an unfinished word is a prefix only while typing, and only if it finds not
 });
 
 test('results are counted by group, and can be limited to some', async () => {
-  expect((await search('en', 'kept')).groups).toMatchObject([
+  const found = await search('en', 'kept', { within: ['late'] });
+  expect(found.groups).toMatchObject([
     { group: 'early', count: 1 },
     { group: 'late', count: 1 },
   ]);
-  expect((await search('en', 'kept', { within: ['late'] })).keys()).toEqual([
-    'line.3',
-  ]);
+  expect([found.count, found.keys()]).toEqual([1, ['line.3']]);
+});
+
+test('a word that only another group has is not taken as a prefix', async () => {
+  const index = await indexOf(documentsOf(['Dan', 'sang', 'danced']), 'en');
+  const find = async text =>
+    (await index.search(text, { isTyping: true, within: ['late'] })).keys();
+  expect(await find('dan')).toEqual([]);
+  expect(await find('danc')).toEqual(['line.3']);
 });
 
 test('keys of any shape come back as they went in', async () => {

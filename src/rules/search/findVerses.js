@@ -1,5 +1,5 @@
 import { passageToOpen } from './passageToOpen.js';
-import { booksIn, countIn } from './scopes.js';
+import { booksIn } from './scopes.js';
 
 // The first page only has to fill the screen, and each verse may cost a chapter's read.
 export const FIRST_PAGE = 8;
@@ -15,25 +15,17 @@ export const findVerses = async (library, { pack, text, scope }) => {
     return undefined;
   }
   const { id, language } = pack;
-  const searching = library.search(id, text, { isTyping: true });
-  const [{ groups }, { clauses, keys }, numbering] = await Promise.all([
-    searching,
-    scope === 'wholeBible'
-      ? searching
-      : library.search(id, text, { isTyping: true, within: booksIn(scope) }),
+  const [{ count, groups, clauses, keys }, numbering] = await Promise.all([
+    library.search(id, text, { isTyping: true, within: booksIn(scope) }),
     library.readNumbering(id),
   ]);
   const counts = {};
   for (const each of groups) {
     counts[each.group] = each.count;
   }
-  // A word that any book has is whole, so "Dan" finds no "dance" in the New Testament.
-  const count = countIn(scope, counts);
 
   const readAfter = async (earlier, size) => {
-    const refs = keys(Math.min(earlier.length + size, count)).slice(
-      earlier.length,
-    );
+    const refs = keys(earlier.length + size).slice(earlier.length);
     const texts = await library.readTexts(id, refs);
     const verses = earlier.concat(
       refs.map(ref => ({

@@ -86,15 +86,12 @@ export const openIndex = async pack => {
       : typed;
   };
 
-  const splitByGroup = (found, within) => {
+  const splitByGroup = found => {
     const stretches = [];
     for (let start = 0; start < found.length;) {
       const next = lowerBound(groupStarts, found[start] + 1);
       const end = lowerBound(found, groupStarts[next], start);
-      const group = groups[next - 1];
-      if (!within || within.includes(group)) {
-        stretches.push({ group, start, count: end - start });
-      }
+      stretches.push({ group: groups[next - 1], start, count: end - start });
       start = end;
     }
     return stretches;
@@ -102,8 +99,9 @@ export const openIndex = async pack => {
 
   /**
    * Finds all the words, "phrases" and prefixes* of `text`, `within` some groups
-   * or in all. While the user `isTyping`, a last word that finds nothing is taken
-   * as a prefix. Gives `{count, groups: [{group, count}], clauses, keys(limit)}`.
+   * or in all. While the user `isTyping`, a last word that finds nothing in any
+   * group is taken as a prefix. Gives `{count, keys(limit), clauses, groups}`, where
+   * `groups` is `[{group, count}]` for every group with a match, `within` or not.
    */
   const search = async (text, { within, isTyping } = {}) => {
     const spellings = spellingsOf(parseQuery(text, language));
@@ -111,21 +109,24 @@ export const openIndex = async pack => {
       matchEither(spellings),
       reader.readKeys(),
     ]);
-    const stretches = splitByGroup(found, within);
-    if (stretches.length === 0 && isTyping && !ENDS_A_WORD.test(text)) {
+    if (found.length === 0 && isTyping && !ENDS_A_WORD.test(text)) {
       return search(`${text}*`, { within });
     }
 
+    const stretches = splitByGroup(found);
+    const wanted = within
+      ? stretches.filter(({ group }) => within.includes(group))
+      : stretches;
     const keys = (limit = Infinity) => {
       const list = [];
-      for (const { start, count } of stretches) {
+      for (const { start, count } of wanted) {
         for (let at = 0; at < count && list.length < limit; at++) {
           list.push(keyOf(runs, found[start + at]));
         }
       }
       return list;
     };
-    const count = sumBy(stretches, stretch => stretch.count);
+    const count = sumBy(wanted, stretch => stretch.count);
     return { count, groups: stretches, clauses: spellings.flat(), keys };
   };
 
