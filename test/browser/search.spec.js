@@ -36,6 +36,18 @@ test('Enter straight after typing opens the passage once', async ({
   }
 });
 
+test('a book is offered by its name in another language', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  const query = await openSearch(page);
+  await query.fill('Hechos');
+  await expect(button(page, 'Go to Acts 1')).toBeVisible();
+  await checkScreen(page, 'search-foreign-book');
+  await press(page, 'Go to Acts 1');
+  await expect(page).toHaveURL(/\/passage\/ACT\.1$/);
+});
+
 test('a text that is too long is refused, and Clear readies the field', async ({
   openApp,
 }) => {
