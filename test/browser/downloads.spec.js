@@ -90,6 +90,28 @@ test('a download is cancelled, retried, updated, read offline and removed', asyn
   await expect(button(page, 'Download Our Own Bible')).toBeVisible();
 });
 
+test('a text that the server lacks is explained without a command', async ({
+  openApp,
+}) => {
+  const page = await openApp({ serviceWorkers: 'block' });
+  const missing = [{ id: 'creeds', kind: 'creeds', title: 'Creeds' }];
+  await page.route('**/packs', route =>
+    route.fulfill({ json: { packs: [], building: [], missing } }),
+  );
+  const advice = 'Ask whoever looks after it to add what is missing.';
+  await openTab(page, 'More');
+  await press(page, 'Downloads');
+  await expect(shown(page, 'Your server lacks some texts')).toBeVisible();
+  await expect(shown(page, advice)).toBeVisible();
+  await checkScreen(page, 'downloads-missing');
+
+  await press(page, 'Back');
+  await press(page, /^Creeds/);
+  await expect(shown(page, /does not have this text/)).toBeVisible();
+  await expect(shown(page, advice)).toBeVisible();
+  await checkScreen(page, 'pack-missing');
+});
+
 test.describe('with the library built', () => {
   needPacks('bsb', 'bsb-narration', 'swe1917', 'wlc', 'treasury', 'crossrefs');
 

@@ -23,10 +23,7 @@ const PackOffer = ({ id }) => {
   }
   if (!pack || pack.status === 'missing') {
     return (
-      <Banner
-        title={t('library.notOffered')}
-        text={t('library.howToAdd', { command: `npm run packs ${id}` })}
-      />
+      <Banner title={t('library.notOffered')} text={t('library.howToAdd')} />
     );
   }
   return (

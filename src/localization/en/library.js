@@ -47,7 +47,7 @@ export default {
   offline: 'Connect to see what else you can download.',
   notOffered: 'Your server does not have this text',
   someMissing: 'Your server lacks some texts',
-  howToAdd: 'Ask whoever looks after it to run “{{command}}”.',
+  howToAdd: 'Ask whoever looks after it to add what is missing.',
   damaged: 'The download arrived damaged, so nothing was changed. Try again.',
   interrupted:
     'The download stopped. Check your connection and free space, then try again.',

@@ -47,7 +47,7 @@ export default {
   offline: 'Conéctate para ver qué más puedes descargar.',
   notOffered: 'Tu servidor no tiene este texto',
   someMissing: 'A tu servidor le faltan algunos textos',
-  howToAdd: 'Pide a quien lo administra que ejecute «{{command}}».',
+  howToAdd: 'Pide a quien lo administra que añada lo que falta.',
   damaged:
     'La descarga llegó dañada, así que no se cambió nada. Inténtalo de nuevo.',
   interrupted:

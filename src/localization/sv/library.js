@@ -48,7 +48,7 @@ export default {
   offline: 'Anslut för att se vad mer du kan ladda ned.',
   notOffered: 'Din server har inte den här texten',
   someMissing: 'Din server saknar några texter',
-  howToAdd: 'Be den som sköter servern att köra ”{{command}}”.',
+  howToAdd: 'Be den som sköter servern att lägga till det som saknas.',
   damaged: 'Nedladdningen var skadad, så inget ändrades. Försök igen.',
   interrupted:
     'Nedladdningen avbröts. Kontrollera anslutningen och det lediga utrymmet och försök igen.',

@@ -31,10 +31,7 @@ const Downloads = () => {
         <CatalogError catalog={catalog} text={t('library.offline')} />
       )}
       {catalog.data?.missing.length > 0 && (
-        <Banner
-          title={t('library.someMissing')}
-          text={t('library.howToAdd', { command: 'npm run packs' })}
-        />
+        <Banner title={t('library.someMissing')} text={t('library.howToAdd')} />
       )}
       {intoSections(texts, i18n.language).map(section => (
         <RowGroup
