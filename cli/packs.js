@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { buildCore } from '../content/buildCore.js';
 import { updateBundle } from '../content/bundle.js';
@@ -21,6 +22,8 @@ export const buildInBackground = server => {
     failed.push(...waiting.splice(0));
     console.error(`The library was not built. ${error.message}`);
   });
+  // Settles on an error too, which the listener above reports.
+  server.packProgress.firstReport = once(worker, 'message').catch(() => {});
   server.server.once('close', () => worker.terminate());
 };
 

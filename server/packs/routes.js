@@ -11,15 +11,19 @@ export const packRoutes = async server => {
   server.get(
     '/packs',
     { ...TOKEN_OPTIONAL, schema: { response: { 200: packsReply } } },
-    async request => ({
-      packs: shelvesFor(request).flatMap(shelf =>
-        shelf
-          .list()
-          .map(entry => ({ ...entry, pass: passFor(request, shelf) })),
-      ),
-      building: packProgress.waiting,
-      missing: packProgress.failed,
-    }),
+    async request => {
+      // Until the builder reports, an app would take a coming pack for one that is not offered.
+      await packProgress.firstReport;
+      return {
+        packs: shelvesFor(request).flatMap(shelf =>
+          shelf
+            .list()
+            .map(entry => ({ ...entry, pass: passFor(request, shelf) })),
+        ),
+        building: packProgress.waiting,
+        missing: packProgress.failed,
+      };
+    },
   );
 
   server.get(
