@@ -14,15 +14,16 @@ export const packRoutes = async server => {
     async request => {
       // Until the builder reports, an app would take a coming pack for one that is not offered.
       await packProgress.firstReport;
-      return {
-        packs: shelvesFor(request).flatMap(shelf =>
-          shelf
-            .list()
-            .map(entry => ({ ...entry, pass: passFor(request, shelf) })),
-        ),
-        building: packProgress.waiting,
-        missing: packProgress.failed,
-      };
+      const packs = shelvesFor(request).flatMap(shelf =>
+        shelf
+          .list()
+          .map(entry => ({ ...entry, pass: passFor(request, shelf) })),
+      );
+      // One that failed may since have been built by hand.
+      const missing = packProgress.failed.filter(
+        ({ id }) => !packs.some(pack => pack.id === id),
+      );
+      return { packs, building: packProgress.waiting, missing };
     },
   );
 

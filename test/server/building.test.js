@@ -47,6 +47,13 @@ test('the first catalog after a start lists what is being built', async () => {
   expect((await catalog).building).toEqual([SWEDISH]);
 });
 
+test('a pack that failed is missing only while the server has none', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const since = { id: 'kjv', kind: 'bible', title: 'King James Version' };
+  builder.emit('message', { waiting: [], failed: [SWEDISH, since] });
+  expect((await catalog).missing).toEqual([SWEDISH]);
+});
+
 test('the core is listed even if the builder cannot start', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   builder.emit('error', new Error('There is no pack "bbs".'));
