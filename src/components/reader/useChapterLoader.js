@@ -13,7 +13,7 @@ const layouts = new WeakMap();
  */
 export const useChapterLoader = ({
   translation,
-  version,
+  pack,
   numbering,
   byVerse,
   likely,
@@ -21,7 +21,7 @@ export const useChapterLoader = ({
   const { library } = useApp();
   const queryClient = useQueryClient();
   const queryFor = ref => ({
-    queryKey: ['pack', translation, version, 'chapter', ref],
+    queryKey: ['pack', translation, pack?.version, 'chapter', ref],
     queryFn: () => library.readChapter(translation, ref),
     staleTime: Infinity,
   });

@@ -1,21 +1,13 @@
-import {
-  useInstalledPacks,
-  useReadingTranslation,
-} from '../../context/useLibrary.js';
-import { usePrefs } from '../../context/useRecords.js';
 import { chapterOf } from '../../rules/bible/references.js';
 import { useChapterLoader } from './useChapterLoader.js';
-import { useNumbering } from './useNumbering.js';
+import { useReadingSource } from './useReadingSource.js';
 
 /** Readies the Reader's text for these English references, so that a tap on one draws it at once. */
 export const usePassagesAhead = passages => {
-  const translation = useReadingTranslation();
-  const numbering = useNumbering(translation).data;
+  const source = useReadingSource();
+  const { numbering } = source;
   useChapterLoader({
-    translation,
-    version: useInstalledPacks()[translation]?.version,
-    numbering,
-    byVerse: Boolean(usePrefs('readerPrefs')?.byVerse),
+    ...source,
     likely: passages.map(ref => numbering && chapterOf(numbering.toOwn(ref))),
   });
 };

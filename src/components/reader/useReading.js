@@ -1,22 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import {
-  useInstalledPacks,
-  useReadingTranslation,
-} from '../../context/useLibrary.js';
-import { usePrefs } from '../../context/useRecords.js';
 import { CHAPTERS, chapterOf, parseRef } from '../../rules/bible/references.js';
 import { useChapter } from './useChapter.js';
-import { useNumbering } from './useNumbering.js';
+import { useReadingSource } from './useReadingSource.js';
 
 /**
  * Where the reader is, and the text there. The place is kept in English numbering,
  * so it holds when the translation changes; `chapter` is in the translation's own.
  */
 export const useReading = ({ start, spoken, onMove }) => {
-  const translation = useReadingTranslation();
-  const pack = useInstalledPacks()[translation];
-  const numberingQuery = useNumbering(translation);
-  const numbering = numberingQuery.data;
+  const source = useReadingSource();
+  const { translation, pack, numberingQuery, numbering } = source;
   const [place, setPlace] = useState({ ref: start, visit: 0 });
 
   const ownRef =
@@ -34,8 +27,7 @@ export const useReading = ({ start, spoken, onMove }) => {
   const [lastSpoken, setLastSpoken] = useState(spokenChapter);
   // The band behind a spoken verse needs the verse on lines of its own.
   const byVerse =
-    usePrefs('readerPrefs')?.byVerse ||
-    [spokenChapter, lastSpoken].includes(chapter);
+    source.byVerse || [spokenChapter, lastSpoken].includes(chapter);
 
   const {
     query: blocksQuery,
@@ -43,9 +35,7 @@ export const useReading = ({ start, spoken, onMove }) => {
     load,
     whenLoaded,
   } = useChapter({
-    translation,
-    version: pack?.version,
-    numbering,
+    ...source,
     byVerse,
     chapter,
     likely: [previous, next],
