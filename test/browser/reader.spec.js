@@ -181,6 +181,51 @@ test('a chapter opened at a verse moves only as the reader scrolls it', async ({
   expect(await travel('1 Kings 7:20', [])).toBeCloseTo(0, -1);
 });
 
+test('a verse deep in a long paragraph opens clear of the header', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp();
+  // A list of long names, whose lines hold fewer letters than the rest.
+  for (const number of [15, 23]) {
+    await page.goto(`${server.url}/passage/NUM.33.${number}`);
+    await button(page, /^Next chapter/).waitFor();
+    const header = await button(page, 'Back').boundingBox();
+    const verse = await button(page, `Verse ${number}`).boundingBox();
+
+    expect(verse.y).toBeGreaterThan(header.y + header.height);
+    expect(verse.y).toBeLessThan(200);
+  }
+});
+
+test('Share copies the verse only where the browser cannot share', async ({
+  openApp,
+}) => {
+  const page = await openApp({
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const copiedBySharing = async verse => {
+    await press(page, verse);
+    await press(page, 'Share');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    return page.evaluate(() => navigator.clipboard.readText());
+  };
+  await openTab(page, 'Bible');
+  await page.evaluate(() => {
+    navigator.share = undefined;
+  });
+  expect(await copiedBySharing('Verse 1')).toMatch(/\nJohn 1:1 WEB$/);
+
+  await page.evaluate(() => {
+    navigator.share = async ({ text }) => {
+      window.offered = text;
+      throw new window.DOMException('Share canceled', 'AbortError');
+    };
+  });
+  expect(await copiedBySharing('Verse 2')).toMatch(JOHN_1_1);
+  expect(await page.evaluate(() => window.offered)).toMatch(JOHN_1_2);
+});
+
 test('only the chapter in the player is set verse by verse', async ({
   openApp,
   server,

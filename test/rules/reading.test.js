@@ -44,7 +44,7 @@ test('setting each verse on its own line moves no verse', () => {
 
 test('a verse opens at its heading, with earlier rows to fill the screen', () => {
   const { rows, verses } = layOut();
-  const offset = openingOffset(rows, verses[2], 40);
+  const offset = openingOffset(rows, verses[2], { lines: 4, lineLength: 40 });
   expect(offset).toBe(rows[2].start);
   const fill = lines => screenful(rows, offset, { lines, lineLength: 40 });
   expect(fill(2)).toEqual({ first: 2, rows: rows.slice(0, 4) });

@@ -6,17 +6,22 @@ const POETRY_SHARE = 0.9;
 const ROW_GAP = 0.3;
 // Letters may be narrower than reckoned.
 const SPARE_LINES = 1;
+// Lines hold unequal numbers of letters, so a place that is reckoned in letters can be
+// off by this share of the text above it, up to a screenful.
+const UNEVENNESS = 0.07;
 
 export const rowIndexAt = (rows, offset) => {
   const index = rows.findIndex(row => row.end > offset);
   return index < 0 ? rows.length - 1 : index;
 };
 
-/** Where to open for a verse: at the headings just above it, or a line early within a paragraph. */
-export const openingOffset = (rows, verse, lineLength) => {
+/** Where to open for a verse: at the headings just above it, or a little early within a paragraph. */
+export const openingOffset = (rows, verse, { lines, lineLength }) => {
   let index = rowIndexAt(rows, verse.start);
-  if (rows[index].start < verse.start) {
-    return Math.max(rows[index].start, verse.start - lineLength);
+  const depth = verse.start - rows[index].start;
+  if (depth > 0) {
+    const lead = lineLength + UNEVENNESS * Math.min(depth, lines * lineLength);
+    return verse.start - Math.min(lead, depth);
   }
   while (index > 0 && !rows[index - 1].runs.some(run => run.verse)) {
     index--;

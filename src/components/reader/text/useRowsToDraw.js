@@ -16,13 +16,15 @@ export const useRowsToDraw = ({ text, verseNumber }, look, room) => {
   const { fontScale } = useLayout();
   const [opening] = useState(() => {
     const lineLength = room.width / (look.letterWidth * fontScale);
+    const lineHeight = look.type.style.lineHeight * fontScale;
+    const screenOf = height => ({ lines: height / lineHeight, lineLength });
     const verse = verses.findLast(({ number }) => number <= verseNumber);
     const offset =
-      verse && verse !== verses[0] ? openingOffset(rows, verse, lineLength) : 0;
-    const lines =
-      (room.height - (offset === 0 ? TITLE_HEIGHT : 0)) /
-      (look.type.style.lineHeight * fontScale);
-    return { text, offset, ...screenful(rows, offset, { lines, lineLength }) };
+      verse && verse !== verses[0]
+        ? openingOffset(rows, verse, screenOf(room.height))
+        : 0;
+    const height = room.height - (offset === 0 ? TITLE_HEIGHT : 0);
+    return { text, offset, ...screenful(rows, offset, screenOf(height)) };
   });
 
   const [reach, setReach] = useState(0);
