@@ -79,7 +79,9 @@ test.describe('in Swedish', () => {
 
     await query.fill('sångmästaren morgonrodnadens');
     await press(page, /^Psa.* 22:1/);
-    await expect(button(page, 'Vers 1')).toBeInViewport();
+    await expect(
+      page.getByTestId('chapter').getByText(/morgonrodnadens/i),
+    ).toBeInViewport();
     await expect(button(page, 'Vers 2')).not.toHaveAttribute(
       'aria-current',
       'true',

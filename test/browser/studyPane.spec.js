@@ -152,6 +152,16 @@ test.describe('with the library', () => {
     await checkScreen(page, 'compare');
     await press(page, 'Back');
 
+    await switchTranslation(page, /WLC/);
+    await press(page, 'Verse 3');
+    await page.getByRole('checkbox', { name: 'Gold' }).click();
+    // Verses 1 and 2 are the psalm's title.
+    await expect(button(page, /, Gold$/)).toHaveText(['3']);
+    await expect(page.getByTestId('chapter')).toContainText(
+      /^Psalm 51\s1\D+2\D+3/,
+    );
+    await switchTranslation(page, /BSB/);
+
     await openChapter(page, 'Malachi', 4);
     await switchTranslation(page, /WLC/);
     await expect(button(page, 'Passage: Malachi 3')).toBeVisible();

@@ -60,11 +60,14 @@ test.each([
   expect(lost).toEqual([]);
 });
 
-test('a verse has the same English reference by its number', () => {
+test('a verse has the same English reference by its number, and a title has none', () => {
+  const titles = ['PSA.51.1', 'PSA.51.2'];
   for (const [chapter, count] of Object.entries(hebrew.verseCounts)) {
     const numbers = Array.from({ length: count }, (_, index) => index + 1);
     expect(numbers.map(hebrew.englishVersesIn(chapter))).toEqual(
-      numbers.map(number => hebrew.toEnglish(`${chapter}.${number}`)),
+      numbers
+        .map(number => `${chapter}.${number}`)
+        .map(ref => (titles.includes(ref) ? null : hebrew.toEnglish(ref))),
     );
   }
 });

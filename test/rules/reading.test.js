@@ -30,6 +30,22 @@ test('a title’s footnote goes with the first verse', () => {
   ]);
 });
 
+test('a title that has a verse’s number is still a title', () => {
+  const blocks = [1, 2].map(verse => ({
+    kind: 'paragraph',
+    spans: [{ verse, text: 'Words.' }],
+  }));
+  const { rows, verses } = layOutChapter(blocks, number =>
+    number === 2 ? 'PSA.3.1' : null,
+  );
+
+  expect(rows).toMatchObject([
+    { kind: 'title', runs: [{ titleNumber: 1, verse: undefined }] },
+    { kind: 'paragraph', runs: [{ titleNumber: undefined, isFirst: true }] },
+  ]);
+  expect(verses).toMatchObject([{ number: 2, ref: 'PSA.3.1' }]);
+});
+
 test('the words to highlight end before the space and the footnote', () => {
   expect(layOut().rows[1].runs[0]).toMatchObject({
     spans: [{ text: 'One.' }],

@@ -38,6 +38,7 @@ const splitEnding = spans => {
  *   rows    [{kind, level, align, start, end, runs: [{verse?, isFirst, spans, lastNotes}]}]
  *   verses  [{number, ref, start, end, footnotes: [{letter, note}]}], where `ref`
  *           is what `refOf(number)` gives
+ * A number with no `ref` is a psalm's title. Its run has a `titleNumber` and no verse.
  */
 export const layOutChapter = (blocks, refOf, byVerse) => {
   const verses = new Map();
@@ -57,14 +58,10 @@ export const layOutChapter = (blocks, refOf, byVerse) => {
 
   const toRun = group => {
     const number = group[0].verse;
-    const isFirst = Boolean(number) && !verses.has(number);
+    const ref = number && !verses.has(number) && refOf(number);
+    const isFirst = Boolean(ref);
     if (isFirst) {
-      verses.set(number, {
-        number,
-        ref: refOf(number),
-        start: offset,
-        footnotes: [],
-      });
+      verses.set(number, { number, ref, start: offset, footnotes: [] });
     }
     const { spans, lastNotes } = splitEnding(group.map(takeSpan));
     const verse = verses.get(number);
@@ -72,14 +69,23 @@ export const layOutChapter = (blocks, refOf, byVerse) => {
       verse.end = offset;
       verse.footnotes.push(...waiting.splice(0));
     }
-    return { verse, isFirst, spans, lastNotes };
+    const titleNumber = verse ? undefined : number;
+    return { verse, titleNumber, isFirst, spans, lastNotes };
   };
 
   const rows = (byVerse ? blocks.flatMap(breakAtVerses) : blocks).map(
     ({ kind, level, align, spans }) => {
       const start = offset;
       const runs = groupByVerse(spans).map(toRun);
-      return { kind, level, align, runs, start, end: offset };
+      const isTitle = runs.length > 0 && runs.every(run => run.titleNumber);
+      return {
+        kind: isTitle ? 'title' : kind,
+        level,
+        align,
+        runs,
+        start,
+        end: offset,
+      };
     },
   );
   const all = [...verses.values()];

@@ -79,11 +79,17 @@ export const createNumbering = ({ verseCounts, shifts }) => {
       verse in englishes || (!owns[verse] && refExists(verse)),
     toOwn: convert(english, own),
     toEnglish,
-    /** `toEnglish` by verse number, which is quick for the many verses that keep theirs. */
+    /**
+     * `toEnglish` by verse number, which is quick for the many verses that keep theirs.
+     * Gives null for a psalm's title, which has no number in English.
+     */
     englishVersesIn: chapter => {
       const count = countVerses(pointOf(chapter));
       return number => {
         const verse = `${chapter}.${number}`;
+        if (isTitle(verse)) {
+          return null;
+        }
         return verse in englishes || number > count ? toEnglish(verse) : verse;
       };
     },

@@ -31,6 +31,11 @@ const TextBlock = ({
   const words = runs.map((run, at) => (
     <Fragment key={at}>
       {at > 0 && ' '}
+      {run.titleNumber && (
+        <Words className="font-uiBold text-inkSoft" style={look.smallType}>
+          {`\u202f${run.titleNumber}\u202f\u202f`}
+        </Words>
+      )}
       {run.isFirst && !(hangs && at === 0) && (
         // A browser would break the line after a button, and leave the number behind.
         <Words className="web:whitespace-nowrap">
