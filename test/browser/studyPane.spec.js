@@ -19,6 +19,16 @@ const download = page =>
     .getByRole('button', { name: /^Download/ })
     .click();
 
+const fold = async (page, viewport, hinge) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setDeviceMetricsOverride', {
+    ...viewport,
+    deviceScaleFactor: 1,
+    mobile: false,
+    displayFeature: { ...hinge, maskLength: 34 },
+  });
+};
+
 test('beside the text, the pane follows the verse in view and keeps off a hinge', async ({
   openApp,
 }) => {
@@ -38,14 +48,11 @@ test('beside the text, the pane follows the verse in view and keeps off a hinge'
     await expect(paneTitle(page)).not.toHaveText('John 1:20', { timeout: 500 });
   }).toPass({ timeout: 15000 });
 
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setDeviceMetricsOverride', {
-    width: 1114,
-    height: 720,
-    deviceScaleFactor: 1,
-    mobile: false,
-    displayFeature: { orientation: 'vertical', offset: 540, maskLength: 34 },
-  });
+  await fold(
+    page,
+    { width: 1114, height: 720 },
+    { orientation: 'vertical', offset: 540 },
+  );
   const textEnd = async () => {
     const { x, width } = await page.getByTestId('chapter').boundingBox();
     return x + width;
@@ -57,6 +64,25 @@ test('beside the text, the pane follows the verse in view and keeps off a hinge'
   await expect
     .poll(async () => (await button(page, 'Close').boundingBox()).x)
     .toBeLessThan(540);
+});
+
+test('the verse menu and sheets stay under a hinge that lies across the screen', async ({
+  openApp,
+}) => {
+  const viewport = { width: 360, height: 620 };
+  const page = await openApp({ viewport });
+  const topOf = async name =>
+    (await page.getByRole('heading', { name, exact: true }).boundingBox()).y;
+  await openTab(page, 'Bible');
+  await fold(page, viewport, { orientation: 'horizontal', offset: 300 });
+
+  await press(page, 'Verse 1');
+  expect.soft(await topOf('John 1:1')).toBeGreaterThan(334);
+  await press(page, 'Close');
+  await press(page, 'Reading options');
+  expect(await topOf('Reading options')).toBeGreaterThan(334);
+  await press(page, 'Highlights and notes');
+  await expect(shown(page, 'No highlights here')).toBeVisible();
 });
 
 test("the drawer leaves its verse in view at a chapter's end", async ({

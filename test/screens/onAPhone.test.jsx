@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView } from 'react-native';
 import { liveIn } from '../../dev/demo/liveIn.js';
 import { screensOf } from '../../src/stacks/screensOf.js';
 import { findDrawingFaults, whenDrawn } from '../support/drawingFaults.js';
@@ -73,6 +74,30 @@ test('on a phone, a verse goes from the Reader through a review to a done habit'
 
   expect(await screen.findByText('100%', {}, SLOW)).toBeTruthy();
   expect(phone.account.habits.getState().pending).toEqual([]);
+});
+
+test('on a half-open phone, a sheet moves above the hinge while the keyboard is up', async () => {
+  const phone = await world.addPhone();
+  await phone.account.habits.choose([{ kind: 'memory' }]);
+  renderApp(phone);
+  await press('tab', 'Bible');
+  await press('button', 'Reading options');
+  const report = (...event) => act(() => DeviceEventEmitter.emit(...event));
+  const room = () =>
+    screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).props.children.props
+      .style;
+
+  report('onFold', {
+    orientation: 'horizontal',
+    separating: true,
+    y: 400,
+    height: 20,
+  });
+  expect(room()).toEqual({ marginTop: 420 });
+  report('keyboardDidShow', { endCoordinates: { screenY: 450, height: 370 } });
+  expect(room()).toEqual({ maxHeight: 400 });
+  report('keyboardDidHide', {});
+  expect(room()).toEqual({ marginTop: 420 });
 });
 
 test('the screens of a lived-in account draw on a phone', async () => {

@@ -8,6 +8,7 @@ import Eased from './Eased';
 import { ClosedContext } from './QuickClosing';
 import { UNSEEN } from './unseen';
 import { useHinge } from './useHinge.js';
+import { useIsKeyboardShown } from './useIsKeyboardShown.js';
 
 const RISE = 32;
 const PANEL = { width: '100%', maxHeight: '85%' };
@@ -19,12 +20,28 @@ const Layer = ({ children }) => (
   </ThemeScope>
 );
 
+/** The style that keeps a panel to one side of a hinge. */
+const useOneSide = width => {
+  const hinge = useHinge();
+  const isKeyboardShown = useIsKeyboardShown();
+  if (!hinge) {
+    return null;
+  }
+  if (hinge.orientation === 'vertical') {
+    return { marginRight: width - hinge.x };
+  }
+  // The keyboard fills the lower side.
+  return isKeyboardShown
+    ? { maxHeight: hinge.y }
+    : { marginTop: hinge.y + hinge.height };
+};
+
 /** The scrim and rising panel under Sheet and Dialog. Mount it to open it. */
 const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
   // The browser's Back can leave a tab, which stays mounted, with a sheet open.
   const isFocused = useIsFocused();
   const { width, isShort } = useLayout();
-  const hinge = useHinge();
+  const oneSide = useOneSide(width);
   const [translateY, setTranslateY] = useState(RISE);
   useEffect(() => {
     const frame = requestAnimationFrame(() => setTranslateY(0));
@@ -56,11 +73,7 @@ const Overlay = ({ label, maxWidth, centred, clear, onClose, children }) => {
           <View
             pointerEvents="box-none"
             className={`flex-1 items-center ${centred ? 'justify-center px-4' : 'justify-end'}`}
-            style={
-              hinge?.orientation === 'vertical' && {
-                marginRight: width - hinge.x,
-              }
-            }
+            style={oneSide}
           >
             <Eased
               property="transform"

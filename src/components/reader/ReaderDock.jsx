@@ -12,7 +12,7 @@ import Text from '../common/Text';
 import VerseActions from '../scripture/VerseActions';
 import StudyPane from './study/StudyPane';
 
-const MENU = { maxHeight: '60%', maxWidth: 560 };
+const MENU_WIDTH = 560;
 const TALL = { height: '100%' };
 
 /** The verse menu or the study drawer. Unlike a sheet, it leaves the text free to scroll and tap. */
@@ -37,6 +37,7 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
   const title = isMenu
     ? format.ref(reading.toOwn(selection))
     : t('bible.study.title');
+  const menu = { maxHeight: panes.drawerHeight, maxWidth: MENU_WIDTH };
   const drawer = isTall ? TALL : { height: panes.drawerHeight };
   const closeButton = (
     <IconButton
@@ -62,7 +63,7 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
         className="w-full rounded-t-[28px] border border-b-0 border-line bg-paper web:outline-none"
         style={[
           shadows.floating,
-          isMenu ? MENU : drawer,
+          isMenu ? menu : drawer,
           { paddingBottom: insets.bottom },
         ]}
       >

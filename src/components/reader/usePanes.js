@@ -42,8 +42,9 @@ export const usePanes = startsOpen => {
       paddingRight: clearance.right + 16,
       paddingBottom: clearance.bottom + 16,
     },
-    drawerHeight: hinge
-      ? height - hinge.y - hinge.height
-      : height * DRAWER_SHARE,
+    drawerHeight:
+      hinge && !isSplit
+        ? height - hinge.y - hinge.height
+        : height * DRAWER_SHARE,
   };
 };

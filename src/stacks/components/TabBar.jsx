@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import Tuck from '../../components/common/Tuck';
+import { useIsKeyboardShown } from '../../components/common/useIsKeyboardShown.js';
 import { LAYOUT } from '../../constants/tokens.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout.js';
 import TabButton from './TabButton';
-import { useIsKeyboardShown } from './useIsKeyboardShown.js';
 import { usePlayerToasts } from './usePlayerToasts.js';
 import { useReminderTaps } from './useReminderTaps.js';
 import { useTabPreload } from './useTabPreload.js';
