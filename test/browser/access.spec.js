@@ -114,6 +114,37 @@ for (const locale of ['en-US', 'es-ES', 'sv-SE']) {
   });
 }
 
+for (const [locale, note, study] of [
+  ['en-US', 'Note', 'Study'],
+  ['es-ES', 'Nota', /^Estudi/],
+  ['sv-SE', 'Anteckning', 'Studera'],
+]) {
+  test(`large text on a small phone cuts no word of the verse menu or the study drawer in ${locale}`, async ({
+    openApp,
+    server,
+  }) => {
+    const page = await openApp({
+      locale,
+      viewport: { width: 320, height: 568 },
+    });
+    const dock = page.getByRole('dialog');
+    await doubleTextSize(page);
+    await page.goto(`${server.url}/passage/1TH.5.16`);
+    await press(page, /^Vers\S* 16$/);
+    await expect(button(page, note)).toBeInViewport({ ratio: 0.5 });
+
+    const spills = await dock
+      .getByRole('checkbox')
+      .evaluateAll(all => all.map(each => each.scrollWidth - each.clientWidth));
+    expect.soft(spills).toEqual([0, 0, 0, 0, 0]);
+    expect(await dock.evaluate(findCutWords)).toEqual([]);
+
+    await press(page, study);
+    await dock.getByRole('tablist').waitFor();
+    expect(await dock.evaluate(findCutWords)).toEqual([]);
+  });
+}
+
 test('Tab leads into a screen that has just opened', async ({ openApp }) => {
   const page = await openApp();
   await openTab(page, 'More');

@@ -4,8 +4,10 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_TEXT_SCALE } from '../../constants/tokens.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../context/useFormat.js';
+import { useLayout } from '../../context/useLayout.js';
 import { onDismissKey, takeFocus } from '../../device/panels';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
@@ -20,6 +22,7 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { shadows } = useTheme();
+  const { isCramped } = useLayout();
   const insets = useSafeAreaInsets();
   const [isTall, setIsTall] = useState(false);
   const { selection } = focus;
@@ -39,6 +42,11 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
     : t('bible.study.title');
   const menu = { maxHeight: panes.drawerHeight, maxWidth: MENU_WIDTH };
   const drawer = isTall ? TALL : { height: panes.drawerHeight };
+  const hint = (
+    <Text variant="caption" tone="inkSoft">
+      {t('bible.extendHint')}
+    </Text>
+  );
   const closeButton = (
     <IconButton
       kind="well"
@@ -69,14 +77,19 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
       >
         {isMenu ? (
           <>
-            <View className="flex-row items-center pb-1 pl-6 pr-4 pt-3">
+            <View
+              className={`flex-row items-center pb-1 pl-6 pt-3 ${isCramped ? 'pr-1' : 'pr-4'}`}
+            >
               <View className="flex-1">
-                <Text variant="heading" level={2} aria-live="polite">
+                <Text
+                  variant="heading"
+                  level={2}
+                  aria-live="polite"
+                  maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+                >
                   {title}
                 </Text>
-                <Text variant="caption" tone="inkSoft">
-                  {t('bible.extendHint')}
-                </Text>
+                {!isCramped && hint}
               </View>
               {closeButton}
             </View>
@@ -87,6 +100,7 @@ const ReaderDock = ({ reading, panes, focus, onLayout }) => {
                 onStudy={() => focus.study(selection)}
                 onDone={focus.unselect}
               />
+              {isCramped && hint}
             </ScrollView>
           </>
         ) : (

@@ -2,6 +2,9 @@ import Icon from '../common/Icon';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
+// Any larger, and a long word no longer fits half of a small phone.
+const MOST_SCALE = 1.8;
+
 const ActionTile = ({ icon, label, ...props }) => (
   <Touchable
     label={label}
@@ -9,7 +12,12 @@ const ActionTile = ({ icon, label, ...props }) => (
     {...props}
   >
     <Icon icon={icon} size={16} tone="leaf" />
-    <Text variant="caption" tone="leaf" className="max-w-full text-center">
+    <Text
+      variant="caption"
+      maxFontSizeMultiplier={MOST_SCALE}
+      tone="leaf"
+      className="max-w-full text-center"
+    >
       {label}
     </Text>
   </Touchable>

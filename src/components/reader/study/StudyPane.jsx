@@ -30,10 +30,12 @@ const StudyPane = ({
       aria-label={t('bible.study.pane')}
       className="flex-1"
     >
-      <View className="flex-row items-center pb-1 pl-5 pr-3">
-        <VerseStepper verse={studied} reading={reading} onStep={study} />
-        {trailing}
-      </View>
+      <VerseStepper
+        verse={studied}
+        reading={reading}
+        trailing={trailing}
+        onStep={study}
+      />
       <View>
         <ScrollView
           horizontal
