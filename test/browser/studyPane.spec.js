@@ -151,6 +151,22 @@ test.describe('with the library', () => {
     await expect(link).toBeInViewport();
   });
 
+  test('the list of highlights offers a Bible that this device lacks', async ({
+    openApp,
+  }) => {
+    const page = await openApp({
+      fill: ({ bible }) => bible.highlight('wlc', 'PSA.51.1', 'blue'),
+    });
+    await openTab(page, 'Bible');
+    await press(page, 'Reading options');
+    await press(page, 'Highlights and notes');
+    await button(page, /^Download.*Leningrad/).waitFor();
+    await checkScreen(page, 'highlights-lacking');
+    await press(page, /^Download.*Leningrad/);
+
+    await expect(shown(page, 'Psalm 51:1 (51:3) · WLC')).toBeVisible();
+  });
+
   test("the footnote of a psalm's title opens", async ({ openApp }) => {
     const page = await openApp();
     await openTab(page, 'Bible');

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import Card from '../../../components/common/Card';
 import EmptyState from '../../../components/common/EmptyState';
 import Text from '../../../components/common/Text';
+import PackOffer from '../../../components/library/PackOffer';
 import Scripture from '../../../components/scripture/Scripture';
 import Swatches from '../../../components/scripture/Swatches';
 import { useTheme } from '../../../context/ThemeContext';
+import { useInstalledPacks } from '../../../context/useLibrary.js';
 import { useRecords } from '../../../context/useRecords.js';
 import { joinHighlights } from '../../../rules/bible/selection.js';
 import ColumnList from './ColumnList';
@@ -24,6 +26,11 @@ const HighlightList = () => {
         range => !color || range.color === color,
       ),
     [highlights, color],
+  );
+  // Highlights come from other devices without their Bibles.
+  const installed = useInstalledPacks();
+  const lacking = [...new Set(ranges?.map(range => range.translation))].filter(
+    id => !installed[id],
   );
 
   const renderRange = ({ item }) => (
@@ -51,10 +58,13 @@ const HighlightList = () => {
         keyExtractor={range => range.id}
         renderItem={renderRange}
         ListHeaderComponent={
-          <View className="pb-3 pt-2">
+          <View className="gap-3 pb-3 pt-2">
             {highlights.length > 0 && (
               <Swatches value={color} onChange={setColor} />
             )}
+            {lacking.map(id => (
+              <PackOffer key={id} id={id} />
+            ))}
           </View>
         }
         ListEmptyComponent={
