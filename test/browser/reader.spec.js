@@ -177,8 +177,10 @@ test('a chapter opened at a verse moves only as the reader scrolls it', async ({
   );
   expect(await travel('Psalm 119:105', [-50, -50])).toBeGreaterThan(-105);
   expect(await travel('Psalm 119:174', [])).toBeCloseTo(0, -1);
-  // One paragraph of eight screens, whose end is drawn later.
-  expect(await travel('1 Kings 7:20', [])).toBeCloseTo(0, -1);
+  // One paragraph of eight screens, most of which is drawn later.
+  for (const verse of [5, 20, 50]) {
+    expect(await travel(`1 Kings 7:${verse}`, [])).toBeCloseTo(0, -1);
+  }
 });
 
 test('a verse deep in a long paragraph opens clear of the header', async ({

@@ -1,6 +1,10 @@
 import { layOutChapter } from '../../src/rules/bible/layOutChapter.js';
 import { citePassage, omittedVerses } from '../../src/rules/bible/quotation.js';
-import { openingOffset, screenful } from '../../src/rules/bible/screenful.js';
+import {
+  breakAbove,
+  openingOffset,
+  screenful,
+} from '../../src/rules/bible/screenful.js';
 import { afterTap, joinHighlights } from '../../src/rules/bible/selection.js';
 
 const BLOCKS = [
@@ -88,6 +92,21 @@ describe.each(['paragraph', 'poetry'])('one %s block of sixty verses', kind => {
     const headed = layOutChapter([BLOCKS[2], { kind, spans }], String).rows;
     const drawn = screenful(headed, 0, { lines: 1.4, lineLength: 41 }).rows;
     expect(drawn[1].runs).toHaveLength(1);
+  });
+
+  test.each([
+    [8, [1]],
+    [30, [1, 30]],
+    // The last ten verses are on screen.
+    [60, [1, 51]],
+  ])('opened at verse %i has rows that start at verses %j', (verse, starts) => {
+    const screen = { lines: 20, lineLength: 40 };
+    const broken = breakAbove(rows, verses[verse - 1], screen);
+    const offset = openingOffset(broken, verses[verse - 1], screen);
+
+    expect(broken.map(row => row.runs[0].verse.number)).toEqual(starts);
+    expect(broken.flatMap(row => row.runs)).toEqual(rows[0].runs);
+    expect(screenful(broken, offset, screen).first).toBe(starts.length - 1);
   });
 
   test('opened near its end is drawn whole', () => {

@@ -29,13 +29,36 @@ export const openingOffset = (rows, verse, { lines, lineLength }) => {
   return rows[index].start;
 };
 
+/** A row in two parts, of which the second `goesOn` from the verse that starts in run `at`. */
+const splitRow = (row, at) => {
+  const { start } = row.runs[at].verse;
+  return [
+    { ...row, runs: row.runs.slice(0, at), end: start },
+    { ...row, runs: row.runs.slice(at), start, goesOn: true },
+  ];
+};
+
+/**
+ * The rows for opening at a verse. A paragraph is laid out from its start, so one that
+ * starts over a screen above the view gets a line break at the view's top.
+ */
+export const breakAbove = (rows, verse, { lines, lineLength }) => {
+  const screenLength = lines * lineLength;
+  const top = Math.min(verse.start, rows.at(-1).end - screenLength);
+  const row = rows[rowIndexAt(rows, top)];
+  const at = row.runs.findLastIndex(
+    run => run.isFirst && run.verse.start <= top,
+  );
+  return at > 0 && top - row.start > screenLength
+    ? rows.flatMap(each => (each === row ? splitRow(row, at) : each))
+    : rows;
+};
+
 const dropVersesFrom = (row, limit) => {
   const at = row.runs.findIndex(
     (run, index) => index > 0 && run.isFirst && run.verse.start >= limit,
   );
-  return at > 0
-    ? { ...row, runs: row.runs.slice(0, at), end: row.runs[at].verse.start }
-    : row;
+  return at > 0 ? splitRow(row, at)[0] : row;
 };
 
 /**
@@ -57,6 +80,8 @@ export const screenful = (rows, offset, { lines, lineLength }) => {
   }
   const last = rows[end - 1];
   const limit = last.end + (left + SPARE_LINES) * lengthIn(last);
+  // Near the chapter's end, the text above fills the screen.
+  left -= (offset - rows[first].start) / lineLength;
   while (left > 0 && first > 0) {
     left -= linesOf(rows[--first]);
   }

@@ -10,6 +10,7 @@ import TextRow from './TextRow';
 import { useChapterScroll } from './useChapterScroll.js';
 import { useLook } from './useLook.js';
 import { useMarks } from './useMarks.js';
+import { useRowsToDraw } from './useRowsToDraw.js';
 
 // Rows are drawn again only when their marks change, so they get handlers that never do.
 const useTaps = (focus, verses) => {
@@ -60,8 +61,13 @@ const ChapterText = ({
     spoken,
     dims,
   });
+  const drawn = useRowsToDraw(reading, look, {
+    width,
+    top: frame.paddingTop,
+  });
   const scroll = useChapterScroll({
     reading,
+    drawn,
     look,
     frame,
     width,
@@ -71,7 +77,8 @@ const ChapterText = ({
     },
     onHandScroll: onTuck,
   });
-  const { rows, first, end, isWhole, rowRef } = scroll;
+  const { rows, first, end, hasEnd, isWhole } = drawn;
+  const { rowRef } = scroll;
 
   const show = useEffectEvent(
     (ref, how) => verseOf(ref) && scroll[how](verseOf(ref)),
@@ -130,7 +137,7 @@ const ChapterText = ({
           </Text>
         )}
         {lines}
-        {rows[end - 1] === reading.text.rows.at(-1) && (
+        {hasEnd && (
           <>
             <ChapterEnd reading={reading} />
             {footer && <View className="gap-1 pt-4">{footer}</View>}

@@ -9,7 +9,7 @@ const ALIGNS = { center: 'text-center', end: 'text-right' };
 
 /** One paragraph, line of poetry, heading or psalm title. `marks` has one for each run. */
 const TextBlock = ({
-  row: { kind, level = 1, align, runs },
+  row: { kind, level = 1, align, goesOn, runs },
   hangs,
   marks,
   look,
@@ -99,7 +99,7 @@ const TextBlock = ({
       return (
         <Text
           variant="chapter"
-          className={`py-1.5 web:static ${ALIGNS[align] ?? ''}`}
+          className={`${goesOn ? '-mt-1.5' : 'pt-1.5'} pb-1.5 web:static ${ALIGNS[align] ?? ''}`}
           {...look.type}
         >
           {words}

@@ -2,7 +2,6 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useLayout } from '../../../context/useLayout.js';
 import { createScroller } from './chapterScroller.js';
-import { useRowsToDraw } from './useRowsToDraw.js';
 
 const SETTLE_MS = 200;
 // For this long after a touch, scrolling is the reader's own and nothing overrides it.
@@ -13,12 +12,12 @@ const TUCK_BELOW = 120;
 const TUCK_STEP = 6;
 
 /**
- * Holds the reader's place while rows arrive, and reports the reader's scrolling:
- * `onReadOn` by any means, and `onHandScroll` by touch or wheel. Gives the rows to draw,
- * as `useRowsToDraw` does, and the ScrollView's props.
+ * Holds the reader's place as more rows are `drawn`, and reports the reader's scrolling:
+ * `onReadOn` by any means, and `onHandScroll` by touch or wheel. Gives the ScrollView's props.
  */
 export const useChapterScroll = ({
   reading,
+  drawn: { offset, rows, first, end },
   look,
   frame,
   width,
@@ -28,10 +27,6 @@ export const useChapterScroll = ({
   const { verses } = reading.text;
   const { height } = useLayout();
   const animated = !useReducedMotion();
-  const { offset, rows, first, end, isWhole } = useRowsToDraw(reading, look, {
-    width,
-    height: height - frame.paddingTop,
-  });
   const [scroller] = useState(() => createScroller(offset, animated));
 
   const latest = useRef({
@@ -85,10 +80,6 @@ export const useChapterScroll = ({
   };
 
   return {
-    isWhole,
-    rows,
-    first,
-    end,
     rowRef: scroller.rowRef,
     reveal: verse => {
       latest.touchedAt = -Infinity;

@@ -1,37 +1,49 @@
 import { useEffect, useState } from 'react';
 import { useLayout } from '../../../context/useLayout.js';
-import { openingOffset, screenful } from '../../../rules/bible/screenful.js';
+import {
+  breakAbove,
+  openingOffset,
+  screenful,
+} from '../../../rules/bible/screenful.js';
 
 const TITLE_HEIGHT = 44;
 const REST_AFTER_MS = 120;
 const ROWS_AT_ONCE = 24;
 const PAUSE_MS = 10;
 
+const planOpening = ({ text, verseNumber }, look, room, fontScale) => {
+  const screenOf = height => ({
+    lines: height / (look.type.style.lineHeight * fontScale),
+    lineLength: room.width / (look.letterWidth * fontScale),
+  });
+  const screen = screenOf(room.height);
+  const verse = text.verses.findLast(
+    ({ number }, at) => at > 0 && number <= verseNumber,
+  );
+  const all = verse ? breakAbove(text.rows, verse, screen) : text.rows;
+  const offset = verse ? openingOffset(all, verse, screen) : 0;
+  const shown = offset > 0 ? screen : screenOf(room.height - TITLE_HEIGHT);
+  return { text, all, offset, ...screenful(all, offset, shown) };
+};
+
 /**
  * Starts with the screenful at the reader's verse, whose top is at `offset`, and widens
  * it until the chapter `isWhole`. The `rows` to draw are those from `first` to `end`.
  */
-export const useRowsToDraw = ({ text, verseNumber }, look, room) => {
-  const { rows, verses } = text;
-  const { fontScale } = useLayout();
-  const [opening] = useState(() => {
-    const lineLength = room.width / (look.letterWidth * fontScale);
-    const lineHeight = look.type.style.lineHeight * fontScale;
-    const screenOf = height => ({ lines: height / lineHeight, lineLength });
-    const verse = verses.findLast(({ number }) => number <= verseNumber);
-    const offset =
-      verse && verse !== verses[0]
-        ? openingOffset(rows, verse, screenOf(room.height))
-        : 0;
-    const height = room.height - (offset === 0 ? TITLE_HEIGHT : 0);
-    return { text, offset, ...screenful(rows, offset, screenOf(height)) };
-  });
-
+export const useRowsToDraw = (reading, look, { width, top }) => {
+  const { height, fontScale } = useLayout();
+  const [opening] = useState(() =>
+    planOpening(reading, look, { width, height: height - top }, fontScale),
+  );
   const [reach, setReach] = useState(0);
-  const shown = reach === 0 && text === opening.text ? opening.rows : rows;
+
+  const isAsOpened = reading.text === opening.text;
+  const all = isAsOpened ? opening.all : reading.text.rows;
+  const rows = isAsOpened && reach === 0 ? opening.rows : all;
   const first = Math.max(opening.first - reach, 0);
-  const end = Math.min(opening.rows.length + reach, rows.length);
-  const isWhole = first === 0 && shown[end - 1] === rows.at(-1);
+  const end = Math.min(opening.rows.length + reach, all.length);
+  const hasEnd = rows[end - 1] === all.at(-1);
+  const isWhole = first === 0 && hasEnd;
   // A few rows at a time, since a tap waits for the rows that are being drawn.
   useEffect(() => {
     const timer = setTimeout(
@@ -41,5 +53,5 @@ export const useRowsToDraw = ({ text, verseNumber }, look, room) => {
     return () => clearTimeout(timer);
   }, [reach, isWhole]);
 
-  return { offset: opening.offset, rows: shown, first, end, isWhole };
+  return { offset: opening.offset, rows, first, end, hasEnd, isWhole };
 };
