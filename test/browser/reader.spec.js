@@ -268,10 +268,11 @@ test('search works offline as you type, and Back returns to it', async ({
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 300);
-    await expect(onLaterPage).toBeVisible({ timeout: 100 });
+    // A row that is drawn below the screen may yet be reused for another verse.
+    await expect(onLaterPage).toBeInViewport({ ratio: 1, timeout: 300 });
   }).toPass({ intervals: [50] });
   await onLaterPage.click();
-  await button(page, 'Verse 6').waitFor();
+  await button(page, 'Passage: Psalm 23').waitFor();
   await press(page, 'Back');
   await expect(onLaterPage).toBeInViewport();
 
