@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { CHAPTERS, chapterOf, parseRef } from '../../rules/bible/references.js';
 import { useChapter } from './useChapter.js';
 import { useReadingSource } from './useReadingSource.js';
@@ -10,7 +11,11 @@ import { useReadingSource } from './useReadingSource.js';
 export const useReading = ({ start, spoken, onMove }) => {
   const source = useReadingSource();
   const { translation, pack, numberingQuery, numbering } = source;
-  const [place, setPlace] = useState({ ref: start, visit: 0 });
+  // React draws a store's change at once, where state set after a read can miss a frame.
+  const [placeStore] = useState(() =>
+    createStore(() => ({ ref: start, visit: 0 })),
+  );
+  const place = useStore(placeStore);
 
   const ownRef =
     place.translation === translation
@@ -45,7 +50,12 @@ export const useReading = ({ start, spoken, onMove }) => {
   const move = (target, visits) => {
     const ref = numbering?.toEnglish(target) ?? target;
     visit.current += visits;
-    setPlace({ ref, ownRef: target, translation, visit: visit.current });
+    placeStore.setState({
+      ref,
+      ownRef: target,
+      translation,
+      visit: visit.current,
+    });
     onMove?.(ref);
   };
 
