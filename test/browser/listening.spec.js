@@ -75,10 +75,10 @@ test('a download plays with no server, and the mini-player resumes it after a re
   await press(page, 'Listen to Psalm 23');
   await press(page, 'Next verse');
   await press(page, 'Pause');
-  const verse = await page
-    .getByRole('region', { name: 'Player' })
-    .getByText(/^Psalm/)
-    .textContent();
+  const verse = 'Psalm 23:5';
+  await expect(page.getByRole('region', { name: 'Player' })).toContainText(
+    verse,
+  );
 
   await page.goto(server.url);
   await expect(button(page, verse)).toBeVisible();
