@@ -7,14 +7,12 @@ const Grid = ({ columns, gap = 8, fixed, children }) => {
   const { fontScale } = useLayout();
   const count =
     fixed || fontScale < 1 ? columns : Math.round(columns / fontScale);
+  const cell = { width: `${100 / count}%`, padding: gap / 2 };
 
   return (
     <View className="flex-row flex-wrap" style={{ margin: -gap / 2 }}>
       {Children.toArray(children).map(child => (
-        <View
-          key={child.key}
-          style={{ width: `${100 / count}%`, padding: gap / 2 }}
-        >
+        <View key={child.key} style={cell}>
           {child}
         </View>
       ))}
